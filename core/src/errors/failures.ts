@@ -41,6 +41,7 @@ export const FAILURES = {
   // Chats and offers
 
   // Photos and scans
+  busy: kind()(503),
 
   // Lists
 
