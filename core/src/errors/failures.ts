@@ -41,11 +41,18 @@ export const FAILURES = {
   // Chats and offers
 
   // Photos and scans
+  'scan-closed': kind()(409),
+  'image-unsupported': kind<{ message: string }>()(415),
+  'image-damaged': kind()(422),
+  'scan-failed': kind()(500),
   busy: kind()(503),
 
   // Lists
 
   // Marketplace
+  'no-spare-to-sell': kind()(409),
+  'already-listed': kind<{ listingId: string }>()(409),
+  'listing-closed': kind()(409),
 
   // Billing and alerts
 

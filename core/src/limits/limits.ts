@@ -18,6 +18,8 @@ export const SIZE_LIMITS = {
   commentLength: 200,
   imageBytes: 15 * MB,
   imagePixels: 50_000_000,
+  imageSide: 65_535,
+  scanStickers: 200,
   photoBytesPerPerson: 2 * GB,
   socketsPerPerson: 10,
 } as const;
