@@ -1,4 +1,6 @@
 import type { RateLimit, SizeLimit } from '../limits/limits';
+import type { OfferStatus } from '../offers/transitions';
+import type { ShortSticker } from '../offers/stock';
 import type { PlanLimit } from '../plans/plans';
 
 interface Kind<Status extends number, Data> {
@@ -39,6 +41,12 @@ export const FAILURES = {
   // Matches and the planner
 
   // Chats and offers
+  'chat-closed': kind()(409),
+  'request-full': kind<{ holds: 'messages' | 'offers'; max: number }>()(409),
+  'offer-pending': kind()(409),
+  'offer-stale': kind<{ status: OfferStatus }>()(409),
+  'stickers-short': kind<{ stickers: ShortSticker[] }>()(409),
+  'already-rated': kind()(409),
 
   // Photos and scans
   'scan-closed': kind()(409),

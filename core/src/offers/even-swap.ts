@@ -33,11 +33,7 @@ export function givable<S extends SwapSticker>(
   taker: Trader,
 ): S[] {
   return stickers.filter(
-    ({ id }) =>
-      freeSpares(giver, id) > 0 &&
-      !taker.copies.get(id) &&
-      !taker.expected?.has(id) &&
-      !taker.held?.has(id),
+    ({ id }) => freeSpares(giver, id) > 0 && !taker.copies.get(id) && !taker.expected?.has(id),
   );
 }
 

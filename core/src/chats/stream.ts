@@ -1,0 +1,24 @@
+import { SECOND } from '../limits/durations';
+import type { ChatEvent } from './message';
+
+/**
+ * A browser cannot set headers on a WebSocket, so it offers two subprotocols: this one, which the
+ * server picks, and its token behind `TOKEN_PROTOCOL_PREFIX`.
+ */
+export const STREAM_PROTOCOL = 'sticker-trade';
+export const TOKEN_PROTOCOL_PREFIX = 'bearer.';
+
+/** Under the 60 seconds after which common proxies drop a quiet connection. */
+export const HEARTBEAT_MS = 25 * SECOND;
+
+/** A browser never sees pings, so its sockets also get this frame, to notice a dead connection. */
+interface Heartbeat {
+  type: 'heartbeat';
+}
+
+/** The chat was closed or reopened, which takes no place in its sequence. */
+interface ChatUpdated {
+  type: 'chat-updated';
+}
+
+export type StreamFrame = ChatEvent | ChatUpdated | Heartbeat;
