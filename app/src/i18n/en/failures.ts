@@ -1,0 +1,39 @@
+/** One text for each code of core's `FAILURES`. */
+export const failures = {
+  // Any request
+  invalid: "Something in that isn't valid. Check it and try again.",
+  unauthenticated: 'Your sign-in has ended. Sign in again.',
+  'plan-limit': 'That needs PRO.',
+  'adult-required': 'Trading is for adults, or for an account run by a parent or guardian.',
+  'local-only': 'This server only answers on the computer it runs on.',
+  'not-found': "That isn't available any more.",
+  'profile-required': 'Choose your name and zone first.',
+  'too-large': "That's too large. The limit is {{max}}.",
+  'idempotency-key-reused': 'That was already sent with other details. Try again.',
+  'rate-limit': "That's too many for now. Try again in {{minutes}} min.",
+  internal: 'Something went wrong on our side. Try again.',
+  unavailable: "The server can't answer right now. Try again in a moment.",
+  'storage-full': "The server is out of space, so that wasn't saved. Try again later.",
+
+  // Accounts
+  'wrong-code': 'That code is wrong or has expired. Check it, or ask for a new one.',
+  'passkey-refused': "That passkey wasn't accepted. Use your email instead.",
+  suspended: 'This account is suspended.',
+  'mail-failed': "We couldn't send the email. Try again in a moment.",
+
+  // Inventory
+
+  // Matches and the planner
+
+  // Chats and offers
+
+  // Photos and scans
+
+  // Lists
+
+  // Marketplace
+
+  // Billing and alerts
+
+  // Safety
+} as const;

@@ -1,0 +1,4 @@
+import type { album as english } from '../en/album';
+import type { Translation } from '../translation';
+
+export const album: Translation<typeof english> = {};

@@ -1,0 +1,41 @@
+import type { failures as english } from '../en/failures';
+import type { Translation } from '../translation';
+
+export const failures: Translation<typeof english> = {
+  // Any request
+  invalid: 'Hay un dato que no es válido. Revísalo e intenta de nuevo.',
+  unauthenticated: 'Tu sesión terminó. Inicia sesión otra vez.',
+  'plan-limit': 'Para eso necesitas PRO.',
+  'adult-required': 'Los cambios son para adultos o para cuentas que maneja mamá, papá o un tutor.',
+  'local-only': 'Este servidor solo responde en la computadora donde corre.',
+  'not-found': 'Eso ya no está disponible.',
+  'profile-required': 'Primero elige tu nombre y tu zona.',
+  'too-large': 'Es demasiado grande. El límite es {{max}}.',
+  'idempotency-key-reused': 'Eso ya se envió con otros datos. Intenta de nuevo.',
+  'rate-limit': 'Son demasiados por ahora. Intenta de nuevo en {{minutes}} min.',
+  internal: 'Algo falló de nuestro lado. Intenta de nuevo.',
+  unavailable: 'El servidor no puede responder ahora. Intenta en un momento.',
+  'storage-full': 'El servidor se quedó sin espacio y no se guardó. Intenta más tarde.',
+
+  // Accounts
+  'wrong-code': 'El código es incorrecto o ya venció. Revísalo o pide uno nuevo.',
+  'passkey-refused': 'No se aceptó esa llave de acceso. Usa tu correo.',
+  suspended: 'Esta cuenta está suspendida.',
+  'mail-failed': 'No pudimos enviar el correo. Intenta en un momento.',
+
+  // Inventory
+
+  // Matches and the planner
+
+  // Chats and offers
+
+  // Photos and scans
+
+  // Lists
+
+  // Marketplace
+
+  // Billing and alerts
+
+  // Safety
+};

@@ -1,0 +1,4 @@
+import type { matches as english } from '../en/matches';
+import type { Translation } from '../translation';
+
+export const matches: Translation<typeof english> = {};

@@ -1,0 +1,32 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+export interface OverlayProps {
+  label: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Covers the app while mounted. It is a portal, not a native modal, because iOS presents neither a
+ * second modal nor the photo picker while the first is closing.
+ */
+export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
+  return (
+    <Portal>
+      <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
+    </Portal>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { makeStyles, SPACE } from './theme';
+
+interface FlowProps extends ViewProps {
+  gap?: keyof typeof SPACE | 'none';
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  wrap?: boolean;
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+export function Column({
+  gap = 'md',
+  align,
+  justify,
+  wrap,
+  grow,
+  style,
+  ...props
+}: FlowProps): ReactElement {
+  const flow: ViewStyle = {
+    gap: gap === 'none' ? 0 : SPACE[gap],
+    alignItems: align,
+    justifyContent: justify,
+    flexWrap: wrap ? 'wrap' : undefined,
+    flex: grow ? 1 : undefined,
+  };
+  return <View {...props} style={[flow, style]} />;
+}
+
+export function Row({ gap = 'sm', align = 'center', style, ...props }: FlowProps): ReactElement {
+  return <Column {...props} gap={gap} align={align} style={[{ flexDirection: 'row' }, style]} />;
+}
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  divider: { height: 1, backgroundColor: colors.hairline },
+}));

@@ -1,0 +1,170 @@
+import { sparesOf } from '@sticker-trade/core/inventory/copies';
+import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, Text, View, type PressableProps } from 'react-native';
+import { Icon } from './icon';
+import { DISABLED, DISPLAY_FONT, makeStyles, PRESSED, RADIUS } from './theme';
+
+/** A tile's height over its width. */
+export const TILE_RATIO = 1.25;
+
+interface StickerTileProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** As printed. `MEX 12` is drawn as a small `MEX` over a large `12`. */
+  number: string;
+  /** 0 draws an empty slot, 1 a sticker, and more a pile with its count of spares. */
+  copies: number;
+  /** What a screen reader says: the code, the player and the state. */
+  label?: string;
+  /** A line under the number, such as the player's surname. */
+  caption?: string;
+  foil?: boolean;
+  /** Given, the tile is a checkbox. */
+  selected?: boolean;
+  reserved?: boolean;
+  width?: number;
+}
+
+/** Built from bare views and cached styles, because an album shows hundreds at once. */
+export const StickerTile = memo(function StickerTile({
+  number,
+  copies,
+  label = number,
+  caption,
+  foil = false,
+  selected,
+  reserved,
+  width = 56,
+  ...props
+}: StickerTileProps): ReactElement {
+  const styles = useStyles();
+  const [, prefix, figure = number] = /^(\D+?)[\s-]*(\d.*)$/.exec(number) ?? [];
+  const spares = sparesOf(copies);
+  const size = { width, height: Math.round(width * TILE_RATIO) };
+  const slot = foil ? styles.foilSlot : styles.slot;
+  const sticker = foil ? styles.foil : styles.sticker;
+  const ink = copies > 0 ? (foil ? styles.onFoil : styles.onSticker) : styles.onSlot;
+  const fontSize = Math.round(width * (figure.length > 3 ? 0.3 : 0.44));
+
+  const face = (
+    <>
+      {spares > 0 && <View style={styles.behind} />}
+      <View style={[styles.face, copies > 0 ? sticker : slot, selected && styles.selected]}>
+        {copies > 0 && <View style={[styles.line, foil && styles.foilLine]} />}
+        {prefix ? (
+          <Text allowFontScaling={false} numberOfLines={1} style={[styles.prefix, ink]}>
+            {prefix}
+          </Text>
+        ) : null}
+        <Text
+          maxFontSizeMultiplier={1.2}
+          numberOfLines={1}
+          style={[styles.figure, ink, { fontSize, lineHeight: Math.round(fontSize * 1.15) }]}
+        >
+          {figure}
+        </Text>
+        {caption ? (
+          <Text allowFontScaling={false} numberOfLines={1} style={[styles.caption, ink]}>
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+      {spares > 0 && <Text maxFontSizeMultiplier={1.2} style={styles.spares}>{`+${spares}`}</Text>}
+      {selected && (
+        <View style={[styles.mark, styles.tick]}>
+          <Icon icon={Check} size={14} color="onInverse" />
+        </View>
+      )}
+      {reserved && (
+        <View style={[styles.mark, styles.lock]}>
+          <Icon icon={Lock} size={12} color="onInverse" />
+        </View>
+      )}
+    </>
+  );
+
+  if (!props.onPress)
+    return (
+      <View accessible role="img" aria-label={label} testID={props.testID} style={size}>
+        {face}
+      </View>
+    );
+  return (
+    <Pressable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={label}
+      {...props}
+      style={({ pressed }) => [size, pressed && PRESSED, props.disabled && DISABLED]}
+    >
+      {face}
+    </Pressable>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  face: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+    userSelect: 'none',
+  },
+  slot: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.outline },
+  foilSlot: {
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.goldInk,
+    backgroundColor: colors.goldSoft,
+  },
+  sticker: { backgroundColor: colors.tile },
+  foil: { backgroundColor: colors.gold },
+  selected: { outlineWidth: 2, outlineOffset: 1, outlineStyle: 'solid', outlineColor: colors.ink },
+  behind: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.spare,
+    transform: [{ rotate: '6deg' }],
+  },
+  line: {
+    position: 'absolute',
+    top: 3,
+    right: 3,
+    bottom: 3,
+    left: 3,
+    borderWidth: 1,
+    borderRadius: 4,
+    borderColor: colors.tileLine,
+  },
+  foilLine: { borderColor: colors.goldLine },
+  prefix: { fontFamily: DISPLAY_FONT, fontSize: 12, lineHeight: 14, letterSpacing: 0.5 },
+  figure: { fontFamily: DISPLAY_FONT },
+  caption: { maxWidth: '84%', fontSize: 10, lineHeight: 12 },
+  onSlot: { color: colors.quiet },
+  onSticker: { color: colors.onTile },
+  onFoil: { color: colors.onGold },
+  spares: {
+    position: 'absolute',
+    top: -5,
+    right: -4,
+    paddingHorizontal: 5,
+    borderRadius: RADIUS.tile,
+    overflow: 'hidden',
+    fontFamily: DISPLAY_FONT,
+    fontSize: 14,
+    lineHeight: 18,
+    color: colors.onSpare,
+    backgroundColor: colors.spare,
+  },
+  mark: {
+    position: 'absolute',
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.inverse,
+  },
+  tick: { top: -5, left: -5 },
+  lock: { bottom: -4, right: -4 },
+}));
