@@ -1,0 +1,1 @@
+-- Rules that hold for plain SQL too.

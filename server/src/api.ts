@@ -1,0 +1,24 @@
+import { Hono } from 'hono';
+import { authenticate } from './features/accounts/authenticate';
+import { accountRoutes } from './features/accounts/routes';
+import type { Context } from './platform/context';
+import { withReference } from './platform/http/reference';
+import type { Env } from './platform/http/request';
+import { healthRoutes } from './platform/http/health';
+
+/** Registers what to run when the server stops. */
+export type OnStop = (stop: () => Promise<void> | void) => void;
+
+/** Every feature's routes, served under `/api`, with the adapters that they need. */
+export function createApi(context: Context, onStop: OnStop): Hono<Env> {
+  const api = new Hono<Env>().use(authenticate);
+  api.route('/', healthRoutes);
+  api.route('/', accountRoutes);
+  return withReference(api);
+}
+
+/** Addresses outside `/api` that the server answers itself, ahead of the web app. */
+export function createPages(): Hono<Env> {
+  const pages = new Hono<Env>();
+  return pages;
+}

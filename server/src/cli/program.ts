@@ -1,0 +1,37 @@
+import { Command, CommanderError } from 'commander';
+import manifest from '../../../package.json';
+import { faultCode } from '../platform/log';
+import { Exit, type Cli } from './cli';
+import { addServeCommands } from './serve';
+import { addSqlCommand } from './sql';
+
+function createProgram(cli: Cli): Command {
+  const program = new Command('sticker-trade')
+    .description(manifest.description)
+    .version(manifest.version)
+    .exitOverride()
+    .configureOutput({ writeOut: cli.write, writeErr: cli.writeError });
+  addServeCommands(program, cli, runCommand);
+  addSqlCommand(program, cli);
+  return program;
+}
+
+function explain(error: unknown): string {
+  if (['ENOSPC', '53100'].includes(faultCode(error) ?? '')) return 'The disk is full.';
+  if (!(error instanceof Error)) return String(error);
+  // A failed query's own message is its whole text: the cause says what went wrong.
+  return error.name !== 'OperatorError' && error.cause ? explain(error.cause) : error.message;
+}
+
+/** Runs one command line, and gives its exit status. */
+export async function runCommand(args: string[], cli: Cli): Promise<number> {
+  try {
+    await createProgram(cli).parseAsync(args, { from: 'user' });
+    return 0;
+  } catch (error) {
+    if (error instanceof CommanderError) return error.exitCode;
+    if (error instanceof Exit) return error.status;
+    cli.writeError(`error: ${explain(error)}\n`);
+    return 1;
+  }
+}

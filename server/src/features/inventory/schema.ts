@@ -1,0 +1,57 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  unique,
+} from 'drizzle-orm/pg-core';
+import { instant, varbit } from '../../platform/db/columns';
+import { users } from '../accounts/schema';
+import { catalogs, stickers } from '../catalogs/schema';
+
+export const albums = pgTable(
+  'user_albums',
+  {
+    id: text().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    catalogId: text()
+      .notNull()
+      .references(() => catalogs.id),
+    active: boolean().notNull(),
+    /** The one active album that stays writable on the free plan. */
+    kept: boolean().notNull(),
+    version: integer().notNull().default(0),
+    /** By sticker position. They may be shorter than the catalog: a cast to `bit(n)` pads them. */
+    ownedBits: varbit().notNull().default(''),
+    spareBits: varbit().notNull().default(''),
+    createdAt: instant().notNull(),
+  },
+  (table) => [unique().on(table.userId, table.catalogId)],
+);
+
+export const inventoryItems = pgTable(
+  'inventory_items',
+  {
+    albumId: text()
+      .notNull()
+      .references(() => albums.id, { onDelete: 'cascade' }),
+    stickerId: text()
+      .notNull()
+      .references(() => stickers.id),
+    copies: smallint().notNull(),
+    stamp: bigint({ mode: 'number' }).notNull(),
+    /** The album's version when this row last changed. */
+    version: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.albumId, table.stickerId] }),
+    check('copies_in_range', sql`${table.copies} between 0 and 100`),
+  ],
+);

@@ -1,0 +1,9 @@
+import { sweepExpiredCodes } from './features/accounts/sweep';
+import type { Context } from './platform/context';
+import type { Handler } from './platform/jobs/outbox';
+import { sweepExpiredRows } from './platform/sweep';
+
+/** Every kind of background work. */
+export function createHandlers(context: Context): Handler[] {
+  return [sweepExpiredRows, sweepExpiredCodes];
+}

@@ -1,0 +1,41 @@
+import type { HttpBindings } from '@hono/node-server';
+import type { Context as HonoContext } from 'hono';
+import proxyAddress from 'proxy-addr';
+import { refuse } from '@sticker-trade/core/errors/failures';
+import { scopeOf, type Caller, type Context } from '../context';
+
+/** Whom a valid token names. */
+export interface Identity {
+  userId: string;
+  signInId: string;
+  adult: boolean;
+  hasProfile: boolean;
+}
+
+export interface Env {
+  Bindings: HttpBindings;
+  Variables: { context: Context; identity: Identity | undefined };
+}
+
+export type Call = HonoContext<Env>;
+
+export function identityOf(c: Call): Identity {
+  return c.var.identity ?? refuse({ code: 'unauthenticated' });
+}
+
+/** The signed-in person, for reads and for slow work that must not hold a transaction. */
+export function callerOf(c: Call): Caller {
+  const { userId, signInId } = identityOf(c);
+  return scopeOf({ ...c.var.context, userId, signInId });
+}
+
+/** The client's address. Forwarding headers count only as far as they came through our proxies. */
+export function clientAddress(c: Call): string {
+  const trusted = c.var.context.settings.TRUSTED_PROXIES.split(/\s*,\s*/);
+  return proxyAddress(c.env.incoming, trusted);
+}
+
+/** The address at which the client sees this server. */
+export function originOf(c: Call): string {
+  return c.var.context.settings.PUBLIC_URL ?? new URL(c.req.url).origin;
+}

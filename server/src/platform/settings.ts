@@ -1,0 +1,101 @@
+import { resolve } from 'node:path';
+import envPaths from 'env-paths';
+import * as v from 'valibot';
+import { isLoopbackName } from './http/addresses';
+import { OperatorError } from './operator-error';
+
+const text = v.optional(v.string());
+
+function url(...protocols: string[]): v.GenericSchema<string | undefined> {
+  return v.optional(
+    v.pipe(
+      v.string(),
+      v.check(
+        (value) => URL.canParse(value) && protocols.includes(new URL(value).protocol.slice(0, -1)),
+        `must be an address that starts with ${protocols.map((name) => `${name}://`).join(' or ')}`,
+      ),
+    ),
+  );
+}
+
+const port = v.pipe(
+  v.string(),
+  v.check((value) => /^\d+$/.test(value) && Number(value) < 65_536, 'must be from 0 to 65535'),
+  v.transform(Number),
+);
+
+const environmentSchema = v.object({
+  PORT: v.optional(port, '3000'),
+  HOST: text,
+  DATA_DIR: v.pipe(
+    v.optional(v.string(), envPaths('sticker-trade', { suffix: '' }).data),
+    v.transform((path) => resolve(path)),
+  ),
+  DATABASE_URL: url('postgres', 'postgresql'),
+  PUBLIC_URL: url('https', 'http'),
+  TRUSTED_PROXIES: v.optional(v.string(), 'loopback,uniquelocal'),
+  WEB_DIR: text,
+  LOG_LEVEL: v.optional(
+    v.picklist(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error'),
+  ),
+
+  // Mail
+  SMTP_URL: url('smtp', 'smtps'),
+  MAIL_FROM: text,
+
+  // Phone apps
+
+  // Billing and push
+
+  // Safety
+
+  // Storage and metrics
+});
+
+export type Environment = Record<string, string | undefined>;
+
+export interface Settings extends v.InferOutput<typeof environmentSchema> {
+  /** Public when `PUBLIC_URL` is set. */
+  mode: 'local' | 'public';
+  /** A local server that also answers the local network. */
+  lan: boolean;
+  demo: boolean;
+}
+
+/** Validates the environment. A setting that is empty counts as absent. */
+export function readSettings(
+  environment: Environment,
+  { lan = false, demo = false } = {},
+): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value?.trim());
+  const result = v.safeParse(environmentSchema, Object.fromEntries(given));
+  if (!result.success) {
+    const [issue] = result.issues;
+    throw new OperatorError(`The setting ${v.getDotPath(issue) ?? ''} ${issue.message}.`);
+  }
+  const { PUBLIC_URL } = result.output;
+  if (PUBLIC_URL === undefined) return { ...result.output, mode: 'local', lan, demo };
+
+  const { origin, pathname } = new URL(PUBLIC_URL);
+  if (pathname !== '/') throw new OperatorError(`PUBLIC_URL must have no path: use ${origin}.`);
+  return { ...result.output, PUBLIC_URL: origin, mode: 'public', lan, demo };
+}
+
+/** The address to listen on. Refuses settings under which serving would be unsafe. */
+export function listenHost({ mode, lan, HOST, SMTP_URL }: Settings): string {
+  if (mode === 'public' && SMTP_URL === undefined) {
+    throw new OperatorError('With PUBLIC_URL set, SMTP_URL is needed to mail sign-in codes.');
+  }
+  if (mode === 'public' || lan) return HOST ?? '0.0.0.0';
+  if (HOST !== undefined && !isLoopbackName(HOST)) {
+    throw new OperatorError(
+      `HOST=${HOST} would open a local server to others. Set PUBLIC_URL, or pass --lan to try it on a phone.`,
+    );
+  }
+  return HOST ?? '127.0.0.1';
+}
+
+/** Where links in mails point. */
+export function siteUrl({ PUBLIC_URL, PORT }: Settings): string {
+  return PUBLIC_URL ?? `http://localhost:${PORT}`;
+}

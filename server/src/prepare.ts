@@ -1,0 +1,4 @@
+import type { Context } from './platform/context';
+
+/** Brings reference data up to date. It runs on every start, also in several processes at once. */
+export async function prepare(context: Context): Promise<void> {}

@@ -1,0 +1,5 @@
+import { embeddedTemplate } from './templates';
+
+export async function setup(): Promise<void> {
+  await embeddedTemplate();
+}
