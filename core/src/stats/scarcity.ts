@@ -15,7 +15,9 @@ export function countBits(packed: Uint8Array, bytesEach: number): number[] {
   return Array.from({ length: bytesEach * 8 }, (_, position) => {
     const first = (position >> 3) * 256;
     const mask = 0x80 >> (position & 7);
-    return seen.subarray(first, first + 256).reduce((sum, n, byte) => sum + (byte & mask ? n : 0));
+    return seen
+      .subarray(first, first + 256)
+      .reduce((sum, n, byte) => sum + (byte & mask ? n : 0), 0);
   });
 }
 
