@@ -1,7 +1,12 @@
 import * as v from 'valibot';
 import { countSchema, idSchema, instantSchema } from '../wire/fields';
 
-export const newAlbumSchema = v.object({ catalogId: idSchema });
+export const newAlbumSchema = v.object({
+  catalogId: idSchema,
+  /** Puts aside the album that the free plan keeps writable, in the same step. */
+  replace: v.optional(v.boolean()),
+});
+export type NewAlbum = v.InferOutput<typeof newAlbumSchema>;
 
 export const albumSchema = v.object({
   id: v.string(),
@@ -11,6 +16,8 @@ export const albumSchema = v.object({
   active: v.boolean(),
   /** Active, but beyond the one album that the free plan keeps writable. */
   readOnly: v.boolean(),
+  /** The one that stays writable on the free plan. */
+  kept: v.boolean(),
   /** Stickers owned, as far as the server knows. */
   owned: countSchema,
   createdAt: instantSchema,

@@ -3,13 +3,16 @@ import {
   bigint,
   boolean,
   check,
+  index,
   integer,
   pgTable,
   primaryKey,
   smallint,
   text,
   unique,
+  uniqueIndex,
 } from 'drizzle-orm/pg-core';
+import { EDIT_OUTCOMES } from '@sticker-trade/core/inventory/wire';
 import { instant, varbit } from '../../platform/db/columns';
 import { users } from '../accounts/schema';
 import { catalogs, stickers } from '../catalogs/schema';
@@ -27,13 +30,19 @@ export const albums = pgTable(
     active: boolean().notNull(),
     /** The one active album that stays writable on the free plan. */
     kept: boolean().notNull(),
+    /** When it was last put aside or passed over. Edits made before then still reach it. */
+    releasedAt: instant(),
     version: integer().notNull().default(0),
     /** By sticker position. They may be shorter than the catalog: a cast to `bit(n)` pads them. */
     ownedBits: varbit().notNull().default(''),
     spareBits: varbit().notNull().default(''),
     createdAt: instant().notNull(),
   },
-  (table) => [unique().on(table.userId, table.catalogId)],
+  (table) => [
+    unique().on(table.userId, table.catalogId),
+    uniqueIndex('one_kept_album').on(table.userId).where(sql`${table.kept}`),
+    check('kept_album_is_active', sql`${table.active} or not ${table.kept}`),
+  ],
 );
 
 export const inventoryItems = pgTable(
@@ -54,4 +63,19 @@ export const inventoryItems = pgTable(
     primaryKey({ columns: [table.albumId, table.stickerId] }),
     check('copies_in_range', sql`${table.copies} between 0 and 100`),
   ],
+);
+
+/** How each edit with an id was answered, so that a repeat gets the same answer. */
+export const editAnswers = pgTable(
+  'edit_answers',
+  {
+    albumId: text()
+      .notNull()
+      .references(() => albums.id, { onDelete: 'cascade' }),
+    id: text().notNull(),
+    stickerId: text().notNull(),
+    outcome: text({ enum: EDIT_OUTCOMES }).notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.albumId, table.id] }), index().on(table.createdAt)],
 );
