@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { authenticate } from './features/accounts/authenticate';
 import { accountRoutes } from './features/accounts/routes';
+import { inventoryRoutes } from './features/inventory/routes';
 import type { Context } from './platform/context';
 import { withReference } from './platform/http/reference';
 import type { Env } from './platform/http/request';
@@ -14,6 +15,7 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   const api = new Hono<Env>().use(authenticate);
   api.route('/', healthRoutes);
   api.route('/', accountRoutes);
+  api.route('/', inventoryRoutes);
   return withReference(api);
 }
 

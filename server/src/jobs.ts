@@ -1,9 +1,10 @@
 import { sweepExpiredCodes } from './features/accounts/sweep';
+import { sweepEditAnswers } from './features/inventory/edit-answers';
 import type { Context } from './platform/context';
 import type { Handler } from './platform/jobs/outbox';
 import { sweepExpiredRows } from './platform/sweep';
 
 /** Every kind of background work. */
 export function createHandlers(context: Context): Handler[] {
-  return [sweepExpiredRows, sweepExpiredCodes];
+  return [sweepExpiredRows, sweepEditAnswers, sweepExpiredCodes];
 }

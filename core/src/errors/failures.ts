@@ -37,6 +37,7 @@ export const FAILURES = {
   'mail-failed': kind()(503),
 
   // Inventory
+  'album-put-aside': kind()(409),
 
   // Matches and the planner
 

@@ -89,11 +89,22 @@ CREATE TABLE "user_albums" (
 	"catalog_id" text NOT NULL,
 	"active" boolean NOT NULL,
 	"kept" boolean NOT NULL,
+	"released_at" timestamp (3) with time zone,
 	"version" integer DEFAULT 0 NOT NULL,
 	"owned_bits" "varbit" DEFAULT '' NOT NULL,
 	"spare_bits" "varbit" DEFAULT '' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "user_albums_userId_catalogId_unique" UNIQUE("user_id","catalog_id")
+	CONSTRAINT "user_albums_userId_catalogId_unique" UNIQUE("user_id","catalog_id"),
+	CONSTRAINT "kept_album_is_active" CHECK ("user_albums"."active" or not "user_albums"."kept")
+);
+--> statement-breakpoint
+CREATE TABLE "edit_answers" (
+	"album_id" text NOT NULL,
+	"id" text NOT NULL,
+	"sticker_id" text NOT NULL,
+	"outcome" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "edit_answers_album_id_id_pk" PRIMARY KEY("album_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "inventory_items" (
@@ -166,6 +177,7 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "stickers" ADD CONSTRAINT "stickers_catalog_id_catalogs_id_fk" FOREIGN KEY ("catalog_id") REFERENCES "public"."catalogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_albums" ADD CONSTRAINT "user_albums_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_albums" ADD CONSTRAINT "user_albums_catalog_id_catalogs_id_fk" FOREIGN KEY ("catalog_id") REFERENCES "public"."catalogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "edit_answers" ADD CONSTRAINT "edit_answers_album_id_user_albums_id_fk" FOREIGN KEY ("album_id") REFERENCES "public"."user_albums"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_items" ADD CONSTRAINT "inventory_items_album_id_user_albums_id_fk" FOREIGN KEY ("album_id") REFERENCES "public"."user_albums"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_items" ADD CONSTRAINT "inventory_items_sticker_id_stickers_id_fk" FOREIGN KEY ("sticker_id") REFERENCES "public"."stickers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reputations" ADD CONSTRAINT "reputations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -174,6 +186,8 @@ CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> 
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_zone_id_index" ON "users" USING btree ("zone_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_kept_album" ON "user_albums" USING btree ("user_id") WHERE "user_albums"."kept";--> statement-breakpoint
+CREATE INDEX "edit_answers_created_at_index" ON "edit_answers" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "zones_lat_lng_index" ON "zones" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_user_id_index" ON "idempotency_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_expires_at_index" ON "idempotency_keys" USING btree ("expires_at");--> statement-breakpoint

@@ -21,12 +21,20 @@ export async function applyEdits(
   await lockUsers(caller, [caller.userId]);
   const album = await ownAlbum(caller, albumId);
 
-  const named = await readSlots(caller, caller.userId, edits.map(({ stickerId }) => stickerId));
+  const named = await readSlots(
+    caller,
+    caller.userId,
+    edits.map(({ stickerId }) => stickerId),
+  );
   const slots = named.filter(({ catalogId }) => catalogId === album.catalogId);
   const { results, written, answers } = settleEdits(
     {
       rows: new Map(slots.map((slot) => [slot.stickerId, slot])),
-      answered: await earlierAnswers(caller, albumId, edits.flatMap(({ id }) => id ?? [])),
+      answered: await earlierAnswers(
+        caller,
+        albumId,
+        edits.flatMap(({ id }) => id ?? []),
+      ),
       now: caller.now.getTime(),
       writableUntil: await writableUntil(caller, album),
     },

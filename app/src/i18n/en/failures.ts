@@ -22,6 +22,7 @@ export const failures = {
   'mail-failed': "We couldn't send the email. Try again in a moment.",
 
   // Inventory
+  'album-put-aside': 'This album is put aside. Bring it back first.',
 
   // Matches and the planner
 

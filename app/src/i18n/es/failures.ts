@@ -24,6 +24,7 @@ export const failures: Translation<typeof english> = {
   'mail-failed': 'No pudimos enviar el correo. Intenta en un momento.',
 
   // Inventory
+  'album-put-aside': 'Este álbum está guardado. Primero vuelve a activarlo.',
 
   // Matches and the planner
 

@@ -30,7 +30,10 @@ export async function rememberAnswers(
 ): Promise<void> {
   if (answers.size === 0) return;
   const column = (name: keyof EditResult) =>
-    arrayOf('text', [...answers.values()].map((answer) => answer[name]));
+    arrayOf(
+      'text',
+      [...answers.values()].map((answer) => answer[name]),
+    );
   await scope.db.execute(sql`
     insert into ${editAnswers} (album_id, created_at, id, sticker_id, outcome)
     select ${albumId}, ${scope.now.toISOString()}::timestamptz, answer.*

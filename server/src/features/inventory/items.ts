@@ -50,7 +50,10 @@ export async function writeRows(
   }));
   const bits = bitsAfter({ owned: album.ownedBits, spare: album.spareBits }, changes);
   const column = (type: 'text' | 'int' | 'bigint', name: 'stickerId' | 'after' | 'stamp') =>
-    arrayOf(type, changes.map((change) => change[name]));
+    arrayOf(
+      type,
+      changes.map((change) => change[name]),
+    );
   await scope.db.execute(sql`
     with album as (
       update ${albums} set version = version + 1,

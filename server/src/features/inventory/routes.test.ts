@@ -76,8 +76,15 @@ describe('albums', () => {
     const whilePro = edit(LIGA_1, 1, now() + HOUR);
     server.clock.advance(2 * DAY);
 
-    expect(Object.values(await statesOf(person)).sort()).toEqual(['active', 'read-only', 'read-only']);
-    expect(await outcomes(person, liga, whilePro, edit(LIGA_1, 5))).toEqual(['applied', 'read-only']);
+    expect(Object.values(await statesOf(person)).sort()).toEqual([
+      'active',
+      'read-only',
+      'read-only',
+    ]);
+    expect(await outcomes(person, liga, whilePro, edit(LIGA_1, 5))).toEqual([
+      'applied',
+      'read-only',
+    ]);
     await trade(person, stickerId('3', LIGA_MX), 1);
     expect(await liga.copies()).toEqual({ 1: 1, 2: 4, 3: 1 });
 
@@ -150,7 +157,10 @@ describe('edits', () => {
     await album.set({ 'MEX 2': 0 });
     expect(await pull(version)).toMatchObject({ items: [{ stickerId: MEX_2, copies: 0 }] });
     expect(await pull(version + 1)).toMatchObject({ items: [], reset: false });
-    for (const ahead of [await pull(99), await sync(person, album, [edit(MEX_1, 2, now() + 1)], 3)]) {
+    for (const ahead of [
+      await pull(99),
+      await sync(person, album, [edit(MEX_1, 2, now() + 1)], 3),
+    ]) {
       expect([ahead.reset, ahead.items.length]).toEqual([true, 2]);
     }
   });
@@ -162,7 +172,8 @@ describe('edits', () => {
     const many = (length) =>
       Array.from({ length }, (_, index) => edit(NATIONAL_TEAMS.stickers[index % 980].id, 100));
     expect((await send(many(2001))).body.error).toMatchObject({ limit: 'syncEdits', max: 2000 });
-    for (const copies of [-1, 101, 1.5]) expect((await send([edit(MEX_1, copies)])).status).toBe(400);
+    for (const copies of [-1, 101, 1.5])
+      expect((await send([edit(MEX_1, copies)])).status).toBe(400);
     expect(await album.copies()).toEqual({});
     expect((await send(many(2000))).body.results).toHaveLength(2000);
     expect(Object.keys(await album.copies())).toHaveLength(980);

@@ -40,7 +40,9 @@ export const albums = pgTable(
   },
   (table) => [
     unique().on(table.userId, table.catalogId),
-    uniqueIndex('one_kept_album').on(table.userId).where(sql`${table.kept}`),
+    uniqueIndex('one_kept_album')
+      .on(table.userId)
+      .where(sql`${table.kept}`),
     check('kept_album_is_active', sql`${table.active} or not ${table.kept}`),
   ],
 );
