@@ -1,9 +1,10 @@
 import { router, useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { describePage } from '@/platform/page';
 import { Band } from './band';
 import type { Action } from './button';
 import type { Glyph } from './icon';
@@ -98,6 +99,7 @@ export function Screen({
       <View role="main" style={styles.body}>
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               column,
@@ -112,7 +114,7 @@ export function Screen({
             {children}
           </View>
         )}
-        <ScreenToasts bottom={footer ? 0 : bottom} />
+        <WhileInFront title={title} bottom={footer ? 0 : bottom} />
       </View>
       {footer ? (
         <View style={[styles.footerBar, { paddingBottom: bottom }]}>
@@ -123,9 +125,15 @@ export function Screen({
   );
 }
 
-function ScreenToasts({ bottom }: { bottom: number }): ReactElement | null {
+/** Apart from the screen, so that a change of focus redraws none of its content. */
+function WhileInFront({ title, bottom }: { title: string; bottom: number }): ReactElement | null {
+  const { language } = useTranslation().i18n;
+  const focused = useIsFocused();
   const covered = useOpenSheets() > 0;
-  return useIsFocused() && !covered ? <ToastOutlet bottom={bottom} /> : null;
+  useEffect(() => {
+    if (focused) describePage(title, language);
+  }, [focused, title, language]);
+  return focused && !covered ? <ToastOutlet bottom={bottom} /> : null;
 }
 
 const useStyles = makeStyles((colors) => ({

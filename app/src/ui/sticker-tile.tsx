@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View, type PressableProps } from 'react-native';
+import { PRESS_ON_SPACE } from '@/platform/page';
 import { Icon } from './icon';
 import { DISABLED, DISPLAY_FONT, makeStyles, PRESSED, RADIUS } from './theme';
 
@@ -92,6 +93,7 @@ export const StickerTile = memo(function StickerTile({
   return (
     <Pressable
       role={selected === undefined ? 'button' : 'checkbox'}
+      {...PRESS_ON_SPACE}
       aria-checked={selected}
       aria-label={label}
       {...props}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { PRESS_ON_SPACE } from '@/platform/page';
 import { DISABLED, PRESSED } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -11,6 +12,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      {...PRESS_ON_SPACE}
       {...props}
       style={({ pressed }) => [style, pressed && PRESSED, props.disabled && DISABLED]}
     />

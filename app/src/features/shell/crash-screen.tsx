@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { restart } from '@/platform/installation';
 import { ErrorState } from '@/ui/states';
 import { useColors } from '@/ui/theme';
 import { Providers } from './providers';
@@ -14,7 +15,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   return (
     <Providers>
       <Page>
-        <ErrorState error={error} onRetry={() => void retry()} />
+        <ErrorState error={error} onRetry={() => restart(retry)} />
       </Page>
     </Providers>
   );

@@ -7,6 +7,7 @@ import { useSession } from '@/platform/session';
 import { Background } from './background';
 import { Providers } from './providers';
 import { startApp } from './start-app';
+import { UpdateNotice } from './update-notice';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -35,6 +36,7 @@ export function RootLayout(): ReactElement | null {
         )}
       />
       <WhileSignedIn />
+      <UpdateNotice />
     </Providers>
   );
 }

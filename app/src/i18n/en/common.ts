@@ -10,6 +10,8 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',
+  update: 'Update',
+  updateReady: 'A new version is ready.',
   showMore: 'Show more',
   loading: 'Loading',
   offline: "You're offline",

@@ -13,6 +13,8 @@ export const common: Translation<typeof english> = {
   retry: 'Reintentar',
   save: 'Guardar',
   undo: 'Deshacer',
+  update: 'Actualizar',
+  updateReady: 'Hay una versión nueva.',
   showMore: 'Ver más',
   loading: 'Cargando',
   offline: 'Estás sin conexión',
