@@ -117,6 +117,20 @@ CREATE TABLE "inventory_items" (
 	CONSTRAINT "copies_in_range" CHECK ("inventory_items"."copies" between 0 and 100)
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"id" text PRIMARY KEY NOT NULL,
+	"owner_id" text NOT NULL,
+	"purpose" text NOT NULL,
+	"chat_id" text,
+	"path" text NOT NULL,
+	"bytes" integer NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "media_path_unique" UNIQUE("path"),
+	CONSTRAINT "chat_photo_has_chat" CHECK (("media"."purpose" = 'chat') = ("media"."chat_id" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "reputations" (
 	"user_id" text PRIMARY KEY NOT NULL,
 	"stars_total" integer DEFAULT 0 NOT NULL,
@@ -180,6 +194,7 @@ ALTER TABLE "user_albums" ADD CONSTRAINT "user_albums_catalog_id_catalogs_id_fk"
 ALTER TABLE "edit_answers" ADD CONSTRAINT "edit_answers_album_id_user_albums_id_fk" FOREIGN KEY ("album_id") REFERENCES "public"."user_albums"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_items" ADD CONSTRAINT "inventory_items_album_id_user_albums_id_fk" FOREIGN KEY ("album_id") REFERENCES "public"."user_albums"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_items" ADD CONSTRAINT "inventory_items_sticker_id_stickers_id_fk" FOREIGN KEY ("sticker_id") REFERENCES "public"."stickers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reputations" ADD CONSTRAINT "reputations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scan_usage" ADD CONSTRAINT "scan_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
@@ -188,6 +203,7 @@ CREATE INDEX "users_zone_id_index" ON "users" USING btree ("zone_id");--> statem
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_kept_album" ON "user_albums" USING btree ("user_id") WHERE "user_albums"."kept";--> statement-breakpoint
 CREATE INDEX "edit_answers_created_at_index" ON "edit_answers" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "zones_lat_lng_index" ON "zones" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_user_id_index" ON "idempotency_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_expires_at_index" ON "idempotency_keys" USING btree ("expires_at");--> statement-breakpoint

@@ -1,7 +1,7 @@
+import sharp, { type Sharp } from 'sharp';
 import { refuse } from '@sticker-trade/core/errors/failures';
 import { SIZE_LIMITS } from '@sticker-trade/core/limits/limits';
 import { PHOTO_SIDE, type Size } from '@sticker-trade/core/photos/photo';
-import sharp, { type Sharp } from 'sharp';
 
 export interface EncodedPhoto extends Size {
   jpeg: Buffer;
