@@ -1,5 +1,5 @@
 import { Command, CommanderError } from 'commander';
-import manifest from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import { faultCode } from '../platform/log';
 import { Exit, type Cli } from './cli';
 import { addServeCommands } from './serve';
