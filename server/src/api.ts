@@ -2,6 +2,8 @@ import { Hono } from 'hono';
 import { authenticate } from './features/accounts/authenticate';
 import { accountRoutes } from './features/accounts/routes';
 import { inventoryRoutes } from './features/inventory/routes';
+import { catalogRoutes } from './features/catalogs/routes';
+import { zoneRoutes } from './features/zones/routes';
 import type { Context } from './platform/context';
 import { withReference } from './platform/http/reference';
 import type { Env } from './platform/http/request';
@@ -15,6 +17,8 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   const api = new Hono<Env>().use(authenticate);
   api.route('/', healthRoutes);
   api.route('/', accountRoutes);
+  api.route('/', zoneRoutes);
+  api.route('/', catalogRoutes);
   api.route('/', inventoryRoutes);
   return withReference(api);
 }

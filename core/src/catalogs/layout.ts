@@ -15,3 +15,17 @@ export function plainSlot(firstPage: number, cell: number): Slot {
     span: 1,
   };
 }
+
+export type OptionalSlot = Pick<Slot, 'span'> & Record<'page' | 'row' | 'column', number | null>;
+
+/** Stickers that have no slot go 12 to a page, after the last page that has any. */
+export function withSlots<S extends OptionalSlot>(stickers: readonly S[]): (S & Slot)[] {
+  const firstFreePage = 1 + Math.max(0, ...stickers.map(({ page }) => page ?? 0));
+  let cell = 0;
+  return stickers.map((sticker) => {
+    const { page, row, column } = sticker;
+    return page === null || row === null || column === null
+      ? { ...sticker, ...plainSlot(firstFreePage, cell++) }
+      : { ...sticker, page, row, column };
+  });
+}

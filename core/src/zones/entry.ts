@@ -36,7 +36,9 @@ export function entryOf(place: Place): ZoneEntry {
   // A key that comes up twice keeps its last, and highest, weight.
   const keys = new Map<string, number>([
     ...lastWords.map((last) => [soundKey(last), weight - LAST_WORDS_PENALTY] as const),
-    ...[...inBrackets, ...otherNames].map((o) => [nameKey(o), weight - OTHER_NAME_PENALTY] as const),
+    ...[...inBrackets, ...otherNames].map(
+      (o) => [nameKey(o), weight - OTHER_NAME_PENALTY] as const,
+    ),
     [soundKey(words), weight],
   ]);
   keys.delete('');

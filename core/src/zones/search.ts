@@ -79,7 +79,10 @@ const isMisspelt = ({ score }: Hit): boolean => score < POINTS.misspelt / 2;
 
 function centresOf(cities: Hit[]): Hit[] {
   return cities
-    .filter(({ zone }) => !zone.approximate && !CENTRE.test(tellingWords(placeName(zone.label)).join(' ')))
+    .filter(
+      ({ zone }) =>
+        !zone.approximate && !CENTRE.test(tellingWords(placeName(zone.label)).join(' ')),
+    )
     .map(({ zone, score }) => ({ zone: centreOf(zone), score: score + POINTS.centre }));
 }
 

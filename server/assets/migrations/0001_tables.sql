@@ -66,7 +66,15 @@ CREATE TABLE "blocks" (
 CREATE TABLE "catalogs" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
-	"provisional" boolean DEFAULT false NOT NULL
+	"provisional" boolean DEFAULT false NOT NULL,
+	"revision" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sections" (
+	"catalog_id" text NOT NULL,
+	"code" text NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "sections_catalog_id_code_pk" PRIMARY KEY("catalog_id","code")
 );
 --> statement-breakpoint
 CREATE TABLE "stickers" (
@@ -80,7 +88,14 @@ CREATE TABLE "stickers" (
 	"section_code" text DEFAULT '' NOT NULL,
 	"foil" boolean DEFAULT false NOT NULL,
 	"retired" boolean DEFAULT false NOT NULL,
-	CONSTRAINT "stickers_catalogId_position_unique" UNIQUE("catalog_id","position")
+	"page" integer,
+	"page_row" integer,
+	"page_column" integer,
+	"span" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "stickers_catalogId_position_unique" UNIQUE("catalog_id","position"),
+	CONSTRAINT "sticker_has_a_number" CHECK (btrim("stickers"."number") <> ''),
+	CONSTRAINT "slot_is_whole" CHECK (num_nulls("stickers"."page", "stickers"."page_row", "stickers"."page_column") in (0, 3)),
+	CONSTRAINT "slot_counts_from_one" CHECK (least("stickers"."page", "stickers"."page_row", "stickers"."page_column", "stickers"."span") >= 1)
 );
 --> statement-breakpoint
 CREATE TABLE "user_albums" (
@@ -153,11 +168,24 @@ CREATE TABLE "scan_usage" (
 	CONSTRAINT "scan_usage_user_id_month_pk" PRIMARY KEY("user_id","month")
 );
 --> statement-breakpoint
+CREATE TABLE "zone_names" (
+	"key" text COLLATE "C" NOT NULL,
+	"zone_id" text NOT NULL,
+	"weight" smallint NOT NULL,
+	CONSTRAINT "zone_names_key_zone_id_pk" PRIMARY KEY("key","zone_id")
+);
+--> statement-breakpoint
+CREATE TABLE "zone_sources" (
+	"file" text PRIMARY KEY NOT NULL,
+	"digest" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "zones" (
 	"id" text PRIMARY KEY NOT NULL,
 	"label" text NOT NULL,
 	"lat" double precision NOT NULL,
-	"lng" double precision NOT NULL
+	"lng" double precision NOT NULL,
+	"approximate" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -195,6 +223,7 @@ ALTER TABLE "users" ADD CONSTRAINT "users_zone_id_zones_id_fk" FOREIGN KEY ("zon
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sections" ADD CONSTRAINT "sections_catalog_id_catalogs_id_fk" FOREIGN KEY ("catalog_id") REFERENCES "public"."catalogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stickers" ADD CONSTRAINT "stickers_catalog_id_catalogs_id_fk" FOREIGN KEY ("catalog_id") REFERENCES "public"."catalogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_albums" ADD CONSTRAINT "user_albums_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_albums" ADD CONSTRAINT "user_albums_catalog_id_catalogs_id_fk" FOREIGN KEY ("catalog_id") REFERENCES "public"."catalogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -209,6 +238,7 @@ CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> 
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_zone_id_index" ON "users" USING btree ("zone_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "stickers_number_is_unique" ON "stickers" USING btree ("catalog_id",regexp_replace(upper(translate("number", ' -', '')), '(^|[^0-9])0+(?=[1-9])', '\1', 'g'));--> statement-breakpoint
 CREATE UNIQUE INDEX "one_kept_album" ON "user_albums" USING btree ("user_id") WHERE "user_albums"."kept";--> statement-breakpoint
 CREATE INDEX "edit_answers_created_at_index" ON "edit_answers" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint

@@ -12,10 +12,11 @@ import { createDatabase, startCluster, type Cluster } from './postgres-cluster';
 const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 const CACHE = join(ROOT, '.cache', 'test-templates');
 const INPUTS = [
-  'server/assets/migrations',
+  'server/assets',
   'server/src/features/zones',
   'server/src/features/catalogs',
   'core/src/catalogs',
+  'core/src/zones',
 ];
 
 export const POSTGRES_TEMPLATE = 'prepared';

@@ -51,7 +51,10 @@ async function readFacts(): Promise<Map<string, Geoname[]>> {
 }
 
 /** The packages share no id, so rows join on country and unaccented name within 10 km. */
-function placeOf(city: City, facts: Map<string, Geoname[]>): Omit<Place, 'label'> & { name: string } {
+function placeOf(
+  city: City,
+  facts: Map<string, Geoname[]>,
+): Omit<Place, 'label'> & { name: string } {
   const point = { lat: Number(city.lat), lng: Number(city.lng) };
   const [fact] = (facts.get(city.country + fold(city.name)) ?? [])
     .filter((candidate) => distanceKm(point, candidate) <= SAME_PLACE_KM)
