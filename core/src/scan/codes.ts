@@ -1,7 +1,7 @@
 import { boxFrom, union, type Box } from './geometry';
 import type { Lexicon, Prefix } from './lexicon';
 import { bestWord, type Guess } from './likelihood';
-import { fold, follows, liesUnder, type TextLine } from './photo-text';
+import { printKey, follows, liesUnder, type TextLine } from './photo-text';
 import { SURE } from './reading';
 import { WORTH_SHOWING, type Clue } from './sighting';
 
@@ -16,7 +16,7 @@ export function tailOf(line: TextLine): TextLine | undefined {
 
 /** The code that a line spells from end to end, however doubtfully. */
 export function codeOf(line: TextLine, lexicon: Lexicon): Clue | undefined {
-  const { length } = fold(line.text);
+  const { length } = printKey(line.text);
   if (length < 2 || length > lexicon.longestCode + 2) return undefined;
   const guess = bestWord(line, lexicon.codes);
   return guess && { sticker: guess.value, confidence: guess.confidence, box: line.box };
@@ -24,7 +24,7 @@ export function codeOf(line: TextLine, lexicon: Lexicon): Clue | undefined {
 
 /** The letters of a code, when a line holds them alone. */
 export function prefixOf(line: TextLine, lexicon: Lexicon): Guess<Prefix> | undefined {
-  if (fold(line.text).length > lexicon.longestCode) return undefined;
+  if (printKey(line.text).length > lexicon.longestCode) return undefined;
   const guess = bestWord(line, lexicon.prefixes);
   return guess && guess.confidence >= SURE ? guess : undefined;
 }
@@ -53,7 +53,7 @@ export function findCodes(lines: TextLine[], lexicon: Lexicon): CodeClues {
       const number = prefix && bestWord(next, prefix.value.numbers);
       return number && { sticker: number.value, confidence: number.confidence, box };
     };
-    const others = prefix ? lines.filter((next) => fold(next.text).length <= 3) : [];
+    const others = prefix ? lines.filter((next) => printKey(next.text).length <= 3) : [];
     const label = surest(
       others.filter((next) => liesUnder(line.box, next.box)).map((n) => numbered(n, line.box)),
     );

@@ -1,7 +1,7 @@
 import type { Catalog, Sticker } from '../catalogs/catalog';
 import { numberKey } from '../catalogs/sticker-number';
 import { spell, type Word } from './likelihood';
-import { fold } from './photo-text';
+import { printKey } from './photo-text';
 
 export interface Name {
   key: string;
@@ -31,20 +31,20 @@ const MOST_NAMESAKES = 3;
 
 function namesOf({ stickers, sections }: Catalog): Name[] {
   const uses = new Map<string, number>();
-  for (const key of stickers.map((sticker) => fold(sticker.playerName))) {
+  for (const key of stickers.map((sticker) => printKey(sticker.playerName))) {
     uses.set(key, (uses.get(key) ?? 0) + 1);
   }
   // Shirts, crests and headings print a team's name too.
   const teams = new Set(
-    [...sections.flatMap((s) => [s.name, s.code]), ...stickers.map((s) => s.team)].map(fold),
+    [...sections.flatMap((s) => [s.name, s.code]), ...stickers.map((s) => s.team)].map(printKey),
   );
   return stickers.flatMap((sticker) => {
-    const key = fold(sticker.playerName);
+    const key = printKey(sticker.playerName);
     if (key.length < 3 || teams.has(key) || (uses.get(key) ?? 0) > MOST_NAMESAKES) return [];
     // Checklists and print disagree on which comes first, the family name or the given one.
     const words = sticker.playerName.trim().split(/\s+/);
     const orders = [words, [...words.slice(1), words[0]], [words.at(-1), ...words.slice(0, -1)]];
-    return [...new Set(orders.map((order) => fold(order.join(''))))].map((key) => ({
+    return [...new Set(orders.map((order) => printKey(order.join(''))))].map((key) => ({
       key,
       sticker,
     }));
@@ -57,7 +57,7 @@ function build(catalog: Catalog): Lexicon {
   const plainNumbers = new Map<string, Sticker>();
   let longestCode = 0;
   for (const sticker of catalog.stickers) {
-    const key = fold(numberKey(sticker.number));
+    const key = printKey(numberKey(sticker.number));
     if (/^\d+$/.test(key)) plainNumbers.set(key, sticker);
     if (!/[A-Z]/.test(key)) continue;
     codes.push({ spelling: spell(key), value: sticker });

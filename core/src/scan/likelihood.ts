@@ -1,4 +1,4 @@
-import { ALPHABET, fold, type Odds, type TextLine } from './photo-text';
+import { ALPHABET, printKey, type Odds, type TextLine } from './photo-text';
 
 const SIZE = ALPHABET.length;
 const GAP = 0;
@@ -31,7 +31,7 @@ export function spell(word: string): Spelling {
 
 /** The odds of a reader that is certain of its text. */
 export function oddsOfText(text: string): Odds {
-  const steps = spell(fold(text));
+  const steps = spell(printKey(text));
   const odds = new Float32Array(steps.length * SIZE);
   steps.forEach((character, step) => (odds[step * SIZE + character] = 1));
   return odds;

@@ -2,7 +2,7 @@ import { distance as editDistance } from 'fastest-levenshtein';
 import type { Sticker } from '../catalogs/catalog';
 import { contains, union } from './geometry';
 import type { Lexicon } from './lexicon';
-import { fold, follows, liesUnder, type TextLine } from './photo-text';
+import { printKey, follows, liesUnder, type TextLine } from './photo-text';
 import { SURE } from './reading';
 import { DOUBTFUL, type Clue } from './sighting';
 
@@ -20,7 +20,7 @@ function confidenceOf(length: number, edits: number, lead: number): number {
 
 /** The stickers whose name is nearest to a line: several when they are equally near. */
 export function namesIn(line: TextLine, lexicon: Lexicon): Clue[] {
-  const text = fold(line.text);
+  const text = printKey(line.text);
   if (text.replace(/\d/g, '').length < 3) return [];
   const nearest = new Map<Sticker, { edits: number; length: number }>();
   for (const { key, sticker } of lexicon.names) {
@@ -44,7 +44,7 @@ export function namesIn(line: TextLine, lexicon: Lexicon): Clue[] {
 
 /** Names on one line, or broken over two. A whole name wins over a shorter one inside it. */
 export function findNames(lines: TextLine[], lexicon: Lexicon): Clue[] {
-  const words = lines.filter((line) => /^[A-Z]{2,}$/.test(fold(line.text)));
+  const words = lines.filter((line) => /^[A-Z]{2,}$/.test(printKey(line.text)));
   const joined = words.flatMap((line) =>
     words
       .filter((next) => follows(line.box, next.box) || liesUnder(line.box, next.box))

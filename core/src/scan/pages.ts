@@ -1,7 +1,7 @@
 import type { Sticker } from '../catalogs/catalog';
 import { boxOf, type Box, type Quad } from './geometry';
 import { agreeing, fitGrid, inSlot, type Anchor, type Grid } from './page-grid';
-import { fold } from './photo-text';
+import { printKey } from './photo-text';
 import { SURE } from './reading';
 import type { Clue } from './sighting';
 
@@ -25,7 +25,7 @@ function labelAnchor({ sticker, box }: Clue): Anchor {
 }
 
 function nameAnchor({ sticker, box }: Clue): Anchor {
-  const pitch = (23 * box.width) / (fold(sticker.playerName).length + 1.5);
+  const pitch = (23 * box.width) / (printKey(sticker.playerName).length + 1.5);
   return { sticker, box, at: inSlot(sticker, 0.47, NAME_DOWN), pitch };
 }
 

@@ -1,3 +1,4 @@
+import { fold } from '../text/fold';
 import { offsetFrom, type Box } from './geometry';
 
 /** The characters that matching tells apart. The first stands for a gap, a space or punctuation. */
@@ -28,9 +29,8 @@ export interface PhotoText {
 const UNACCENTED: Record<string, string> = { Ø: 'O', Đ: 'D', Ð: 'D', Ł: 'L', Æ: 'AE', Þ: 'TH' };
 
 /** Capitals and digits alone, without accents, so that print and checklist compare. */
-export function fold(text: string): string {
-  return text
-    .normalize('NFKD')
+export function printKey(text: string): string {
+  return fold(text)
     .toUpperCase()
     .replace(/[^0-9A-Z]/g, (character) => UNACCENTED[character] ?? '');
 }

@@ -1,7 +1,7 @@
 import { numberKey } from '../catalogs/sticker-number';
 import { distance, type Box } from './geometry';
 import type { Lexicon } from './lexicon';
-import { fold, follows, type TextLine } from './photo-text';
+import { printKey, follows, type TextLine } from './photo-text';
 import { DOUBTFUL, type Clue } from './sighting';
 
 /** How far a back's other print lies from its number, in heights of the number. */
@@ -15,7 +15,7 @@ const SAME_UPSIDE_DOWN = /^[0689]+$/;
 export function printAround(box: Box, lines: TextLine[], reach: number = REACH): TextLine[] {
   return lines.filter(
     (line) =>
-      /[A-Z]{4}/.test(fold(line.text)) &&
+      /[A-Z]{4}/.test(printKey(line.text)) &&
       distance(box, line.box) > box.height / 2 &&
       distance(box, line.box) < reach * box.height,
   );

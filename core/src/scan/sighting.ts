@@ -1,6 +1,6 @@
 import type { Sticker } from '../catalogs/catalog';
 import { boxFrom, cornersOf, type Box, type Quad } from './geometry';
-import { fold } from './photo-text';
+import { printKey } from './photo-text';
 import type { Copy } from './reading';
 
 /** A piece of print that names a sticker. It may be on the sticker, or on its empty slot. */
@@ -25,7 +25,7 @@ export const STICKER_SHAPE = 65 / 49;
 /** Where print usually lies on a sticker, as shares of its width and height. */
 const CODE_AT = { x: 0.8, y: 0.08 };
 const NUMBER_AT = { x: 0.5, y: 0.25 };
-const NAME_AT = { x: 0.46, y: 0.82 };
+const NAME_AT = { x: 0.45, y: 0.82 };
 
 function around(clue: Clue, shortSide: number, at: { x: number; y: number }): Quad {
   const longSide = shortSide * STICKER_SHAPE;
@@ -35,7 +35,7 @@ function around(clue: Clue, shortSide: number, at: { x: number; y: number }): Qu
 
 export function looseBack(clue: Clue): Sighting {
   const { width, height } = clue.box;
-  const characters = fold(clue.sticker.number).length;
+  const characters = printKey(clue.sticker.number).length;
   const corners = /^\d+$/.test(clue.sticker.number)
     ? around(clue, 4.5 * height, NUMBER_AT)
     : around(clue, (26 * width) / (characters + 1), CODE_AT);
@@ -44,7 +44,7 @@ export function looseBack(clue: Clue): Sighting {
 
 export function looseFront(clue: Clue): Sighting {
   const { width } = clue.box;
-  const characters = fold(clue.sticker.playerName).length;
-  const corners = around(clue, Math.max(1.25 * width, (21 * width) / (characters + 1.5)), NAME_AT);
+  const characters = printKey(clue.sticker.playerName).length;
+  const corners = around(clue, Math.max(1.25 * width, (28 * width) / (characters + 1.5)), NAME_AT);
   return { ...clue, corners, face: 'front', placement: 'loose' };
 }

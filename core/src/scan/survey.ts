@@ -4,7 +4,7 @@ import { boxFrom, boxOf, contains, distance, offsetFrom, type Box } from './geom
 import type { Lexicon } from './lexicon';
 import { findNames } from './names';
 import { inAlbumOrder, placeSlots, type PlacedSlot } from './pages';
-import { fold, liesUnder, type PhotoText } from './photo-text';
+import { printKey, liesUnder, type PhotoText } from './photo-text';
 import { findPlainNumbers, printAround } from './plain-numbers';
 import { SURE } from './reading';
 import { DOUBTFUL, looseBack, looseFront, type Clue, type Sighting } from './sighting';
@@ -79,7 +79,8 @@ export function survey(photo: PhotoText, lexicon: Lexicon): Survey {
   const labels = [...found.labels, ...numbers.filter(isLabel)];
   const isCrowned = (name: Clue): boolean =>
     found.prefixes.some(
-      ({ letters, box }) => fold(name.sticker.number).startsWith(letters) && crowns(box, name.box),
+      ({ letters, box }) =>
+        printKey(name.sticker.number).startsWith(letters) && crowns(box, name.box),
     ) && !showsPicture(photo, name, boxOf(looseFront(name).corners), true);
   const empty = new Set(
     [...labels.filter((label) => label.confidence >= SURE), ...names.filter(isCrowned)].map(
@@ -95,7 +96,7 @@ export function survey(photo: PhotoText, lexicon: Lexicon): Survey {
   for (const slot of slots.filter(({ sticker }) => !empty.has(sticker))) {
     const letters = found.prefixes.some(
       ({ letters, box }) =>
-        fold(slot.sticker.number).startsWith(letters) && contains(slot.box, box),
+        printKey(slot.sticker.number).startsWith(letters) && contains(slot.box, box),
     );
     const verdict = letters ? 'empty' : judgeSlot(photo, slot, names);
     if (verdict === 'empty') empty.add(slot.sticker);

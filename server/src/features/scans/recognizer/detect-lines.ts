@@ -6,7 +6,8 @@ import {
   type Point,
 } from '@sticker-trade/core/scan/geometry';
 import type { Models } from './models';
-import { levelsOf, planesOf, resize, type Pixels } from './pixels';
+import { resize, type Pixels } from '../../../platform/pixels';
+import { levelsOf, planesOf } from './levels';
 
 /** The detector's sides must be multiples of this. */
 const TILE = 32;

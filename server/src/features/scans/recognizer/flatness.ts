@@ -1,5 +1,6 @@
 import { cornersOf, type Box } from '@sticker-trade/core/scan/geometry';
-import { levelsOf, warp, type Pixels } from './pixels';
+import { warp, type Pixels } from '../../../platform/pixels';
+import { levelsOf } from './levels';
 
 const SIDE = 20;
 /** Colours nearer than this share of the brightest level count as one. */

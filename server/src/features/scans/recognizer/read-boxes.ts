@@ -2,7 +2,7 @@ import { codeOf, prefixOf, tailOf } from '@sticker-trade/core/scan/codes';
 import { boxFrom, distance, turned, type Box } from '@sticker-trade/core/scan/geometry';
 import type { Lexicon } from '@sticker-trade/core/scan/lexicon';
 import { namesIn } from '@sticker-trade/core/scan/names';
-import { fold } from '@sticker-trade/core/scan/photo-text';
+import { printKey } from '@sticker-trade/core/scan/photo-text';
 import { SURE } from '@sticker-trade/core/scan/reading';
 import type { LineReader, ReadLine } from './read-line';
 
@@ -13,7 +13,7 @@ const LONGEST = 17;
 const STUBBY = 1.7;
 
 function isGuide(line: ReadLine): boolean {
-  return line.confidence >= LEGIBLE && fold(line.text).length >= 3;
+  return line.confidence >= LEGIBLE && printKey(line.text).length >= 3;
 }
 
 /** The ways in which a box may read, the way of the nearest legible line first. */
@@ -48,7 +48,7 @@ async function readUpright(
     const line = await read(way);
     const next = { line, worth: worth(line, lexicon) };
     if (!best || next.worth > best.worth) best = next;
-    const isLong = fold(line.text).length > lexicon.longestCode + 2;
+    const isLong = printKey(line.text).length > lexicon.longestCode + 2;
     if (next.worth > 1 + SURE || line.confidence >= (isLong ? LEGIBLE : 0.97)) break;
   }
   return best?.line;
@@ -70,7 +70,7 @@ async function lookAgain(read: LineReader, line: ReadLine): Promise<ReadLine> {
 async function seekNumber(read: LineReader, letters: Box): Promise<ReadLine[]> {
   const { width, height } = letters;
   const under = await read(boxFrom(letters, 0, 0.98 * height, 0.85 * width, height));
-  if (under.confidence >= SURE && /^\d+$/.test(fold(under.text))) return [under];
+  if (under.confidence >= SURE && /^\d+$/.test(printKey(under.text))) return [under];
   const whole = await read(boxFrom(letters, 0.55 * height, 0, width + 1.1 * height, height));
   return [await lookAgain(read, whole)];
 }

@@ -1,7 +1,8 @@
 import { clamp, cornersOf, type Box } from '@sticker-trade/core/scan/geometry';
-import { ALPHABET, fold, type TextLine } from '@sticker-trade/core/scan/photo-text';
+import { ALPHABET, printKey, type TextLine } from '@sticker-trade/core/scan/photo-text';
 import type { Models } from './models';
-import { levelsOf, planesOf, warp, type Pixels } from './pixels';
+import { warp, type Pixels } from '../../../platform/pixels';
+import { levelsOf, planesOf } from './levels';
 
 export type ReadLine = Required<TextLine>;
 
@@ -21,7 +22,7 @@ const NEGLIGIBLE = 1e-5;
 
 /** A character's place in the matcher's alphabet: marks count as gaps, other scripts as nothing. */
 function placeOf(character: string): number {
-  const folded = fold(character);
+  const folded = printKey(character);
   if (folded.length === 1) return ALPHABET.indexOf(folded);
   return /[\p{L}\p{N}]/u.test(character) ? -1 : 0;
 }

@@ -7,9 +7,10 @@ import { survey, type Survey } from '@sticker-trade/core/scan/survey';
 import { detectLines } from './detect-lines';
 import { flatnessOf } from './flatness';
 import { loadModels } from './models';
-import { decode } from './pixels';
+import { decode } from '../../../platform/pixels';
 import { LEGIBLE, readBoxes } from './read-boxes';
 import { createLineReader, type ReadLine } from './read-line';
+import { snapOutline } from './snap-outline';
 
 export type PhotoReader = (image: Uint8Array, catalog: Catalog) => Promise<Reading>;
 
@@ -61,6 +62,10 @@ export async function createPhotoReader(): Promise<PhotoReader> {
     }
     // Blurred print that is large looks sharper from afar.
     if (!isSure(found)) found = await search(0.6 * firstSide);
-    return readingOf(found, photo, catalog);
+    const sightings = found.sightings.map((seen) => ({
+      ...seen,
+      corners: snapOutline(photo, seen),
+    }));
+    return readingOf({ ...found, sightings }, photo, catalog);
   };
 }
