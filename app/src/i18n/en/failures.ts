@@ -29,10 +29,18 @@ export const failures = {
   // Chats and offers
 
   // Photos and scans
+  'scan-closed': 'That scan has ended. Start a new one.',
+  'image-unsupported': "That file isn't a JPEG, PNG or WebP photo.",
+  'image-damaged': 'That photo is damaged or incomplete. Take it again.',
+  'scan-failed': "We couldn't read that photo. It didn't use up a scan.",
+  busy: "The scanner is busy. Try again in a moment; it didn't use up a scan.",
 
   // Lists
 
   // Marketplace
+  'no-spare-to-sell': 'You can only sell a sticker that you have a spare of.',
+  'already-listed': 'You already have that sticker for sale.',
+  'listing-closed': "That listing isn't active any more.",
 
   // Billing and alerts
 

@@ -31,10 +31,18 @@ export const failures: Translation<typeof english> = {
   // Chats and offers
 
   // Photos and scans
+  'scan-closed': 'Ese escaneo ya terminó. Empieza uno nuevo.',
+  'image-unsupported': 'Ese archivo no es una foto JPEG, PNG o WebP.',
+  'image-damaged': 'Esa foto está dañada o incompleta. Tómala de nuevo.',
+  'scan-failed': 'No pudimos leer esa foto. No se te descontó ningún escaneo.',
+  busy: 'El escáner está ocupado. Intenta en un momento; no se te descontó ningún escaneo.',
 
   // Lists
 
   // Marketplace
+  'no-spare-to-sell': 'Solo puedes vender una estampa que tengas repetida.',
+  'already-listed': 'Ya tienes esa estampa a la venta.',
+  'listing-closed': 'Ese anuncio ya no está activo.',
 
   // Billing and alerts
 
