@@ -5,6 +5,8 @@ export interface Storage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
+  setItems: (items: [key: string, value: string][]) => Promise<void>;
+  removeItems: (keys: string[]) => Promise<void>;
   /** Every key that starts with the prefix, with its value. */
   entries: (prefix?: string) => Promise<[string, string][]>;
   clear: (prefix?: string) => Promise<void>;
@@ -18,6 +20,14 @@ function storageUnder(root: string): Storage {
     getItem: (key) => AsyncStorage.getItem(root + key),
     setItem: (key, value) => AsyncStorage.setItem(root + key, value),
     removeItem: (key) => AsyncStorage.removeItem(root + key),
+    // The library refuses an empty list on phones.
+    setItems: async (items) => {
+      if (items.length > 0)
+        await AsyncStorage.multiSet(items.map(([key, value]) => [root + key, value]));
+    },
+    removeItems: async (keys) => {
+      if (keys.length > 0) await AsyncStorage.multiRemove(keys.map((key) => root + key));
+    },
     entries: async (prefix = '') =>
       (await AsyncStorage.multiGet(await storedKeys(prefix))).flatMap<[string, string]>(
         ([key, value]) => (value === null ? [] : [[key.slice(root.length), value]]),
