@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { authenticate } from './features/accounts/authenticate';
 import { accountRoutes } from './features/accounts/routes';
+import { billingRoutes } from './features/billing/routes';
 import { inventoryRoutes } from './features/inventory/routes';
 import { catalogRoutes } from './features/catalogs/routes';
 import { zoneRoutes } from './features/zones/routes';
@@ -20,6 +21,7 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   api.route('/', zoneRoutes);
   api.route('/', catalogRoutes);
   api.route('/', inventoryRoutes);
+  api.route('/', billingRoutes);
   return withReference(api);
 }
 

@@ -1,4 +1,5 @@
 import { sweepExpiredCodes } from './features/accounts/sweep';
+import { confirmStoreCustomers } from './features/billing/revenuecat-billing';
 import { sweepEditAnswers } from './features/inventory/edit-answers';
 import type { Context } from './platform/context';
 import type { Handler } from './platform/jobs/outbox';
@@ -6,5 +7,5 @@ import { sweepExpiredRows } from './platform/sweep';
 
 /** Every kind of background work. */
 export function createHandlers(context: Context): Handler[] {
-  return [sweepExpiredRows, sweepEditAnswers, sweepExpiredCodes];
+  return [sweepExpiredRows, sweepEditAnswers, sweepExpiredCodes, confirmStoreCustomers];
 }

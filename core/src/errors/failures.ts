@@ -64,6 +64,8 @@ export const FAILURES = {
   'listing-closed': kind()(409),
 
   // Billing and alerts
+  'purchase-unavailable': kind()(403),
+  'push-refused': kind()(400),
 
   // Safety
 } as const;

@@ -34,6 +34,7 @@ export const RATE_LIMITS = {
   uploads: { max: 30, windowMs: MINUTE },
   scans: { max: 300, windowMs: HOUR },
   newChats: { max: 30, windowMs: DAY },
+  storeChecks: { max: 30, windowMs: HOUR },
   zoneChanges: { max: 10, windowMs: DAY },
 } as const;
 export type RateLimit = keyof typeof RATE_LIMITS;

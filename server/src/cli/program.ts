@@ -2,6 +2,7 @@ import { Command, CommanderError } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { faultCode } from '../platform/log';
 import { Exit, type Cli } from './cli';
+import { addProCommands } from './pro';
 import { addServeCommands } from './serve';
 import { addSqlCommand } from './sql';
 
@@ -13,6 +14,7 @@ function createProgram(cli: Cli): Command {
     .configureOutput({ writeOut: cli.write, writeErr: cli.writeError });
   addServeCommands(program, cli, runCommand);
   addSqlCommand(program, cli);
+  addProCommands(program, cli);
   return program;
 }
 

@@ -24,6 +24,13 @@ const port = v.pipe(
   v.transform(Number),
 );
 
+const flag = v.pipe(
+  v.optional(v.string(), 'false'),
+  v.toLowerCase(),
+  v.picklist(['true', '1', 'false', '0'], 'must be true or false'),
+  v.transform((value) => value === 'true' || value === '1'),
+);
+
 const environmentSchema = v.object({
   PORT: v.optional(port, '3000'),
   HOST: text,
@@ -46,6 +53,18 @@ const environmentSchema = v.object({
   // Phone apps
 
   // Billing and push
+  EVERYONE_PRO: flag,
+  PRO_INSTRUCTIONS: text,
+  REVENUECAT_SECRET_KEY: text,
+  REVENUECAT_WEBHOOK_AUTH: text,
+  REVENUECAT_IOS_KEY: text,
+  REVENUECAT_ANDROID_KEY: text,
+  REVENUECAT_ENTITLEMENT: v.optional(v.string(), 'pro'),
+  REVENUECAT_ALLOW_SANDBOX: flag,
+  REVENUECAT_URL: v.pipe(url('https', 'http'), v.transform((value) => value ?? 'https://api.revenuecat.com')),
+  EXPO_ACCESS_TOKEN: text,
+  EXPO_PUSH_URL: v.pipe(url('https', 'http'), v.transform((value) => value ?? 'https://exp.host')),
+  WEB_PUSH_ORIGINS: text,
 
   // Safety
 
@@ -73,7 +92,10 @@ export function readSettings(
     const [issue] = result.issues;
     throw new OperatorError(`The setting ${v.getDotPath(issue) ?? ''} ${issue.message}.`);
   }
-  const { PUBLIC_URL } = result.output;
+  const { PUBLIC_URL, REVENUECAT_SECRET_KEY, REVENUECAT_WEBHOOK_AUTH } = result.output;
+  if (REVENUECAT_SECRET_KEY && !REVENUECAT_WEBHOOK_AUTH) {
+    throw new OperatorError('With REVENUECAT_SECRET_KEY set, REVENUECAT_WEBHOOK_AUTH is needed to hear of refunds.');
+  }
   if (PUBLIC_URL === undefined) return { ...result.output, mode: 'local', lan, demo };
 
   const { origin, pathname } = new URL(PUBLIC_URL);

@@ -1,19 +1,10 @@
 import { after, DAY } from '@sticker-trade/core/limits/durations';
-import { entitlements } from '../features/billing/schema';
+import { setProUntil } from '../features/billing/periods';
 import type { TestServer } from './test-server';
 
-/** Gives PRO, as the operator can. Advance the clock past it to let it lapse. */
-export async function makePro(
-  server: TestServer,
-  { id }: { id: string },
-  days = 30,
-): Promise<void> {
-  const period = {
-    startedAt: server.clock.now(),
-    expiresAt: after(server.clock.now(), days * DAY),
-  };
-  await server.context.db
-    .insert(entitlements)
-    .values({ userId: id, source: 'operator', ...period })
-    .onConflictDoUpdate({ target: [entitlements.userId, entitlements.source], set: period });
+/** Gives PRO, as the operator can. Advance the clock past it, or give 0 days, to let it lapse. */
+export function makePro(server: TestServer, { id }: { id: string }, days = 30): Promise<void> {
+  return server.transact((scope) =>
+    setProUntil(scope, { userId: id, source: 'operator', until: after(scope.now, days * DAY) }),
+  );
 }
