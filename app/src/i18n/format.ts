@@ -16,6 +16,10 @@ export function formatNumber(value: number, decimals = 0): string {
   });
 }
 
+export function formatMoney(amount: number, currency: string): string {
+  return amount.toLocaleString(locale(), { style: 'currency', currency });
+}
+
 /** In the device's time zone; by default like "Jun 11, 2026". */
 export function formatDate(
   at: Instant,

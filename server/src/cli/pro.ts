@@ -21,7 +21,10 @@ function endOfDay(day: string, now: Date): Date {
 
 async function setGrant(scope: Scope, person: string, until: Date): Promise<string> {
   const name = person.trim().toLowerCase();
-  const [user] = await scope.db.select().from(users).where(or(eq(users.email, name), eq(users.id, name)));
+  const [user] = await scope.db
+    .select()
+    .from(users)
+    .where(or(eq(users.email, name), eq(users.id, name)));
   if (!user || user.deletedAt) throw new OperatorError(`Nobody has signed in as ${name}.`);
   await lockUsers(scope, [user.id]);
   await setProUntil(scope, { userId: user.id, source: 'operator', until });
@@ -41,7 +44,9 @@ export function addProCommands(program: Command, cli: Cli): void {
     .description('Make someone PRO until the end of a day, replacing an earlier grant')
     .argument('<person>', 'their email address or id')
     .requiredOption('--until <day>', 'the last day, as YYYY-MM-DD in UTC')
-    .action((person: string, { until }: { until: string }) => run(person, (now) => endOfDay(until, now)));
+    .action((person: string, { until }: { until: string }) =>
+      run(person, (now) => endOfDay(until, now)),
+    );
   pro
     .command('revoke')
     .description('End a grant now. What the person bought stays')

@@ -61,9 +61,15 @@ const environmentSchema = v.object({
   REVENUECAT_ANDROID_KEY: text,
   REVENUECAT_ENTITLEMENT: v.optional(v.string(), 'pro'),
   REVENUECAT_ALLOW_SANDBOX: flag,
-  REVENUECAT_URL: v.pipe(url('https', 'http'), v.transform((value) => value ?? 'https://api.revenuecat.com')),
+  REVENUECAT_URL: v.pipe(
+    url('https', 'http'),
+    v.transform((value) => value ?? 'https://api.revenuecat.com'),
+  ),
   EXPO_ACCESS_TOKEN: text,
-  EXPO_PUSH_URL: v.pipe(url('https', 'http'), v.transform((value) => value ?? 'https://exp.host')),
+  EXPO_PUSH_URL: v.pipe(
+    url('https', 'http'),
+    v.transform((value) => value ?? 'https://exp.host'),
+  ),
   WEB_PUSH_ORIGINS: text,
 
   // Safety
@@ -94,7 +100,9 @@ export function readSettings(
   }
   const { PUBLIC_URL, REVENUECAT_SECRET_KEY, REVENUECAT_WEBHOOK_AUTH } = result.output;
   if (REVENUECAT_SECRET_KEY && !REVENUECAT_WEBHOOK_AUTH) {
-    throw new OperatorError('With REVENUECAT_SECRET_KEY set, REVENUECAT_WEBHOOK_AUTH is needed to hear of refunds.');
+    throw new OperatorError(
+      'With REVENUECAT_SECRET_KEY set, REVENUECAT_WEBHOOK_AUTH is needed to hear of refunds.',
+    );
   }
   if (PUBLIC_URL === undefined) return { ...result.output, mode: 'local', lan, demo };
 

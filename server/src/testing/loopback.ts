@@ -10,7 +10,12 @@ export interface Loopback {
 
 /** Serves a stand-in for an outside service on a free port of this machine. */
 export async function serveOnLoopback(app: Hono): Promise<Loopback> {
-  const server = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0, overrideGlobalObjects: false });
+  const server = serve({
+    fetch: app.fetch,
+    hostname: '127.0.0.1',
+    port: 0,
+    overrideGlobalObjects: false,
+  });
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,

@@ -30,7 +30,12 @@ const NEVER = {
 };
 
 function subscriberOf(purchase: Subscription | undefined): object {
-  const empty = { entitlements: {}, subscriptions: {}, non_subscriptions: {}, management_url: null };
+  const empty = {
+    entitlements: {},
+    subscriptions: {},
+    non_subscriptions: {},
+    management_url: null,
+  };
   if (!purchase) return empty;
   const { entitlement = 'pro', is_sandbox = false, ...dates } = purchase;
   const { purchase_date, expires_date, grace_period_expires_date = null } = dates;
@@ -38,7 +43,12 @@ function subscriberOf(purchase: Subscription | undefined): object {
   return {
     ...empty,
     entitlements: {
-      [entitlement]: { product_identifier: 'album_pro', purchase_date, expires_date, grace_period_expires_date },
+      [entitlement]: {
+        product_identifier: 'album_pro',
+        purchase_date,
+        expires_date,
+        grace_period_expires_date,
+      },
     },
     ...(expires_date
       ? {

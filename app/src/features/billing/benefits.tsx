@@ -10,7 +10,9 @@ import { Text } from '@/ui/text';
 /** All that PRO gives, led by what lifts the limit just met. */
 export function Benefits({ first }: { first?: PlanLimit }): ReactElement {
   const { t } = useTranslation('billing');
-  const names = first ? [first, ...PLAN_LIMIT_NAMES.filter((name) => name !== first)] : PLAN_LIMIT_NAMES;
+  const names = first
+    ? [first, ...PLAN_LIMIT_NAMES.filter((name) => name !== first)]
+    : PLAN_LIMIT_NAMES;
   return (
     <Section title={t('benefitsTitle')}>
       <Card>

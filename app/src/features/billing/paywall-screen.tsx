@@ -26,7 +26,9 @@ function LimitMet({ limit }: { limit?: PlanLimit }): ReactElement {
         <StickerTile number="PRO" copies={1} foil width={64} />
       </Column>
       <Column grow gap="xs">
-        <Text variant="heading">{limit ? t(`limits.${limit}`, PLAN_LIMITS[limit]) : t('pitch')}</Text>
+        <Text variant="heading">
+          {limit ? t(`limits.${limit}`, PLAN_LIMITS[limit]) : t('pitch')}
+        </Text>
         {hasFreeWay && <Text color="quiet">{t(`freeWays.${limit}`)}</Text>}
       </Column>
     </Row>
@@ -75,7 +77,10 @@ export function PaywallScreen(): ReactElement {
     <Screen title={t('title')} footer={footer}>
       <LimitMet limit={limit} />
       {outcome && outcome !== 'pro' && outcome !== 'cancelled' && (
-        <Banner tone={outcome === 'storeFailed' ? 'error' : 'primary'} message={t(`outcome.${outcome}`)} />
+        <Banner
+          tone={outcome === 'storeFailed' ? 'error' : 'primary'}
+          message={t(`outcome.${outcome}`)}
+        />
       )}
       <QueryView query={shop}>
         {({ plans, seller, instructions }) => (
@@ -95,7 +100,10 @@ export function PaywallScreen(): ReactElement {
             )}
             {(instructions !== null || plans.length === 0) && (
               <Banner
-                message={instructions ?? (seller === 'store' ? t('buyOnPhone') : t('askOperator', { email: me.email }))}
+                message={
+                  instructions ??
+                  (seller === 'store' ? t('buyOnPhone') : t('askOperator', { email: me.email }))
+                }
               />
             )}
             <Button

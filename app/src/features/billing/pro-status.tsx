@@ -25,7 +25,11 @@ export function ProStatus(): ReactElement {
         <ListRow icon={Crown} title={t('active.title')} subtitle={term} />
       </RowGroup>
       {managementUrl ? (
-        <Button kind="outline" label={t('active.manage')} onPress={() => void Linking.openURL(managementUrl)} />
+        <Button
+          kind="outline"
+          label={t('active.manage')}
+          onPress={() => void Linking.openURL(managementUrl)}
+        />
       ) : null}
       <Benefits />
     </Screen>

@@ -1,6 +1,11 @@
 import type { Entitlement, PlanList } from '@sticker-trade/core/billing/billing';
 import type { BillingRoutes } from '@sticker-trade/server/features/billing/routes';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { meQuery, useMe } from '@/features/accounts/use-me';
 import { formatMoney } from '@/i18n/format';
 import { apiClient, json } from '@/platform/api';
@@ -23,7 +28,10 @@ export function useShop(): UseQueryResult<Shop> {
     queryFn: async () => {
       const { seller, instructions, plans, storeKeys } = await json(api.billing.plans.$get());
       const store = storeKeys && (await openStore(storeKeys, id));
-      const own = plans.map((plan) => ({ ...plan, priceText: formatMoney(plan.price, plan.currency) }));
+      const own = plans.map((plan) => ({
+        ...plan,
+        priceText: formatMoney(plan.price, plan.currency),
+      }));
       return { seller, instructions, store, plans: store ? await store.plans() : own };
     },
   });
@@ -40,7 +48,8 @@ export function useEntitlement(): UseQueryResult<Entitlement> {
 export type Outcome = 'pro' | 'none' | 'pending' | 'unconfirmed' | 'storeFailed' | 'cancelled';
 
 async function purchase(store: Store | null, planId: string): Promise<Outcome> {
-  const confirm = (): Promise<Entitlement> => json(api.billing.purchase.$post({ json: { planId } }));
+  const confirm = (): Promise<Entitlement> =>
+    json(api.billing.purchase.$post({ json: { planId } }));
   if (!store) return (await confirm()).plan === 'pro' ? 'pro' : 'none';
   const result = await store.purchase(planId).catch(() => 'storeFailed' as const);
   if (result !== 'paid') return result;

@@ -42,12 +42,14 @@ export const billing = {
   renewal: 'Renews until you cancel it in your store account.',
   restore: 'Restore purchases',
   buyOnPhone: 'Subscribe in the phone app with this same account. PRO then works here too.',
-  askOperator: 'PRO is not sold here. Ask whoever runs this server, and give them your email: {{email}}',
+  askOperator:
+    'PRO is not sold here. Ask whoever runs this server, and give them your email: {{email}}',
   outcome: {
     pro: "You're PRO now",
     none: 'There is no active subscription to restore.',
     pending: 'The store is waiting for the payment. PRO starts when it goes through.',
-    unconfirmed: "The store took your payment and we're confirming it. Don't pay again: try Restore purchases in a minute.",
+    unconfirmed:
+      "The store took your payment and we're confirming it. Don't pay again: try Restore purchases in a minute.",
     storeFailed: "The store couldn't finish that. Try again in a moment.",
   },
   active: {

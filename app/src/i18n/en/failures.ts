@@ -43,6 +43,9 @@ export const failures = {
   'listing-closed': "That listing isn't active any more.",
 
   // Billing and alerts
+  'purchase-unavailable': 'PRO is not sold on this server.',
+  'push-refused':
+    "This device can't get push notifications. Alerts still show while the app is open.",
 
   // Safety
 } as const;

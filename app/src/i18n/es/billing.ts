@@ -45,12 +45,14 @@ export const billing: Translation<typeof english> = {
   renewal: 'Se renueva hasta que lo canceles en tu cuenta de la tienda.',
   restore: 'Restaurar compras',
   buyOnPhone: 'Suscríbete en la app del teléfono con esta misma cuenta. PRO también valdrá aquí.',
-  askOperator: 'Aquí no se vende PRO. Pídeselo a quien administra este servidor y dale tu correo: {{email}}',
+  askOperator:
+    'Aquí no se vende PRO. Pídeselo a quien administra este servidor y dale tu correo: {{email}}',
   outcome: {
     pro: 'Ya eres PRO',
     none: 'No hay una suscripción activa que restaurar.',
     pending: 'La tienda espera el pago. PRO empieza en cuanto se complete.',
-    unconfirmed: 'La tienda ya cobró y lo estamos confirmando. No pagues otra vez: usa Restaurar compras en un minuto.',
+    unconfirmed:
+      'La tienda ya cobró y lo estamos confirmando. No pagues otra vez: usa Restaurar compras en un minuto.',
     storeFailed: 'La tienda no pudo terminar. Intenta en un momento.',
   },
   active: {

@@ -45,6 +45,9 @@ export const failures: Translation<typeof english> = {
   'listing-closed': 'Ese anuncio ya no está activo.',
 
   // Billing and alerts
+  'purchase-unavailable': 'En este servidor no se vende PRO.',
+  'push-refused':
+    'Este dispositivo no recibe notificaciones push. Verás las alertas con la app abierta.',
 
   // Safety
 };

@@ -10,7 +10,12 @@ import type { Settings } from '../../platform/settings';
 import { lockUsers } from '../accounts/fragments';
 import type { Billing, Commit } from './billing';
 import { entitlementOf, setProUntil } from './periods';
-import { readCustomer, RENEWAL_LEEWAY_MS, type RevenueCatAccount, type StoreReading } from './revenuecat-client';
+import {
+  readCustomer,
+  RENEWAL_LEEWAY_MS,
+  type RevenueCatAccount,
+  type StoreReading,
+} from './revenuecat-client';
 import { NO_END, storeCustomers } from './schema';
 
 // Access always comes from asking RevenueCat how things stand, never from a webhook or the app. So
@@ -40,7 +45,12 @@ async function record(scope: Scope, userId: string, reading: StoreReading): Prom
   await setProUntil(scope, { userId, source: 'sandbox', until: access?.sandbox ? until : now });
   if (!access?.sandbox) await setProUntil(scope, { userId, source: 'store', until, unbrokenFrom });
 
-  const customer = { readAt, purchasedAt: access?.purchasedAt ?? null, renews: access?.renews ?? false, managementUrl };
+  const customer = {
+    readAt,
+    purchasedAt: access?.purchasedAt ?? null,
+    renews: access?.renews ?? false,
+    managementUrl,
+  };
   await db
     .insert(storeCustomers)
     .values({ userId, ...customer })
@@ -52,12 +62,15 @@ async function record(scope: Scope, userId: string, reading: StoreReading): Prom
   }
 }
 
-export const confirmStoreCustomers: Handler = handle(CONFIRM_CUSTOMER, async (scope, { userId }) => {
-  const account = revenueCatAccount(scope.settings);
-  if (!account) return;
-  const reading = await readCustomer(account, userId);
-  await transact(scope, (inside) => record(inside, userId, reading));
-});
+export const confirmStoreCustomers: Handler = handle(
+  CONFIRM_CUSTOMER,
+  async (scope, { userId }) => {
+    const account = revenueCatAccount(scope.settings);
+    if (!account) return;
+    const reading = await readCustomer(account, userId);
+    await transact(scope, (inside) => record(inside, userId, reading));
+  },
+);
 
 /** The phone has paid or restored through its store, and the server now asks what came of it. */
 export function revenueCatBilling(account: RevenueCatAccount): Billing {
@@ -66,7 +79,12 @@ export function revenueCatBilling(account: RevenueCatAccount): Billing {
     await spendRate(caller, 'storeChecks', userId);
     const reading = await readCustomer(account, userId).catch(async (error: unknown) => {
       caller.log.warn({ reason: String(error) }, 'RevenueCat could not be asked');
-      await enqueue(caller, CONFIRM_CUSTOMER, { userId }, { runAt: after(caller.now, MINUTE), key: userId });
+      await enqueue(
+        caller,
+        CONFIRM_CUSTOMER,
+        { userId },
+        { runAt: after(caller.now, MINUTE), key: userId },
+      );
       return refuse({ code: 'unavailable' });
     });
     return commit(async (inside) => {
@@ -79,7 +97,10 @@ export function revenueCatBilling(account: RevenueCatAccount): Billing {
       Promise.resolve({
         seller: 'store',
         plans: [],
-        storeKeys: { ios: settings.REVENUECAT_IOS_KEY ?? null, android: settings.REVENUECAT_ANDROID_KEY ?? null },
+        storeKeys: {
+          ios: settings.REVENUECAT_IOS_KEY ?? null,
+          android: settings.REVENUECAT_ANDROID_KEY ?? null,
+        },
       }),
     purchase: (caller, _planId, commit) => confirm(caller, commit),
     restore: confirm,

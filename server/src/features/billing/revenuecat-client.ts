@@ -65,7 +65,10 @@ export interface RevenueCatAccount {
 }
 
 /** Asks version 1 of the REST API about a customer. It throws on any failure, and does not retry. */
-export async function readCustomer(account: RevenueCatAccount, userId: string): Promise<StoreReading> {
+export async function readCustomer(
+  account: RevenueCatAccount,
+  userId: string,
+): Promise<StoreReading> {
   const reply = await ky
     .get(`v1/subscribers/${encodeURIComponent(userId)}`, {
       prefixUrl: account.url,

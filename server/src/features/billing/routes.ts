@@ -1,5 +1,9 @@
 import { Hono } from 'hono';
-import { entitlementSchema, planListSchema, purchaseSchema } from '@sticker-trade/core/billing/billing';
+import {
+  entitlementSchema,
+  planListSchema,
+  purchaseSchema,
+} from '@sticker-trade/core/billing/billing';
 import { doneSchema } from '@sticker-trade/core/wire/fields';
 import { callerOf, type Call, type Env } from '../../platform/http/request';
 import { body, route } from '../../platform/http/route';
@@ -31,7 +35,11 @@ export const billingRoutes = new Hono<Env>()
   )
   .post(
     '/billing/purchase',
-    route({ summary: 'Make a test purchase, or confirm one made in a store', access: 'signed-in', reply: entitlementSchema }),
+    route({
+      summary: 'Make a test purchase, or confirm one made in a store',
+      access: 'signed-in',
+      reply: entitlementSchema,
+    }),
     body(purchaseSchema),
     async (c) => {
       const { planId } = c.req.valid('json');
