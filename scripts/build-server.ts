@@ -2,6 +2,8 @@ import { chmod, cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 
+export const BUILT_GAZETTEER = '.cache/gazetteer.json.gz';
+
 /** Bundles the workspaces. Only the root's dependencies, native or WebAssembly, stay outside. */
 export async function buildServer(): Promise<void> {
   await build({
@@ -26,4 +28,5 @@ const require = createBundleRequire(import.meta.url);`,
   await chmod('dist/main.js', 0o755);
   await rm('dist/assets', { recursive: true, force: true });
   await cp('server/assets', 'dist/assets', { recursive: true });
+  await cp(BUILT_GAZETTEER, 'dist/assets/gazetteer.json.gz');
 }

@@ -4,6 +4,7 @@ import { accountRoutes } from './features/accounts/routes';
 import { billingRoutes } from './features/billing/routes';
 import { inventoryRoutes } from './features/inventory/routes';
 import { catalogRoutes } from './features/catalogs/routes';
+import { matchRoutes } from './features/matches/routes';
 import { zoneRoutes } from './features/zones/routes';
 import type { Context } from './platform/context';
 import { withReference } from './platform/http/reference';
@@ -20,6 +21,7 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   api.route('/', accountRoutes);
   api.route('/', zoneRoutes);
   api.route('/', catalogRoutes);
+  api.route('/', matchRoutes);
   api.route('/', inventoryRoutes);
   api.route('/', billingRoutes);
   return withReference(api);

@@ -45,7 +45,7 @@ export function soundKey(words: readonly string[]): string {
         .replace(/v/g, 'b'),
     )
     .join('')
-    .replace(/(\p{L})\1+/gu, '$1');
+    .replace(/(\p{L})\1/gu, '$1');
 }
 
 /** How the key of a half-typed name may begin: a last `c` or `g` has yet to get its sound. */

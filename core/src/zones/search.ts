@@ -36,8 +36,19 @@ interface Span {
 const MAX_RESULTS = 8;
 const MAX_WORDS = 10;
 const SAME_CITY_KM = 30;
-const SHORTEST_MISSPELLING = 4;
-const POINTS = { whole: 25, wholeWords: 15, centre: 5, wantedKind: 15, area: 5, misspelt: -1000 };
+const SAME_PLACE_KM = 2;
+/** Nearly any shorter key is one letter away from some village. */
+const SHORTEST_MISSPELLING = 5;
+const ENOUGH_RESULTS = 3;
+const POINTS = {
+  whole: 25,
+  wholeWords: 15,
+  otherName: -20,
+  centre: 5,
+  wantedKind: 15,
+  area: 5,
+  misspelt: -1000,
+};
 const FALLBACK = -200;
 const CENTRE = /^(zona )?(centro( historico)?|downtown)$/;
 
@@ -62,17 +73,27 @@ function pointsFor(span: Span, { zone, key }: Named): number | undefined {
   if (key !== span.key && !begins) return span.near.has(key) ? POINTS.misspelt : undefined;
   const name = placeName(zone.label);
   const own = tellingWords(name);
-  if (key !== span.key) return span.words.every((w, at) => w === own[at]) ? POINTS.wholeWords : 0;
+  if (key !== span.key) {
+    if (span.words.every((word, at) => word === own[at])) return POINTS.wholeWords;
+    return own.join('').includes(span.words.join('')) ? 0 : POINTS.otherName;
+  }
   const onlySoundsAlike = nameKey(name) === key && own.join('') !== span.words.join('');
   return onlySoundsAlike ? 0 : POINTS.whole;
 }
 
+/** Two sources may know one place under different labels. */
+function isSamePlace(a: Zone, b: Zone): boolean {
+  const sameName = nameKey(placeName(a.label)) === nameKey(placeName(b.label));
+  return a.id === b.id || (sameName && distanceKm(a, b) <= SAME_PLACE_KM);
+}
+
 function best(hits: Hit[]): Hit[] {
-  const seen = new Set<string>();
-  return hits
-    .sort((a, b) => b.score - a.score || (a.zone.id < b.zone.id ? -1 : 1))
-    .filter(({ zone }) => !seen.has(zone.id) && seen.add(zone.id))
-    .slice(0, MAX_RESULTS);
+  const kept: Hit[] = [];
+  for (const hit of hits.sort((a, b) => b.score - a.score || (a.zone.id < b.zone.id ? -1 : 1))) {
+    if (kept.length === MAX_RESULTS) break;
+    if (!kept.some(({ zone }) => isSamePlace(zone, hit.zone))) kept.push(hit);
+  }
+  return kept;
 }
 
 const isMisspelt = ({ score }: Hit): boolean => score < POINTS.misspelt / 2;
@@ -103,14 +124,15 @@ function rank(text: string, query: ReturnType<typeof spansOf>, names: Named[]): 
     if (area.length === 0) return named(span);
     if (CENTRE.test(area.join(' '))) return centresOf(named(span));
     const cities = readings[span.to] ?? [];
-    const city = cities[0];
+    const isCentre = CENTRE.test(span.words.join(' '));
+    // A neighbouring city's centre is not the one asked for.
+    const city = isCentre ? undefined : cities[0];
     const within = named(span).flatMap((hit) => {
       if (isInArea(hit.zone.label, area)) return [{ ...hit, score: hit.score + POINTS.area }];
       if (!city || distanceKm(city.zone, hit.zone) > SAME_CITY_KM) return [];
       return [{ ...hit, score: hit.score + (isMisspelt(city) ? POINTS.misspelt : 0) }];
     });
-    if (!CENTRE.test(span.words.join(' '))) return within;
-    // Asked for one city's centre, its neighbours' centres come after it.
+    if (!isCentre) return within;
     const demoted = within.map((hit) => ({ ...hit, score: hit.score - POINTS.whole }));
     return [...centresOf(cities), ...demoted];
   };
@@ -140,7 +162,7 @@ export async function searchZones(text: string, lookUp: NameLookup): Promise<Zon
     prefixes: spans.flatMap((span) => span.prefixes),
   });
   let hits = rank(text, query, names);
-  if (hits.filter(({ score }) => score > 0).length < MAX_RESULTS) {
+  if (hits.filter(({ score }) => score > 0).length < ENOUGH_RESULTS) {
     const edges = new Set([0, words.length, ...commas]);
     for (const span of spans) {
       const plausible = span.key.length >= SHORTEST_MISSPELLING && span.key.length <= 30;

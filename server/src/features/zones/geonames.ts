@@ -16,8 +16,14 @@ export const GEONAME_COLUMNS = 19;
 
 /** Smaller places' other names are mostly transliterations that nobody types. */
 const POPULATION_FOR_OTHER_NAMES = 100_000;
+const GREAT_CITY = 1_000_000;
 const LATIN_NAME = /^\p{Lu}[\p{Script=Latin} .'-]+$/u;
 const ABANDONED = new Set(['PPLH', 'PPLQ', 'PPLW', 'PPLCH']);
+
+/** Airport codes are listed as names, but only a great city goes by its own, as GDL and MTY do. */
+function isTyped(name: string, population: number): boolean {
+  return LATIN_NAME.test(name) && (!/^[A-Z]{3}$/.test(name) || population >= GREAT_CITY);
+}
 
 export function geonameOf(cells: readonly string[]): Geoname {
   const cell = (column: number): string => cells[column]?.trim() ?? '';
@@ -25,7 +31,7 @@ export function geonameOf(cells: readonly string[]): Geoname {
   const known = population >= POPULATION_FOR_OTHER_NAMES || cell(8) === 'MX';
   return {
     name: cell(1),
-    otherNames: (known ? cell(3).split(',') : []).filter((name) => LATIN_NAME.test(name)),
+    otherNames: (known ? cell(3).split(',') : []).filter((name) => isTyped(name, population)),
     lat: Number(cell(4) || NaN),
     lng: Number(cell(5) || NaN),
     inhabited: cell(6) === 'P' && !ABANDONED.has(cell(7)),
