@@ -6,6 +6,10 @@ import { inventoryRoutes } from './features/inventory/routes';
 import { catalogRoutes } from './features/catalogs/routes';
 import { matchRoutes } from './features/matches/routes';
 import { zoneRoutes } from './features/zones/routes';
+import { marketplaceRoutes } from './features/marketplace/routes';
+import { photoRoutes } from './features/photos/routes';
+import { createRecognizer } from './features/scans/recognizer/recognizer';
+import { scanRoutes } from './features/scans/routes';
 import type { Context } from './platform/context';
 import { withReference } from './platform/http/reference';
 import type { Env } from './platform/http/request';
@@ -16,6 +20,8 @@ export type OnStop = (stop: () => Promise<void> | void) => void;
 
 /** Every feature's routes, served under `/api`, with the adapters that they need. */
 export function createApi(context: Context, onStop: OnStop): Hono<Env> {
+  const recognizer = createRecognizer();
+  onStop(() => recognizer.close());
   const api = new Hono<Env>().use(authenticate);
   api.route('/', healthRoutes);
   api.route('/', accountRoutes);
@@ -23,6 +29,9 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   api.route('/', catalogRoutes);
   api.route('/', matchRoutes);
   api.route('/', inventoryRoutes);
+  api.route('/', photoRoutes);
+  api.route('/', scanRoutes(recognizer));
+  api.route('/', marketplaceRoutes);
   api.route('/', billingRoutes);
   return withReference(api);
 }

@@ -1,11 +1,22 @@
 import { sweepExpiredCodes } from './features/accounts/sweep';
 import { confirmStoreCustomers } from './features/billing/revenuecat-billing';
 import { sweepEditAnswers } from './features/inventory/edit-answers';
+import { removePhotoFiles } from './features/photos/store';
+import { sweepUnusedPhotos } from './features/photos/sweep';
+import { sweepOldScans } from './features/scans/sweep';
 import type { Context } from './platform/context';
 import type { Handler } from './platform/jobs/outbox';
 import { sweepExpiredRows } from './platform/sweep';
 
 /** Every kind of background work. */
 export function createHandlers(context: Context): Handler[] {
-  return [sweepExpiredRows, sweepEditAnswers, sweepExpiredCodes, confirmStoreCustomers];
+  return [
+    sweepExpiredRows,
+    sweepEditAnswers,
+    sweepOldScans,
+    sweepUnusedPhotos,
+    removePhotoFiles,
+    sweepExpiredCodes,
+    confirmStoreCustomers,
+  ];
 }

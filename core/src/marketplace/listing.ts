@@ -51,7 +51,8 @@ export const listingSearchSchema = v.object({
   /** `true` gives only the caller's own, sold and removed ones too; `false` only other people's. */
   mine: flagSchema,
   radiusKm: v.optional(queryCountSchema),
-  cursor: v.optional(idSchema),
+  stickerId: v.optional(idSchema),
+  cursor: v.optional(v.pipe(v.string(), v.regex(/^\d{1,14}\.\w{1,40}$/, 'Not a cursor'))),
 });
 export type ListingSearch = v.InferOutput<typeof listingSearchSchema>;
 

@@ -1,5 +1,7 @@
 import type { Reading } from './reading';
 
+export const NOTHING_READ: Reading = { results: [], emptySlots: [] };
+
 /**
  * The phone's reading, completed by the server's. The server's word stands on any sticker or empty
  * slot that it saw, since only its reader measures confidence and looks at the page's layout.

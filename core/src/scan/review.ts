@@ -1,5 +1,5 @@
 import type { Collection } from '../inventory/copies';
-import { copiesAfterScan, defaultKeepAs, type KeepAs } from './confirmation';
+import { copiesAfterScan, defaultKeepAs, seenIn, type KeepAs } from './confirmation';
 import { SURE, type FoundSticker } from './reading';
 import type { Choice } from './scan';
 
@@ -31,10 +31,6 @@ export interface ReviewRow {
   suggested: KeepAs;
   before: number;
   after: number;
-}
-
-export function seenIn(results: readonly FoundSticker[]): number {
-  return Math.max(1, results.flatMap(({ copies }) => copies).length);
 }
 
 /** One row per sticker. `retaking` names one photographed again, which adds no spare. */

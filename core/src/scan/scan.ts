@@ -60,7 +60,11 @@ export const confirmationSchema = v.object({
     v.check((choices) => namesEachOnce(choices), 'A sticker is named twice'),
   ),
 });
-export type Confirmation = v.InferOutput<typeof confirmationSchema>;
+
+export const confirmedScanSchema = v.object({
+  changes: v.array(v.object({ stickerId: v.string(), before: countSchema, after: countSchema })),
+});
+export type ConfirmedScan = v.InferOutput<typeof confirmedScanSchema>;
 
 export const stickerPhotosSchema = v.object({
   photos: v.array(v.object({ stickerId: v.string(), url: v.string() })),

@@ -155,6 +155,17 @@ CREATE TABLE "share_links" (
 	CONSTRAINT "share_links_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seller_id" text NOT NULL,
+	"sticker_id" text NOT NULL,
+	"media_id" text NOT NULL,
+	"price_text" text NOT NULL,
+	"currency" text NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" text PRIMARY KEY NOT NULL,
 	"owner_id" text NOT NULL,
@@ -177,11 +188,27 @@ CREATE TABLE "reputations" (
 	"partner_count" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "scan_usage" (
+CREATE TABLE "scans" (
+	"id" text PRIMARY KEY NOT NULL,
 	"user_id" text NOT NULL,
+	"album_id" text NOT NULL,
 	"month" text NOT NULL,
-	"count" integer NOT NULL,
-	CONSTRAINT "scan_usage_user_id_month_pk" PRIMARY KEY("user_id","month")
+	"status" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"photo_key" text,
+	"photo_digest" text,
+	"answered" boolean DEFAULT false NOT NULL,
+	"media_id" text,
+	"reading" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sticker_photos" (
+	"album_id" text NOT NULL,
+	"sticker_id" text NOT NULL,
+	"media_id" text NOT NULL,
+	"face" text NOT NULL,
+	CONSTRAINT "sticker_photos_album_id_sticker_id_pk" PRIMARY KEY("album_id","sticker_id")
 );
 --> statement-breakpoint
 CREATE TABLE "zone_names" (
@@ -248,9 +275,17 @@ ALTER TABLE "edit_answers" ADD CONSTRAINT "edit_answers_album_id_user_albums_id_
 ALTER TABLE "inventory_items" ADD CONSTRAINT "inventory_items_album_id_user_albums_id_fk" FOREIGN KEY ("album_id") REFERENCES "public"."user_albums"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_items" ADD CONSTRAINT "inventory_items_sticker_id_stickers_id_fk" FOREIGN KEY ("sticker_id") REFERENCES "public"."stickers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_album_id_user_albums_id_fk" FOREIGN KEY ("album_id") REFERENCES "public"."user_albums"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_sticker_id_stickers_id_fk" FOREIGN KEY ("sticker_id") REFERENCES "public"."stickers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reputations" ADD CONSTRAINT "reputations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "scan_usage" ADD CONSTRAINT "scan_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_album_id_user_albums_id_fk" FOREIGN KEY ("album_id") REFERENCES "public"."user_albums"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sticker_photos" ADD CONSTRAINT "sticker_photos_album_id_user_albums_id_fk" FOREIGN KEY ("album_id") REFERENCES "public"."user_albums"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sticker_photos" ADD CONSTRAINT "sticker_photos_sticker_id_stickers_id_fk" FOREIGN KEY ("sticker_id") REFERENCES "public"."stickers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sticker_photos" ADD CONSTRAINT "sticker_photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_zone_id_index" ON "users" USING btree ("zone_id");--> statement-breakpoint
@@ -259,7 +294,15 @@ CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--
 CREATE UNIQUE INDEX "stickers_number_is_unique" ON "stickers" USING btree ("catalog_id",regexp_replace(upper(translate("number", ' -', '')), '(^|[^0-9])0+(?=[1-9])', '\1', 'g'));--> statement-breakpoint
 CREATE UNIQUE INDEX "one_kept_album" ON "user_albums" USING btree ("user_id") WHERE "user_albums"."kept";--> statement-breakpoint
 CREATE INDEX "edit_answers_created_at_index" ON "edit_answers" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_active_listing" ON "listings" USING btree ("seller_id","sticker_id") WHERE "listings"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "listings_seller_id_created_at_index" ON "listings" USING btree ("seller_id","created_at");--> statement-breakpoint
+CREATE INDEX "listings_created_at_id_index" ON "listings" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_media_id_index" ON "listings" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "scans_user_id_month_index" ON "scans" USING btree ("user_id","month");--> statement-breakpoint
+CREATE INDEX "scans_album_id_created_at_index" ON "scans" USING btree ("album_id","created_at");--> statement-breakpoint
+CREATE INDEX "scans_media_id_index" ON "scans" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "sticker_photos_media_id_index" ON "sticker_photos" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "zones_lat_lng_index" ON "zones" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_user_id_index" ON "idempotency_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_expires_at_index" ON "idempotency_keys" USING btree ("expires_at");--> statement-breakpoint

@@ -3,6 +3,7 @@ import { stampCap } from '@sticker-trade/core/inventory/settle-edits';
 import { albumFor } from '../features/inventory/albums';
 import type { StoredAlbum } from '../features/inventory/fragments';
 import { readSlots, writeRows, type Rewrite } from '../features/inventory/items';
+import { removeSpentListings } from '../features/marketplace/listings';
 import type { Scope } from '../platform/context';
 
 // Both functions expect the album's owner to be locked already, with `lockUsers`.
@@ -40,5 +41,6 @@ export async function storeCopies(
 ): Promise<CopiesChange[]> {
   if (rewrites.length === 0) return [];
   const changes = await writeRows(scope, album, rewrites);
+  await removeSpentListings(scope, album.userId, changes);
   return changes;
 }

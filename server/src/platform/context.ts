@@ -30,6 +30,9 @@ export interface Caller extends Scope {
   signInId: string;
 }
 
+/** Runs the one transaction that ends a request's slow work, and gives its answer. */
+export type Commit<Result> = (work: (caller: Caller) => Promise<Result>) => Promise<Result>;
+
 /** A scope for reads, outside any transaction. */
 export function scopeOf<C extends Context>(context: C): C & Scope {
   return { ...context, now: context.clock() };

@@ -11,7 +11,10 @@ export interface Pixels {
 
 /** Upright by its EXIF tag, and never enlarged. */
 export async function decode(image: Uint8Array, maxSide: number): Promise<Pixels> {
-  const { data, info } = await sharp(image, { limitInputPixels: SIZE_LIMITS.imagePixels })
+  const { data, info } = await sharp(image, {
+    limitInputPixels: SIZE_LIMITS.imagePixels,
+    failOn: 'error',
+  })
     .autoOrient()
     .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })

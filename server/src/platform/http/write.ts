@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { Refusal, refuse, type Failure } from '@sticker-trade/core/errors/failures';
 import { after, DAY } from '@sticker-trade/core/limits/durations';
-import type { Caller, Context, Scope } from '../context';
+import type { Caller, Commit, Context, Scope } from '../context';
 import { transact } from '../db/transact';
 import { idempotencyKeys } from '../schema';
 import { digest } from '../secrets';
@@ -42,6 +42,24 @@ export async function earlierResult<Result>(c: Call): Promise<Result | undefined
   const key = await keyOf(c);
   const outcome = key && (await storedOutcome<Result>(c.var.context, key));
   return outcome && unwrap(outcome);
+}
+
+/**
+ * A write that follows slow work, such as encoding a photo, which must not hold a transaction.
+ * A retry skips the work. A refusal that comes before the commit is the key's answer too.
+ */
+export async function writeAfter<Result>(
+  c: Call,
+  slowWork: (caller: Caller, commit: Commit<Result>) => Promise<Result>,
+): Promise<Result> {
+  const commit: Commit<Result> = (work) => write(c, work);
+  return (
+    (await earlierResult<Result>(c)) ??
+    slowWork(callerOf(c), commit).catch((error: unknown) => {
+      const { failure } = finalRefusal(error);
+      return commit(() => refuse(failure));
+    })
+  );
 }
 
 /** Lets a retry run again, when a step that follows the `write` failed. */

@@ -1,0 +1,119 @@
+import { and, desc, eq, ne, not, sql, type SQL } from 'drizzle-orm';
+import { found } from '@sticker-trade/core/errors/failures';
+import { stickerSearch } from '@sticker-trade/core/inventory/search';
+import {
+  LISTINGS_PER_PAGE,
+  type Listing,
+  type ListingPage,
+  type ListingSearch,
+} from '@sticker-trade/core/marketplace/listing';
+import { mediaUrl } from '@sticker-trade/core/photos/photo';
+import { clampRadius } from '@sticker-trade/core/plans/plans';
+import { distanceKm, type Point } from '@sticker-trade/core/zones/distance';
+import type { Caller } from '../../platform/context';
+import { arrayOf } from '../../platform/db/database';
+import { collectorsById, isSocial } from '../accounts/fragments';
+import { users } from '../accounts/schema';
+import { planOf } from '../billing/fragments';
+import { isBlocked } from '../blocks/fragments';
+import { catalogFor } from '../catalogs/fragments';
+import { catalogs, stickers } from '../catalogs/schema';
+import { albums, inventoryItems } from '../inventory/schema';
+import { homeOf, zonesWithin } from '../zones/fragments';
+import { zones } from '../zones/schema';
+import { isOnSale } from './fragments';
+import { listings } from './schema';
+
+/** Whether one of the caller's active albums lacks the listing's sticker. */
+function isMissing({ userId }: Caller): SQL<boolean> {
+  return sql`exists (select from ${albums} where ${albums.userId} = ${userId}
+    and ${albums.catalogId} = ${stickers.catalogId} and ${albums.active}
+    and not exists (select from ${inventoryItems} where ${inventoryItems.albumId} = ${albums.id}
+      and ${inventoryItems.stickerId} = ${stickers.id} and ${inventoryItems.copies} > 0))`;
+}
+
+/** Every listing that leaves the server passes here, where blocks and standing are checked. */
+async function selectListings(
+  caller: Caller,
+  home: Point,
+  where: SQL | undefined,
+  limit: number,
+): Promise<Listing[]> {
+  const { catalogId, number, playerName, team, foil } = stickers;
+  const rows = await caller.db
+    .select({
+      listing: listings,
+      onSale: isOnSale(caller),
+      missing: isMissing(caller),
+      sticker: { catalogId, number, playerName, team, foil },
+      zone: { lat: zones.lat, lng: zones.lng },
+    })
+    .from(listings)
+    .innerJoin(stickers, eq(stickers.id, listings.stickerId))
+    .innerJoin(users, eq(users.id, listings.sellerId))
+    .innerJoin(zones, eq(zones.id, users.zoneId))
+    .where(and(where, isSocial, not(isBlocked(caller.userId, listings.sellerId))))
+    .orderBy(desc(listings.createdAt), desc(listings.id))
+    .limit(limit);
+  const sellerIds = rows.map(({ listing }) => listing.sellerId);
+  const sellers = await collectorsById(caller, sellerIds);
+  return rows.map(({ listing: { mediaId, ...listing }, onSale, missing, sticker, zone }) => ({
+    ...listing,
+    status: listing.status === 'active' && !onSale ? 'removed' : listing.status,
+    createdAt: listing.createdAt.toISOString(),
+    photoUrl: mediaUrl(mediaId),
+    sticker,
+    missing,
+    seller: found(sellers.get(listing.sellerId)),
+    distanceKm: distanceKm(home, zone),
+  }));
+}
+
+/** Of any status and at any distance, since a chat goes on showing the one it began with. */
+export async function readListing(caller: Caller, id: string): Promise<Listing> {
+  const home = found(await homeOf(caller, caller.userId));
+  const [listing] = await selectListings(caller, home, eq(listings.id, id), 1);
+  return found(listing);
+}
+
+async function matchesText(caller: Caller, text: string): Promise<SQL> {
+  const ids: string[] = [];
+  for (const row of await caller.db.select().from(catalogs)) {
+    ids.push(...stickerSearch(await catalogFor(caller, row))(text).map(({ id }) => id));
+  }
+  return sql`${listings.stickerId} = any(${arrayOf('text', ids)})`;
+}
+
+async function isOnSaleNear(caller: Caller, home: Point, radiusKm: number): Promise<SQL> {
+  const zoneIds = (await zonesWithin(caller, home, radiusKm)).map(({ id }) => id);
+  return sql`${users.zoneId} = any(${arrayOf('text', zoneIds)}) and ${isOnSale(caller)}`;
+}
+
+function isAfter(cursor: string): SQL {
+  const [time, id] = cursor.split('.');
+  const createdAt = new Date(Number(time)).toISOString();
+  return sql`(${listings.createdAt}, ${listings.id}) < (${createdAt}, ${id})`;
+}
+
+export async function searchListings(caller: Caller, search: ListingSearch): Promise<ListingPage> {
+  const { userId } = caller;
+  const home = found(await homeOf(caller, userId));
+  const radiusKm = clampRadius(await planOf(caller, userId), search.radiusKm);
+  const where = and(
+    search.mine === 'true'
+      ? eq(listings.sellerId, userId)
+      : await isOnSaleNear(caller, home, radiusKm),
+    search.mine === 'false' ? ne(listings.sellerId, userId) : undefined,
+    search.missing === 'true' ? isMissing(caller) : undefined,
+    search.stickerId ? eq(listings.stickerId, search.stickerId) : undefined,
+    search.text?.trim() ? await matchesText(caller, search.text) : undefined,
+    search.cursor ? isAfter(search.cursor) : undefined,
+  );
+  const rows = await selectListings(caller, home, where, LISTINGS_PER_PAGE + 1);
+  const last = rows.length > LISTINGS_PER_PAGE ? rows[LISTINGS_PER_PAGE - 1] : undefined;
+  return {
+    listings: rows.slice(0, LISTINGS_PER_PAGE),
+    radiusKm,
+    nextCursor: last ? `${Date.parse(last.createdAt)}.${last.id}` : null,
+  };
+}

@@ -1,0 +1,21 @@
+import sharp from 'sharp';
+import type { Media } from '@sticker-trade/core/photos/photo';
+import type { Client } from './client';
+
+/** A small JPEG of one colour. */
+export function plainPhoto(background = 'green'): Promise<Buffer> {
+  return sharp({ create: { width: 60, height: 80, channels: 3, background } })
+    .jpeg()
+    .toBuffer();
+}
+
+/** Uploads a photo for a listing or, given a chat, for a message. */
+export async function upload(person: Client, chatId?: string): Promise<Media> {
+  const target = chatId === undefined ? 'listing' : `chat&chatId=${chatId}`;
+  return (await person.ok.post(`/media?purpose=${target}`, await plainPhoto())) as Media;
+}
+
+/** The path of a photo's `url`, as a test client takes it. */
+export function pathOf(url: string): string {
+  return url.replace('/api', '');
+}
