@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { authenticate } from './features/accounts/authenticate';
 import { accountRoutes } from './features/accounts/routes';
+import { alertRoutes } from './features/alerts/routes';
 import { billingRoutes } from './features/billing/routes';
 import { inventoryRoutes } from './features/inventory/routes';
 import { catalogRoutes } from './features/catalogs/routes';
@@ -33,6 +34,7 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   api.route('/', scanRoutes(recognizer));
   api.route('/', marketplaceRoutes);
   api.route('/', billingRoutes);
+  api.route('/', alertRoutes);
   return withReference(api);
 }
 

@@ -1,4 +1,6 @@
 import { sweepExpiredCodes } from './features/accounts/sweep';
+import { announceDuplicates } from './features/alerts/new-duplicates';
+import { pushHandlers } from './features/alerts/push-queue';
 import { confirmStoreCustomers } from './features/billing/revenuecat-billing';
 import { sweepEditAnswers } from './features/inventory/edit-answers';
 import { removePhotoFiles } from './features/photos/store';
@@ -18,5 +20,7 @@ export function createHandlers(context: Context): Handler[] {
     removePhotoFiles,
     sweepExpiredCodes,
     confirmStoreCustomers,
+    announceDuplicates,
+    ...pushHandlers,
   ];
 }

@@ -15,7 +15,7 @@ export const CHAT_ALERT_TYPES = ['request', 'message', 'photo', 'offer'] as cons
 export type ChatAlertType = (typeof CHAT_ALERT_TYPES)[number];
 
 export const alertDataSchema = v.variant('type', [
-  v.object({ type: v.literal('nearby'), stickerId: v.string(), userId: v.string() }),
+  v.object({ type: v.literal('nearby'), stickerId: v.string() }),
   v.object({ type: v.picklist(CHAT_ALERT_TYPES), chatId: v.string() }),
 ]);
 export type AlertData = v.InferOutput<typeof alertDataSchema>;

@@ -1,5 +1,6 @@
 import { clampCopies, type CopiesChange } from '@sticker-trade/core/inventory/copies';
 import { stampCap } from '@sticker-trade/core/inventory/settle-edits';
+import { noteNewDuplicates } from '../features/alerts/new-duplicates';
 import { albumFor } from '../features/inventory/albums';
 import type { StoredAlbum } from '../features/inventory/fragments';
 import { readSlots, writeRows, type Rewrite } from '../features/inventory/items';
@@ -41,6 +42,7 @@ export async function storeCopies(
 ): Promise<CopiesChange[]> {
   if (rewrites.length === 0) return [];
   const changes = await writeRows(scope, album, rewrites);
+  await noteNewDuplicates(scope, album.userId, changes);
   await removeSpentListings(scope, album.userId, changes);
   return changes;
 }

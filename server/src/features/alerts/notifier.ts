@@ -1,0 +1,43 @@
+import { sql } from 'drizzle-orm';
+import type { Scope } from '../../platform/context';
+import { arrayOf, queryRows } from '../../platform/db/database';
+import { queuePushes } from './push-queue';
+import { alerts } from './schema';
+
+export type NewAlert = Omit<typeof alerts.$inferSelect, 'id' | 'read' | 'createdAt'>;
+
+/** Tells many people at once, in the caller's transaction, and gives the ids of their alerts. */
+export interface Notifier {
+  send(scope: Scope, list: readonly NewAlert[]): Promise<number[]>;
+}
+
+/** Writes the alerts that the app polls for. */
+const localNotifier: Notifier = {
+  async send({ db, now }, list) {
+    const column = (type: 'text' | 'int' | 'boolean', name: keyof NewAlert) =>
+      arrayOf(
+        type,
+        list.map((alert) => alert[name]),
+      );
+    const rows = await queryRows<{ id: number }>(
+      db,
+      sql`insert into ${alerts}
+          (user_id, from_user_id, type, subject_id, more, distance_km, preview, buzz, created_at)
+        select *, ${now.toISOString()}::timestamptz from unnest(
+          ${column('text', 'userId')}, ${column('text', 'fromUserId')}, ${column('text', 'type')},
+          ${column('text', 'subjectId')}, ${column('int', 'more')}, ${column('int', 'distanceKm')},
+          ${column('text', 'preview')}, ${column('boolean', 'buzz')})
+        returning id::float8`,
+    );
+    return rows.map(({ id }) => id);
+  },
+};
+
+/** The local notifier, and then a push to each phone and browser that has registered. */
+export const notifier: Notifier = {
+  async send(scope, list) {
+    const ids = await localNotifier.send(scope, list);
+    await queuePushes(scope, ids);
+    return ids;
+  },
+};

@@ -1,0 +1,52 @@
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Alert } from '@sticker-trade/core/alerts/alert';
+import type { Context } from '../../platform/context';
+import { isSocial } from '../accounts/fragments';
+import { users } from '../accounts/schema';
+import { stickers } from '../catalogs/schema';
+import { alerts } from './schema';
+import { TEXTS } from './texts';
+
+const readers = alias(users, 'readers');
+
+/** Alerts in their readers' languages, newest first, less those from people who are now hidden. */
+export async function readAlerts(
+  { db }: Context,
+  where: SQL | undefined,
+  limit: number,
+): Promise<Alert[]> {
+  const rows = await db
+    .select({
+      alert: alerts,
+      name: users.displayName,
+      language: readers.language,
+      sticker: sql<string>`btrim(concat_ws(' ', ${stickers.number}, ${stickers.playerName}))`,
+    })
+    .from(alerts)
+    .innerJoin(users, eq(users.id, alerts.fromUserId))
+    .innerJoin(readers, eq(readers.id, alerts.userId))
+    .leftJoin(stickers, eq(stickers.id, alerts.subjectId))
+    .where(and(isSocial, where))
+    .orderBy(desc(alerts.id))
+    .limit(limit);
+
+  return rows.map(({ alert, name, language, sticker }) => {
+    const { id, type, subjectId, more, buzz, read } = alert;
+    const texts = TEXTS[language];
+    const shared = { id, buzz, read, createdAt: alert.createdAt.toISOString() };
+    return type === 'nearby'
+      ? {
+          ...shared,
+          title: texts.nearbyTitle(sticker, more),
+          body: texts.nearbyBody(name, alert.distanceKm, more),
+          data: { type, stickerId: subjectId },
+        }
+      : {
+          ...shared,
+          title: texts.chatTitle[type](name),
+          body: alert.preview || texts.chatBody[type],
+          data: { type, chatId: subjectId },
+        };
+  });
+}
