@@ -1,0 +1,95 @@
+import type { Catalog } from '../catalogs/catalog';
+import { refuse } from '../errors/failures';
+import { SIZE_LIMITS } from '../limits/limits';
+import { indexOf, type CatalogIndex } from './catalog-index';
+import { readFiguritasQr, readMoovtechBackup } from './other-apps';
+import { readOwnQr } from './own-qr';
+import {
+  AT_LEAST_ONE,
+  NONE,
+  UNKNOWN,
+  type Amount,
+  type Answers,
+  type Findings,
+  type ListReading,
+} from './reading';
+import { readTable } from './table';
+import { readText } from './text/read-text';
+
+/** Where a code starts, which may be below a greeting. */
+const CODE_START = /;?\s?⋋\s?[~^]|\bSA26\s*\||\bST1:/i;
+
+function readCode(text: string, index: CatalogIndex): Findings | undefined {
+  const start = text.search(CODE_START);
+  if (start < 0) return undefined;
+  const read = (piece: string): Findings | undefined => {
+    const code = piece.replace(/\s/g, '');
+    return (
+      readOwnQr(code, index.catalog) ??
+      readFiguritasQr(code, index) ??
+      readMoovtechBackup(code, index)
+    );
+  };
+  // The lines below a code are either the rest of it, wrapped, or a farewell.
+  const whole = read(text.slice(start));
+  const isDamaged = whole?.unread[0]?.reason === 'damaged';
+  return isDamaged
+    ? read(
+        text
+          .slice(start)
+          .trim()
+          .split(/[\r\n]/, 1)
+          .join(''),
+      )
+    : whole;
+}
+
+/** Of two claims that agree on having the sticker, the one that says more. */
+function stronger(a: Amount | undefined, b: Amount): Amount {
+  return !a || b.copies > a.copies || (b.copies === a.copies && b.exact) ? b : a;
+}
+
+function settle(
+  { claims, ...findings }: Findings,
+  catalog: Catalog,
+  answers: Answers,
+): ListReading {
+  const missing = new Set<string>();
+  const had = new Map<string, Amount>();
+  for (const [id, amount] of claims) {
+    if (amount.copies === 0 && amount.exact) missing.add(id);
+    else had.set(id, stronger(had.get(id), amount));
+  }
+  const amounts = new Map<string, Amount>();
+  const unread = [...findings.unread];
+  for (const { id, number } of catalog.stickers) {
+    const amount = had.get(id);
+    const isMissing = amount && missing.has(id) ? answers.isMissing?.get(id) : missing.has(id);
+    if (isMissing === undefined) {
+      unread.push({ text: number, reason: 'both-lists', stickerId: id });
+      amounts.set(id, UNKNOWN);
+    } else if (isMissing) amounts.set(id, NONE);
+    else if (amount) amounts.set(id, amount);
+  }
+  const rest = findings.rest ?? (answers.restIsOwned && amounts.size > 0 ? AT_LEAST_ONE : null);
+  return { ...findings, amounts, rest, unread };
+}
+
+/** Whether text is past the limit on pasted lists, which `readList` refuses. */
+export function isTooLong(text: string): boolean {
+  const max = SIZE_LIMITS.listBytes;
+  return text.length > max || new TextEncoder().encode(text).length > max;
+}
+
+/**
+ * Reads a list of any kind. What it cannot place goes in `unread`, and is never guessed: no text
+ * within the size limit makes it throw.
+ */
+export function readList(text: string, catalog: Catalog, answers: Answers = {}): ListReading {
+  if (isTooLong(text))
+    refuse({ code: 'too-large', limit: 'listBytes', max: SIZE_LIMITS.listBytes });
+  const index = indexOf(catalog);
+  const findings =
+    readCode(text, index) ?? readTable(text, index, answers) ?? readText(text, index, answers);
+  return settle(findings, catalog, answers);
+}

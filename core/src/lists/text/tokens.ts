@@ -1,0 +1,135 @@
+import type { Sticker } from '../../catalogs/catalog';
+import { numberKey } from '../../catalogs/sticker-number';
+import { TEAMS } from '../../catalogs/teams';
+import { nameKey, partsOf, type CatalogIndex } from '../catalog-index';
+import { EVERYDAY_WORDS, KEYWORDS, type Keyword } from './vocabulary';
+
+type Meaning =
+  | Keyword
+  | { kind: 'number'; digits: string }
+  | { kind: 'count'; value: number }
+  /** A number of a shape that only this catalog has. */
+  | { kind: 'sticker'; sticker: Sticker }
+  /** A flag of no team in this album has no prefix. */
+  | { kind: 'team'; prefix: string | undefined; isFlag?: true }
+  | { kind: 'word' | 'colon' };
+
+export type Token = Meaning & { start: number; end: number };
+
+type Match = [meaning: Meaning | undefined, length: number];
+
+const QUOTED = /"((?:[^"]|""){1,80})"/y;
+const CHUNK = /[^\s,;:()]{1,40}/y;
+const FLAG = /[\u{1F1E6}-\u{1F1FF}]{2}|\u{1F3F4}[\u{E0061}-\u{E007F}]+/uy;
+const BRACKETED_COUNT =
+  /[([] ?[x×*+]? ?(\d+) ?(?:[x×]|veces|vezes|times|rep[a-z]*\.?|spares?)? ?[)\]]/iy;
+const COUNT_AFTER = /(?:[x×*] ?|\+)(\d+)/iy;
+const TIMES = /(\d+)(?:[x×](?![\d\p{L}])|[x×](?=\p{L}{2})| (?:veces|vezes|times))/iuy;
+const NUMBER = /(\d+)([a-z]*)/iy;
+const WORD = /[\p{L}\p{M}]+/uy;
+const NEXT_WORD = /[ .'’-]{1,2}[\p{L}\p{M}]+/uy;
+const THROUGH = /[\p{Pd}−]|\.{2,3}(?=\d)/uy;
+const LONGEST_PHRASE = 6;
+
+const CODES_BY_FLAG = new Map(TEAMS.map(({ flag, code }) => [flag, code]));
+
+function at(pattern: RegExp, line: string, start: number): RegExpExecArray | null {
+  pattern.lastIndex = start;
+  return pattern.exec(line);
+}
+
+function oddSticker(line: string, start: number, index: CatalogIndex): Match | undefined {
+  const quoted = at(QUOTED, line, start);
+  const chunk = quoted ?? at(CHUNK, line, start);
+  const number = quoted?.[1]?.replace(/""/g, '"') ?? chunk?.[0] ?? '';
+  const sticker = index.byKey.get(numberKey(number));
+  if (!chunk || !sticker) return undefined;
+  const isOdd = !partsOf(number) && /\d|.{3}/.test(number);
+  return quoted || isOdd ? [{ kind: 'sticker', sticker }, chunk[0].length] : undefined;
+}
+
+function count(line: string, start: number, previous?: Token): Match | undefined {
+  const afterNumber = previous?.kind === 'number' || previous?.kind === 'sticker';
+  const times = at(TIMES, line, start);
+  // In "MEX 4x 2" the 4 is the sticker.
+  const isSticker = times && /^ \d/.test(line.slice(start + times[0].length).slice(0, 2));
+  const found =
+    at(BRACKETED_COUNT, line, start) ??
+    (afterNumber ? at(COUNT_AFTER, line, start) : null) ??
+    (isSticker && !afterNumber ? null : times);
+  return found ? [{ kind: 'count', value: Number(found[1]) }, found[0].length] : undefined;
+}
+
+function number(line: string, start: number, index: CatalogIndex): Match | undefined {
+  const [, digits, letters = ''] = at(NUMBER, line, start) ?? [];
+  if (digits === undefined) return undefined;
+  const whole = index.suffixes.has(letters.toUpperCase()) ? digits + letters : digits;
+  return [{ kind: 'number', digits: whole }, whole.length];
+}
+
+function flag(line: string, start: number, index: CatalogIndex): Match | undefined {
+  const found = at(FLAG, line, start)?.[0];
+  if (!found) return undefined;
+  const prefix = index.prefixes.get(nameKey(CODES_BY_FLAG.get(found) ?? ''));
+  return [
+    prefix === undefined && index.plain ? undefined : { kind: 'team', prefix, isFlag: true },
+    found.length,
+  ];
+}
+
+/** The longest run of words that is a team or a keyword, or else one unknown word. */
+function phrase(
+  line: string,
+  start: number,
+  index: CatalogIndex,
+  previous?: Token,
+): Match | undefined {
+  let next = at(WORD, line, start)?.[0];
+  if (!next) return undefined;
+  let best: Match = [{ kind: 'word' }, next.length];
+  let key = '';
+  let length = 0;
+  for (let words = 0; next && words < LONGEST_PHRASE; words++) {
+    key += nameKey(next);
+    length += next.length;
+    const keyword = KEYWORDS.get(key);
+    const prefix = index.prefixes.get(key);
+    const isLabel = /[\d:]/.test(line.charAt(start + length));
+    const isTalk =
+      (previous?.kind === 'word' && EVERYDAY_WORDS.has(key)) ||
+      (keyword && (previous?.kind === 'number' || keyword.kind === 'heading'));
+    if (prefix !== undefined && (isLabel || !isTalk)) best = [{ kind: 'team', prefix }, length];
+    else if (keyword) best = [keyword, length];
+    next = at(NEXT_WORD, line, start + length)?.[0];
+  }
+  return best;
+}
+
+function mark(line: string, start: number): Match {
+  const through = at(THROUGH, line, start);
+  if (through) return [{ kind: 'through' }, through[0].length];
+  const character = line.charAt(start);
+  if (':='.includes(character)) return [{ kind: 'colon' }, 1];
+  return [',;/.|&·•!?'.includes(character) ? { kind: 'separator' } : undefined, 1];
+}
+
+/** Splits a line that is free of noise. Emoji, other decoration and filler words are dropped. */
+export function tokenize(line: string, index: CatalogIndex): Token[] {
+  const tokens: Token[] = [];
+  for (let start = 0; start < line.length;) {
+    const previous = tokens.at(-1);
+    const [meaning, length] =
+      line[start] === ' '
+        ? [undefined, 1]
+        : (oddSticker(line, start, index) ??
+          count(line, start, previous) ??
+          number(line, start, index) ??
+          flag(line, start, index) ??
+          phrase(line, start, index, previous) ??
+          mark(line, start));
+    if (meaning && meaning.kind !== 'filler')
+      tokens.push({ ...meaning, start, end: start + length });
+    start += length;
+  }
+  return tokens;
+}
