@@ -1,5 +1,6 @@
 import type { Catalog } from '../catalogs/catalog';
 import { sparesOf } from '../inventory/copies';
+import { indexOf } from './catalog-index';
 import type { ListReading } from './reading';
 
 /** A reading in printed numbers, as `list read` shows it. */
@@ -12,7 +13,13 @@ export interface ListSummary {
 }
 
 export function summaryOf({ amounts, rest, unread }: ListReading, catalog: Catalog): ListSummary {
-  const listed = catalog.stickers.flatMap(({ id, number }) => {
+  // FWC 9 follows FWC 8 here, although the album prints it last.
+  const ordered = [...indexOf(catalog).runs.values()].flat();
+  const places = new Map(ordered.map((sticker, at) => [sticker, at]));
+  const stickers = [...catalog.stickers].sort(
+    (a, b) => (places.get(a) ?? -1) - (places.get(b) ?? -1),
+  );
+  const listed = stickers.flatMap(({ id, number }) => {
     const amount = amounts.get(id);
     return amount && (amount.exact || amount.copies > 0) ? [{ number, copies: amount.copies }] : [];
   });

@@ -20,7 +20,7 @@ function brief(text, catalog) {
 // prettier-ignore
 const CODED = [
   ['Figurinhas App - Lista\nEua Méx Can 26\nFaltantes\nBRA 🇧🇷: 8\n\nRepetidas\nCOD 🇨🇩: 3 (×2), 7\nBaixe o app', '-BRA8 COD3+2 COD7+1'],
-  ['tengo estás repetidas por si están interesados\n*Somos 26* · pg. 0\n00 (x1)\n*Copa 2026* · pg. 1\nFWC2 (x3)\n🇲🇽 *MEX* · pg. 8-9\nMEX2 (x1)\n*Historia de la Copa* · pg. 106-109\nFWC9 (x2)', '00+1 FWC2+3 MEX2+1 FWC9+2'],
+  ['tengo estás repetidas por si están interesados\n*Somos 26* · pg. 0\n00 (x1)\n*Copa 2026* · pg. 1\nFWC2 (x3)\n🇲🇽 *MEX* · pg. 8-9\nMEX2 (x1)\n*Historia de la Copa* · pg. 106-109\nFWC9 (x2)', '00+1 FWC2+3 FWC9+2 MEX2+1'],
   ['Busco: JAP 3; SWI 4 / holanda 5, EE.UU. 6.', '-SUI4 -USA6 -NED5 -JPN3'],
   ["need Côte d'Ivoire 2 and 3, Bosnia and Herzegovina 4", '-BIH4 -CIV2 -CIV3'],
   ['Preciso:\nÁfrica do Sul 1 e 2\nCoreia do Sul: 3 a 5\nTenho pra troca\nAlemanha 7 (2x)', '-RSA1 -RSA2 -KOR3 -KOR4 -KOR5 GER7+2'],
@@ -75,7 +75,7 @@ describe('lists as people type them', () => {
   it("reads an operator's own kinds of number", () => {
     const catalog = catalogOf(['1', '2', '14', '14bis', 'C1', 'C2', 'X2', 'LE-STAR']);
     expect(brief('Faltan 14BIS, c1, 2, le-star\nRepetidas X2, 1 x2', catalog)).toBe(
-      '-2 -14bis -C1 -LE-STAR 1+2 X2+1',
+      '-14bis -LE-STAR -2 -C1 1+2 X2+1',
     );
   });
 

@@ -6,7 +6,11 @@ function wants(trader: Trader, stickerId: string): boolean {
 }
 
 /** Whether every swap of a plan can really take place. Tests and the benchmark hold the planner to it. */
-export function isLegal(plan: readonly PlannedSwap[], mine: Trader, candidates: readonly Candidate[]): boolean {
+export function isLegal(
+  plan: readonly PlannedSwap[],
+  mine: Trader,
+  candidates: readonly Candidate[],
+): boolean {
   const given = new Map<string, number>();
   for (const id of plan.flatMap(({ give }) => give)) given.set(id, (given.get(id) ?? 0) + 1);
   const isUnique = (ids: string[]): boolean => new Set(ids).size === ids.length;

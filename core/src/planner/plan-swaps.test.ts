@@ -39,14 +39,22 @@ it('makes only legal plans, and starts with the best swap there is', () => {
     expected: some.map((ids) => new Set(ids)),
   });
   fc.assert(
-    fc.property(trader, fc.array(trader), fc.integer({ min: 1, max: 5 }), (mine, others, partners) => {
-      const candidates = others.map((other, at) => ({ ...other, userId: String(at) }));
-      const plan = planSwaps(STICKERS, mine, candidates, partners);
-      const best = Math.max(0, ...candidates.map((other) => evenSwap(STICKERS, mine, other).give.length));
-      expect(isLegal(plan, mine, candidates)).toBe(true);
-      expect(plan.length).toBeLessThanOrEqual(partners);
-      expect(plan[0]?.receive.length ?? 0).toBe(best);
-    }),
+    fc.property(
+      trader,
+      fc.array(trader),
+      fc.integer({ min: 1, max: 5 }),
+      (mine, others, partners) => {
+        const candidates = others.map((other, at) => ({ ...other, userId: String(at) }));
+        const plan = planSwaps(STICKERS, mine, candidates, partners);
+        const best = Math.max(
+          0,
+          ...candidates.map((other) => evenSwap(STICKERS, mine, other).give.length),
+        );
+        expect(isLegal(plan, mine, candidates)).toBe(true);
+        expect(plan.length).toBeLessThanOrEqual(partners);
+        expect(plan[0]?.receive.length ?? 0).toBe(best);
+      },
+    ),
     { seed: 1, numRuns: 300 },
   );
 });

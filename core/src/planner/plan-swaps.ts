@@ -36,7 +36,11 @@ function tally(lists: readonly SwapSticker[][]): Map<string, number> {
  * Where there is a choice of stickers, this takes those that the next best partners cannot give,
  * and pays with spares that they do not need or that are plentiful.
  */
-function swapWith(option: Option, next: readonly Option[], spares: ReadonlyMap<string, number>): Swap {
+function swapWith(
+  option: Option,
+  next: readonly Option[],
+  spares: ReadonlyMap<string, number>,
+): Swap {
   const supply = tally(next.map(({ canReceive }) => canReceive));
   const demand = tally(next.map(({ canGive }) => canGive));
   const cost = (id: string): number => (demand.get(id) ?? 0) / (spares.get(id) ?? 1) ** 2;
@@ -61,7 +65,8 @@ export function planSwaps(
   partners: number,
 ): PlannedSwap[] {
   const spares = new Map(stickers.map(({ id }) => [id, freeSpares(mine, id)]));
-  const inOrder = (ids: ReadonlySet<string>): string[] => stickers.filter(({ id }) => ids.has(id)).map(({ id }) => id);
+  const inOrder = (ids: ReadonlySet<string>): string[] =>
+    stickers.filter(({ id }) => ids.has(id)).map(({ id }) => id);
   let options: Option[] = candidates.map((candidate) => ({
     userId: candidate.userId,
     canGive: givable(stickers, mine, candidate),
@@ -74,7 +79,11 @@ export function planSwaps(
     if (!best || sizeOf(best) === 0) break;
     const swap = swapWith(best, others.slice(0, PARTNERS_IN_MIND), spares);
     const received = new Set(swap.receive);
-    plan.push({ userId: best.userId, give: inOrder(new Set(swap.give)), receive: inOrder(received) });
+    plan.push({
+      userId: best.userId,
+      give: inOrder(new Set(swap.give)),
+      receive: inOrder(received),
+    });
     for (const id of swap.give) spares.set(id, (spares.get(id) ?? 0) - 1);
     options = options
       .filter((option) => option !== best)

@@ -38,8 +38,11 @@ const NOISE = [
   String.raw`\b(?:tel[eé]fono|telefone|tel|celular|cel|phone|call|whats(?:app)?|wpp|wsp|zap)\b[ .:]{0,3}[+(]?\d[\d ()-]{5,20}`,
   String.raw`\+\d{1,3}[ (-]{0,2}\d[\d ()-]{7,16}|\d{7,}`,
 ];
-/** A group of four digits marks a phone number, unless the album's own numbers go that high. */
-const BARE_PHONE = String.raw`(?:\(\d{2,3}\) ?|\b\d{2,3}[ -])?\b\d{3,5}[ -]\d{4}\b`;
+/** Four digits make a phone number or a year, unless the album's own numbers go that high. */
+const FOUR_DIGITS = String.raw`(?:\(\d{2,3}\) ?|\b\d{2,3}[ -])?\b\d{3,5}[ -]\d{4}\b|\b(?:19|20)\d\d\b`;
+
+/** A short piece in quotes is kept whole: it may be a number such as "PG 3". */
+const QUOTED_NUMBER = '"[^"]{1,20}"';
 
 const SUPERSCRIPTS = /[²³¹⁰⁴-⁹]+/g;
 const INVISIBLE = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|\uFE0F|\u20E3/g;
@@ -63,7 +66,7 @@ export function hasLink(line: string): boolean {
 /** Blanks the noise in a tidy line. What remains keeps its place. */
 export function noiseRemover({ catalog, highest }: CatalogIndex): (line: string) => string {
   const progress = String.raw`(?<![/,] ?)\b\d{1,4} ?(?:/|de|of) ?(?:${catalog.totalStickers}|980|994)\b(?! ?[/,])`;
-  const patterns = [...NOISE, progress, ...(highest < 1000 ? [BARE_PHONE] : [])];
+  const patterns = [QUOTED_NUMBER, ...NOISE, progress, ...(highest < 1000 ? [FOUR_DIGITS] : [])];
   const noise = new RegExp(patterns.join('|'), 'gi');
   const blank = (text: string): string => ' '.repeat(text.length);
   return (line) =>
@@ -72,5 +75,5 @@ export function noiseRemover({ catalog, highest }: CatalogIndex): (line: string)
       .replace(/(^| )\*([^*]{1,200})\*(?!\d)/g, (bold, before: string, inside: string) =>
         /^\d+,? $/.test(inside) ? bold : `${before} ${inside} `,
       )
-      .replace(noise, blank);
+      .replace(noise, (text) => (text.startsWith('"') ? text : blank(text)));
 }

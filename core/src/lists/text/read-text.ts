@@ -10,7 +10,7 @@ import {
 import { claimsOf, mention, newBlock, type Block } from './blocks';
 import { hasLink, noiseRemover, tidy } from './noise';
 import { phrasesOf, type Heading, type Item, type Label, type Phrase } from './phrases';
-import { isYear, stickersOf } from './resolve';
+import { stickersOf } from './resolve';
 import { tokenize } from './tokens';
 
 interface Line {
@@ -34,6 +34,10 @@ interface Reader {
 
 const FIGURITAS_TITLE = /figuri(?:ta|nha)s\s+app/i;
 
+function isTeam(phrase: Phrase | undefined): boolean {
+  return phrase?.kind === 'label' && phrase.prefix !== undefined;
+}
+
 function openBlock(reader: Reader, { list }: Heading): Block {
   const block = newBlock(list ?? reader.blocks[0]?.list);
   reader.blocks.push(block);
@@ -47,7 +51,7 @@ function isLoneNumber(reader: Reader, { phrases }: Line, at: number): boolean {
   if (item.last !== undefined || item.count !== undefined) return false;
   if (after?.kind === 'item' && !item.beforeColon) return false;
   if (!before) return after?.kind === 'heading';
-  const isAboutTeam = phrases[0]?.kind === 'label' || (reader.teamIsTitle && !reader.index.plain);
+  const isAboutTeam = isTeam(phrases[0]) || (reader.teamIsTitle && !reader.index.plain);
   return before.kind === 'heading' && (item.beforeColon || !isAboutTeam);
 }
 
@@ -88,7 +92,7 @@ function readLine(reader: Reader, line: Line): void {
   const { phrases } = line;
   const items = phrases.filter((phrase) => phrase.kind === 'item');
   const headings = phrases.filter((phrase) => phrase.kind === 'heading');
-  const hasTeam = phrases.some((phrase) => phrase.kind === 'label' && phrase.prefix !== undefined);
+  const hasTeam = phrases.some(isTeam);
   const isTalk = line.hasWords && !hasTeam && (items.length === 0 || !index.plain);
   const last = phrases.at(-1);
   // "MEX 3, 4 me faltan" speaks for its own line alone.
@@ -131,8 +135,7 @@ function readLine(reader: Reader, line: Line): void {
       const start =
         before?.kind === 'label' && before.start < phrase.start ? before.start : phrase.start;
       if (!reason) read++;
-      else if (!isYear(phrase))
-        failures.push({ text: line.text.slice(start, phrase.end), reason, line: line.number });
+      else failures.push({ text: line.text.slice(start, phrase.end), reason, line: line.number });
       // Among plain numbers, a code such as C1 does not claim the numbers after it.
       if (index.plain && before?.kind === 'label' && before.end === phrase.start)
         reader.prefix = '';

@@ -24,8 +24,3 @@ export function stickersOf(
   if (start >= 0) return run.slice(start, end);
   return Number(first) === 0 && end > 0 ? [from, ...run.slice(0, end)] : [];
 }
-
-/** "Mundial 2026" names no sticker, and is no mistake either. */
-export function isYear({ first }: Item): boolean {
-  return typeof first === 'string' && /^(19|20)\d\d$/.test(first);
-}
