@@ -1,9 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
-import LINKED_PATHS from '../core/src/phones/linked-paths.json';
+import phoneApp from '@sticker-trade/core/accounts/phone-app.json';
 
 const PITCH = '#0B4A2B';
 
-const appId = process.env.APP_ID ?? 'org.stickertrade.app';
+const appId = process.env.APP_ID ?? phoneApp.id;
 const projectId = process.env.EAS_PROJECT_ID;
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 const server = serverUrl ? new URL(serverUrl) : undefined;
@@ -63,7 +63,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: LINKED_PATHS.map((pathPrefix) => ({ scheme: 'https', host: domain, pathPrefix })),
+            data: phoneApp.linkedPaths.map((pathPrefix) => ({ scheme: 'https', host: domain, pathPrefix })),
           },
         ]
       : undefined,

@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import { authenticate } from './features/accounts/authenticate';
+import { phoneAppPages } from './features/accounts/phone-apps';
 import { accountRoutes } from './features/accounts/routes';
 import { alertRoutes } from './features/alerts/routes';
 import { billingRoutes } from './features/billing/routes';
@@ -41,5 +42,6 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
 /** Addresses outside `/api` that the server answers itself, ahead of the web app. */
 export function createPages(): Hono<Env> {
   const pages = new Hono<Env>();
+  pages.route('/', phoneAppPages);
   return pages;
 }

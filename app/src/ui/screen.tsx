@@ -15,7 +15,7 @@ import { Text } from './text';
 import { makeStyles, SPACE, useWide } from './theme';
 import { ToastOutlet } from './toast';
 
-const WIDTHS = { text: 720, wide: 1200 };
+const WIDTHS = { form: 480, text: 720, wide: 1200 };
 
 /** True under the tabs, where a screen has no way back and the tab bar clears the home bar. */
 export const InTabsContext = createContext(false);
@@ -34,6 +34,8 @@ export interface ScreenProps {
   actions?: readonly ((Action & { icon: Glyph; badge?: number }) | false)[];
   /** Drawn on the green band under the title, in `onBand` colours. */
   band?: ReactNode;
+  /** Like `band`, but scrolls away with the content: for what is too tall to stay. */
+  hero?: ReactNode;
   /** Stays above the keyboard and the home bar: the place for the main action. */
   footer?: ReactNode;
   /** Turn off when the content is a list that scrolls itself. That also drops the padding. */
@@ -48,6 +50,7 @@ export function Screen({
   back,
   actions = [],
   band,
+  hero,
   footer,
   scroll = true,
   width = 'text',
@@ -98,17 +101,10 @@ export function Screen({
       </Band>
       <View role="main" style={styles.body}>
         {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              column,
-              styles.content,
-              { paddingBottom: SPACE.xl + (footer ? 0 : bottom) },
-            ]}
-          >
-            {children}
-          </ScrollView>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+{hero ? <Band><View style={[column, styles.band]}>{hero}</View></Band> : null}
+<View style={[column, styles.content, { paddingBottom: SPACE.xl + (footer ? 0 : bottom) }]}>{children}</View>
+</ScrollView>
         ) : (
           <View style={[column, styles.body, !footer && { paddingBottom: bottom }]}>
             {children}
@@ -144,6 +140,7 @@ const useStyles = makeStyles((colors) => ({
   innerTitle: { fontSize: 24, lineHeight: 30 },
   band: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   body: { flex: 1 },
+  scrolled: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg },
   footerBar: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
   footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },

@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import * as v from 'valibot';
+import phoneApp from '@sticker-trade/core/accounts/phone-app.json';
 import { isLoopbackName } from './http/addresses';
 import { OperatorError } from './operator-error';
 
@@ -51,6 +52,18 @@ const environmentSchema = v.object({
   MAIL_FROM: text,
 
   // Phone apps
+  APP_ID: v.optional(v.string(), phoneApp.id),
+  APPLE_TEAM_ID: text,
+  ANDROID_CERT_SHA256: v.optional(
+    v.pipe(
+      v.string(),
+      v.transform((list) => list.split(',').map((fingerprint) => fingerprint.trim().toUpperCase())),
+      v.everyItem(
+        (fingerprint) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(fingerprint),
+        'must be SHA-256 fingerprints like 14:6D:E9:..., with commas between them',
+      ),
+    ),
+  ),
 
   // Billing and push
   EVERYONE_PRO: flag,

@@ -1,13 +1,14 @@
 import type { Me, ProfileChange } from '@sticker-trade/core/accounts/profile';
+import { MINUTE } from '@sticker-trade/core/limits/durations';
 import { queryOptions, useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { API_ADDRESS, json, send } from '@/platform/api';
+import { json } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
-import { MINUTE } from '@sticker-trade/core/limits/durations';
+import { accountsApi } from './accounts-api';
 
 export const meQuery = queryOptions({
   queryKey: ['me'],
-  queryFn: () => json<Me>(send(`${API_ADDRESS}/me`)),
+  queryFn: (): Promise<Me> => json(accountsApi.me.$get()),
   staleTime: MINUTE,
   meta: { keepOffline: true },
 });
@@ -27,16 +28,15 @@ export function refreshMe(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: meQuery.queryKey });
 }
 
+export async function saveMe(change: ProfileChange): Promise<Me> {
+  const me = await json(accountsApi.me.$patch({ json: change }));
+  await queryClient.cancelQueries({ queryKey: meQuery.queryKey });
+  queryClient.setQueryData(meQuery.queryKey, me);
+  // Who is near, and who may be seen at all, follow from these two.
+  if (change.zoneId !== undefined || change.adult !== undefined) void queryClient.invalidateQueries();
+  return me;
+}
+
 export function useUpdateMe(): UseMutationResult<Me, Error, ProfileChange> {
-  return useMutation({
-    mutationFn: (change) => json<Me>(send(`${API_ADDRESS}/me`, { method: 'PATCH', json: change })),
-    scope: { id: 'me' },
-    onSuccess: async (me, change) => {
-      await queryClient.cancelQueries({ queryKey: meQuery.queryKey });
-      queryClient.setQueryData(meQuery.queryKey, me);
-      // Who is near, and who may be seen at all, follow from these two.
-      if (change.zoneId !== undefined || change.adult !== undefined)
-        void queryClient.invalidateQueries();
-    },
-  });
+  return useMutation({ mutationFn: saveMe, scope: { id: 'me' } });
 }

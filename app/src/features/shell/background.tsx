@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { InventorySync } from '@/features/inventory/inventory-sync';
+import { PreferenceSync } from '@/features/accounts/preference-sync';
 
 /** What runs on every screen while someone with a profile is signed in. It restarts per account. */
 export function Background(): ReactElement {
   return (
     <>
+      <PreferenceSync />
+
       {/* Inventory */}
       <InventorySync />
 

@@ -1,0 +1,49 @@
+import type { Me } from '@sticker-trade/core/accounts/profile';
+import { TRADES_FOR_BADGE } from '@sticker-trade/core/plans/plans';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatNumber } from '@/i18n/format';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Column, Divider, Row } from '@/ui/layout';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Text } from '@/ui/text';
+
+function Figure({ value, label }: { value: string; label: string }): ReactElement {
+  return (
+    <Column accessible gap="none" align="center" style={{ flexGrow: 1 }}>
+      <Text variant="display">{value}</Text>
+      <Text variant="small" color="quiet">{label}</Text>
+    </Column>
+  );
+}
+
+/** The reputation that other collectors see, and the way to the badge. */
+export function Standing({ me }: { me: Me }): ReactElement {
+  const { t } = useTranslation(['accounts', 'common']);
+  const done = Math.min(me.completedTrades, TRADES_FOR_BADGE);
+  const progress = t('profile.badgeProgress', { done, total: TRADES_FOR_BADGE });
+  return (
+    <Card>
+      <Row wrap>
+        <Figure value={me.ratingCount > 0 ? `${formatNumber(me.ratingAvg, 1)}★` : t('common:unrated')} label={t('profile.ratings', { count: me.ratingCount })} />
+        <Figure value={formatNumber(me.completedTrades)} label={t('profile.trades', { count: me.completedTrades })} />
+        <Figure value={formatNumber(me.partnerCount)} label={t('profile.partners', { count: me.partnerCount })} />
+      </Row>
+      {!me.verified && (
+        <>
+          <Divider />
+          <Row gap="md">
+            <Icon icon={BadgeCheck} size={28} color="outline" />
+            <Column gap="xs" grow>
+              <Text variant="label">{progress}</Text>
+              <ProgressBar label={progress} value={done} max={TRADES_FOR_BADGE} color="gold" />
+              {me.plan === 'free' && <Text variant="small" color="quiet">{t('profile.badgeNeedsPro')}</Text>}
+            </Column>
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}
