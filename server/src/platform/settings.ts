@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import * as v from 'valibot';
-import phoneApp from '@sticker-trade/core/accounts/phone-app.json';
+import phoneApp from '@sticker-trade/core/accounts/phone-app.json' with { type: 'json' };
 import { isLoopbackName } from './http/addresses';
 import { OperatorError } from './operator-error';
 

@@ -1,5 +1,5 @@
 import { Hono } from 'hono';
-import phoneApp from '@sticker-trade/core/accounts/phone-app.json';
+import phoneApp from '@sticker-trade/core/accounts/phone-app.json' with { type: 'json' };
 import { found } from '@sticker-trade/core/errors/failures';
 import type { Env } from '../../platform/http/request';
 
