@@ -32,7 +32,7 @@ export function ListRow({
     <>
       {icon && <Icon icon={icon} color={danger ? 'error' : 'primary'} />}
       {left}
-      <Column gap="none" grow>
+      <Column gap="none" grow style={styles.lines}>
         <Text color={danger ? 'error' : 'ink'} style={styles.title}>
           {title}
         </Text>
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
+  lines: { paddingVertical: SPACE.xs },
   title: { fontWeight: '500' },
 });

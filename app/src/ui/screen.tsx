@@ -76,7 +76,7 @@ export function Screen({
               onPress={goesBack === true ? goBack : goesBack}
             />
           )}
-          <Column gap="none" grow style={goesBack === false && styles.indent}>
+          <Column gap="none" grow style={[styles.titles, goesBack === false && styles.indent]}>
             <Text
               variant="title"
               color="onBand"
@@ -136,6 +136,7 @@ const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.paper },
   column: { width: '100%', alignSelf: 'center' },
   header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: SPACE.xs },
+  titles: { paddingVertical: SPACE.xs },
   indent: { paddingLeft: SPACE.md },
   innerTitle: { fontSize: 24, lineHeight: 30 },
   band: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
