@@ -63,7 +63,11 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: phoneApp.linkedPaths.map((pathPrefix) => ({ scheme: 'https', host: domain, pathPrefix })),
+            data: phoneApp.linkedPaths.map((pathPrefix) => ({
+              scheme: 'https',
+              host: domain,
+              pathPrefix,
+            })),
           },
         ]
       : undefined,

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { startAlbum } from '../server/src/testing/albums';
-import { signUp } from '../server/src/testing/people';
+import { signIn, signUp } from '../server/src/testing/people';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/test';
 
@@ -19,7 +19,9 @@ function lightestSurface(page: Page) {
   return page.evaluate(() => {
     const levels = [...document.querySelectorAll('#root *')].flatMap((element) => {
       const { width, height } = element.getBoundingClientRect();
-      const [red, green, blue, alpha = 1] = getComputedStyle(element).backgroundColor.match(/[\d.]+/g).map(Number);
+      const [red, green, blue, alpha = 1] = getComputedStyle(element)
+        .backgroundColor.match(/[\d.]+/g)
+        .map(Number);
       const large = width * height > (innerWidth * innerHeight) / 8;
       return large && alpha === 1 ? [(red + green + blue) / 3] : [];
     });
@@ -76,7 +78,13 @@ test('a passkey added in Settings then signs in alone', async ({ server, open })
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('WebAuthn.enable');
   await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
   });
   await button(page, /Passkeys and devices/).click();
   await button(page, 'Add a passkey').click();
@@ -91,13 +99,42 @@ test('a passkey added in Settings then signs in alone', async ({ server, open })
   await expectAccessible(page);
 });
 
-test('a sign-in ended elsewhere asks for a new one, and then returns to the same screen', async ({ server, open }) => {
+test('a sign-in ended elsewhere asks for a new one, and then returns to the same screen', async ({
+  server,
+  open,
+}) => {
   const ana = await signUp(server);
   await ana.ok.post('/auth/sign-out');
   const page = await open(ana, '/security');
   await signInByCode(page, server, ana.email);
   await expect(page.getByText('This device')).toBeVisible();
   await expect(page).toHaveURL('/security');
+});
+
+test('signing out with unsynced taps asks first, and they are sent after the next sign-in', async ({
+  server,
+  open,
+}) => {
+  const ana = await signUp(server);
+  const album = await startAlbum(ana);
+  const page = await open(ana);
+  await expect(button(page, /^FWC 1\b/)).toBeVisible();
+  await page.route('**/inventory*', (route) => route.abort());
+  await button(page, /^FWC 1\b/).click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByText("1 change to your album hasn't reached the server")).toBeVisible();
+  await button(page, 'Sign out anyway').click();
+  await expect(page).toHaveURL('/sign-in');
+  expect((await ana.get('/me')).status).toBe(401);
+
+  await page.unrouteAll();
+  await signInByCode(page, server, ana.email);
+  const again = await signIn(server, ana.email);
+  await expect
+    .poll(async () => (await again.ok.get(`/albums/${album.id}/inventory`)).items)
+    .toMatchObject([{ status: 'owned' }]);
 });
 
 test('two windows of one browser stay two people', async ({ server, open }) => {

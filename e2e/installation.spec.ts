@@ -6,7 +6,9 @@ import { signUp } from '../server/src/testing/people';
 import { startTestServer } from '../server/src/testing/test-server';
 import { expect, test, WEB_DIR } from './support/test';
 
-test('the web app can be installed, starts offline, and updates without losing a queued tap', async ({ open }) => {
+test('the web app can be installed, starts offline, and updates without losing a queued tap', async ({
+  open,
+}) => {
   // A server of its own, because the test publishes a new version on it.
   const webDir = mkdtempSync(join(tmpdir(), 'sticker-trade-web-'));
   cpSync(WEB_DIR, webDir, { recursive: true, filter: (file) => !/sw\.js\.(br|gz)$/.test(file) });
@@ -15,7 +17,8 @@ test('the web app can be installed, starts offline, and updates without losing a
     const ana = await signUp(server);
     const album = await startAlbum(ana);
     const page = await open(ana, '/', { baseURL: server.url, serviceWorkers: 'allow' });
-    const sticker = (state: string) => page.getByRole('button', { name: new RegExp(`^FWC 1\\b.*${state}`, 'i') });
+    const sticker = (state: string) =>
+      page.getByRole('button', { name: new RegExp(`^FWC 1\\b.*${state}`, 'i') });
     await expect(sticker('missing')).toBeVisible();
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     const devtools = await page.context().newCDPSession(page);

@@ -27,11 +27,14 @@ test('every Spanish text takes the same fields as its English one', () => {
 });
 
 test('a refusal names its limit in units that people use', () => {
-  const tooLarge = (limit) => failureMessage(new Refusal({ code: 'too-large', limit, max: SIZE_LIMITS[limit] }));
+  const tooLarge = (limit) =>
+    failureMessage(new Refusal({ code: 'too-large', limit, max: SIZE_LIMITS[limit] }));
   expect(tooLarge('imageBytes')).toContain('15 MB');
   expect(tooLarge('listBytes')).toContain('200 KB');
   expect(tooLarge('messageLength')).toContain('2,000');
-  expect(failureMessage(new Refusal({ code: 'rate-limit', limit: 'messages', retryAfterSeconds: 61 }))).toContain('2 min');
+  expect(
+    failureMessage(new Refusal({ code: 'rate-limit', limit: 'messages', retryAfterSeconds: 61 })),
+  ).toContain('2 min');
 });
 
 test('a code from a newer server gets the general message', () => {

@@ -80,7 +80,10 @@ test('saved queries return for their own account alone, and signing out keeps on
   expect(queryClient.getQueryData(['albums'])).toBeUndefined();
 
   await startSession(ANA);
-  expect(queryClient.getQueryState(['albums'])).toMatchObject({ data: ['liga-mx'], isInvalidated: true });
+  expect(queryClient.getQueryState(['albums'])).toMatchObject({
+    data: ['liga-mx'],
+    isInvalidated: true,
+  });
   expect(queryClient.getQueryData(['chats'])).toBeUndefined();
 
   await endSession({ byChoice: true });

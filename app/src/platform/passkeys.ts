@@ -1,4 +1,7 @@
-import type { PasskeyAssertion, PasskeyAttestation } from '@sticker-trade/core/accounts/passkey-credentials';
+import type {
+  PasskeyAssertion,
+  PasskeyAttestation,
+} from '@sticker-trade/core/accounts/passkey-credentials';
 import { create, get, isSupported } from 'react-native-passkeys';
 import { SERVER_ADDRESS } from './server-address';
 

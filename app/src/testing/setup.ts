@@ -10,4 +10,8 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
 jest.mock('expo-router', () => require('./fake-router'));
-jest.mock('react-native-passkeys', () => ({ isSupported: () => true, create: jest.fn(), get: jest.fn() }));
+jest.mock('react-native-passkeys', () => ({
+  isSupported: () => true,
+  create: jest.fn(),
+  get: jest.fn(),
+}));

@@ -23,13 +23,21 @@ const TEXT_ON_FILL = [
     [ink, fill],
     ['ink', fill],
   ]),
-  ...['Band', 'Primary', 'Tile', 'Gold', 'Spare', 'Error', 'Inverse'].map((role) => [`on${role}`, role.toLowerCase()]),
+  ...['Band', 'Primary', 'Tile', 'Gold', 'Spare', 'Error', 'Inverse'].map((role) => [
+    `on${role}`,
+    role.toLowerCase(),
+  ]),
   ['onBandQuiet', 'band'],
   ['inverseAction', 'inverse'],
   ['quiet', 'goldSoft'],
 ];
 
-test.each(['light', 'dark'])('text keeps a contrast of 4.5 on its fill in the %s theme', (scheme) => {
-  const colors = PALETTES[scheme];
-  expect(TEXT_ON_FILL.filter(([ink, fill]) => contrast(colors[ink], colors[fill]) < 4.5)).toEqual([]);
-});
+test.each(['light', 'dark'])(
+  'text keeps a contrast of 4.5 on its fill in the %s theme',
+  (scheme) => {
+    const colors = PALETTES[scheme];
+    expect(TEXT_ON_FILL.filter(([ink, fill]) => contrast(colors[ink], colors[fill]) < 4.5)).toEqual(
+      [],
+    );
+  },
+);

@@ -101,10 +101,22 @@ export function Screen({
       </Band>
       <View role="main" style={styles.body}>
         {scroll ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
-{hero ? <Band><View style={[column, styles.band]}>{hero}</View></Band> : null}
-<View style={[column, styles.content, { paddingBottom: SPACE.xl + (footer ? 0 : bottom) }]}>{children}</View>
-</ScrollView>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrolled}
+          >
+            {hero ? (
+              <Band>
+                <View style={[column, styles.band]}>{hero}</View>
+              </Band>
+            ) : null}
+            <View
+              style={[column, styles.content, { paddingBottom: SPACE.xl + (footer ? 0 : bottom) }]}
+            >
+              {children}
+            </View>
+          </ScrollView>
         ) : (
           <View style={[column, styles.body, !footer && { paddingBottom: bottom }]}>
             {children}

@@ -20,7 +20,13 @@ import { accountsApi } from './accounts-api';
 import { SignInFailure } from './sign-in-failure';
 import { useSendCode, type SentCode } from './use-send-code';
 
-export function CodeStep({ sent: { email, delivery }, onBack }: { sent: SentCode; onBack: () => void }): ReactElement {
+export function CodeStep({
+  sent: { email, delivery },
+  onBack,
+}: {
+  sent: SentCode;
+  onBack: () => void;
+}): ReactElement {
   const { t } = useTranslation('accounts');
   const [code, setCode] = useState('');
   const verify = useMutation({
@@ -48,7 +54,10 @@ export function CodeStep({ sent: { email, delivery }, onBack }: { sent: SentCode
 
   return (
     <Column>
-      <Banner icon={delivery === 'mail' ? Mail : Terminal} message={t(`signIn.sent.${delivery}`, { email })} />
+      <Banner
+        icon={delivery === 'mail' ? Mail : Terminal}
+        message={t(`signIn.sent.${delivery}`, { email })}
+      />
       <Field
         label={t('signIn.code', { digits: CODE_DIGITS })}
         hint={t('signIn.codeHint', { minutes: CODE_LIFETIME_MS / MINUTE })}
@@ -62,9 +71,19 @@ export function CodeStep({ sent: { email, delivery }, onBack }: { sent: SentCode
       />
       <SignInFailure error={wrongCode ? null : verify.error} onRetry={() => verify.mutate(code)} />
       <SignInFailure error={resend.error} onRetry={() => resend.mutate(email)} />
-      <Button label={t('signIn.submit')} disabled={code.length < CODE_DIGITS} loading={verify.isPending} onPress={() => verify.mutate(code)} />
+      <Button
+        label={t('signIn.submit')}
+        disabled={code.length < CODE_DIGITS}
+        loading={verify.isPending}
+        onPress={() => verify.mutate(code)}
+      />
       <Column gap="none">
-        <Button kind="text" label={t('signIn.resend')} loading={resend.isPending} onPress={() => resend.mutate(email)} />
+        <Button
+          kind="text"
+          label={t('signIn.resend')}
+          loading={resend.isPending}
+          onPress={() => resend.mutate(email)}
+        />
         <Button kind="text" label={t('signIn.otherEmail')} onPress={onBack} />
       </Column>
     </Column>
@@ -72,5 +91,11 @@ export function CodeStep({ sent: { email, delivery }, onBack }: { sent: SentCode
 }
 
 const styles = StyleSheet.create({
-  code: { fontFamily: DISPLAY_FONT, fontSize: 32, letterSpacing: 12, textAlign: 'center', paddingVertical: 4 },
+  code: {
+    fontFamily: DISPLAY_FONT,
+    fontSize: 32,
+    letterSpacing: 12,
+    textAlign: 'center',
+    paddingVertical: 4,
+  },
 });

@@ -19,8 +19,12 @@ export function DeviceList(): ReactElement {
   const list = useQuery({ queryKey: ['devices'], queryFn: () => json(api.$get()) });
   const end = useMutation({
     mutationFn: async ({ id, name }: { id: string; name: string }) => {
-      const question = { title: t('devices.signOut', { name }), message: t('devices.signOutMessage') };
-      if (!(await confirm({ ...question, confirmLabel: t('signOut.action'), danger: true }))) return;
+      const question = {
+        title: t('devices.signOut', { name }),
+        message: t('devices.signOutMessage'),
+      };
+      if (!(await confirm({ ...question, confirmLabel: t('signOut.action'), danger: true })))
+        return;
       await api[':id'].$delete({ param: { id } });
       await list.refetch();
     },
@@ -38,8 +42,21 @@ export function DeviceList(): ReactElement {
                   key={id}
                   icon={Smartphone}
                   title={name}
-                  subtitle={current ? t('devices.current') : t('devices.lastUsed', { date: formatDate(lastUsedAt) })}
-                  right={!current && <IconButton icon={LogOut} color="error" label={t('devices.signOut', { name })} onPress={() => end.mutate({ id, name })} />}
+                  subtitle={
+                    current
+                      ? t('devices.current')
+                      : t('devices.lastUsed', { date: formatDate(lastUsedAt) })
+                  }
+                  right={
+                    !current && (
+                      <IconButton
+                        icon={LogOut}
+                        color="error"
+                        label={t('devices.signOut', { name })}
+                        onPress={() => end.mutate({ id, name })}
+                      />
+                    )
+                  }
                 />
               );
             })}

@@ -61,7 +61,15 @@ export function EmailStep({ email, onChange, onSent }: EmailStepProps): ReactEle
       <SignInFailure error={sendCode.error} onRetry={submit} />
       <SignInFailure error={passkey.error} onRetry={tryPasskey} />
       <Button label={t('signIn.sendCode')} loading={sendCode.isPending} onPress={submit} />
-      {passkeysWork() && <Button kind="outline" icon={KeyRound} label={t('signIn.passkey')} loading={passkey.isPending} onPress={tryPasskey} />}
+      {passkeysWork() && (
+        <Button
+          kind="outline"
+          icon={KeyRound}
+          label={t('signIn.passkey')}
+          loading={passkey.isPending}
+          onPress={tryPasskey}
+        />
+      )}
     </Column>
   );
 }

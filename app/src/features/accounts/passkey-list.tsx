@@ -47,7 +47,9 @@ export function PasskeyList(): ReactElement {
 
   return (
     <Section title={t('passkeys.title')}>
-      <Text variant="small" color="quiet">{t('passkeys.hint')}</Text>
+      <Text variant="small" color="quiet">
+        {t('passkeys.hint')}
+      </Text>
       <QueryView query={list}>
         {({ passkeys }) =>
           passkeys.length > 0 && (
@@ -60,7 +62,14 @@ export function PasskeyList(): ReactElement {
                     icon={KeyRound}
                     title={name}
                     subtitle={t('passkeys.addedOn', { date: formatDate(createdAt) })}
-                    right={<IconButton icon={Trash} color="error" label={t('passkeys.remove', { name })} onPress={() => remove.mutate(id)} />}
+                    right={
+                      <IconButton
+                        icon={Trash}
+                        color="error"
+                        label={t('passkeys.remove', { name })}
+                        onPress={() => remove.mutate(id)}
+                      />
+                    }
                   />
                 );
               })}
@@ -68,9 +77,20 @@ export function PasskeyList(): ReactElement {
           )
         }
       </QueryView>
-      {add.error && <Banner tone="error" message={fromServer ? failureMessage(add.error) : t('passkeys.failed')} />}
+      {add.error && (
+        <Banner
+          tone="error"
+          message={fromServer ? failureMessage(add.error) : t('passkeys.failed')}
+        />
+      )}
       {passkeysWork() ? (
-        <Button kind="secondary" icon={Plus} label={t('passkeys.add')} loading={add.isPending} onPress={() => add.mutate()} />
+        <Button
+          kind="secondary"
+          icon={Plus}
+          label={t('passkeys.add')}
+          loading={add.isPending}
+          onPress={() => add.mutate()}
+        />
       ) : (
         <Banner tone="neutral" message={t('passkeys.unsupported')} />
       )}

@@ -21,7 +21,8 @@ export function PreferenceSync(): null {
   const send = useEffectEvent(() => {
     const change = { language, theme: themeChosenHere ? theme : me.theme };
     // A change that fails to go is sent at the next start or connection.
-    if (change.language !== me.language || change.theme !== me.theme) saveMe(change).catch(() => undefined);
+    if (change.language !== me.language || change.theme !== me.theme)
+      saveMe(change).catch(() => undefined);
   });
   useEffect(() => {
     if (online) send();

@@ -27,8 +27,12 @@ function Identity(): ReactElement {
     <Row gap="lg">
       <Avatar name={me.displayName} size={64} />
       <Column gap="xs" grow>
-        <Text variant="heading" color="onBand" numberOfLines={2}>{me.displayName}</Text>
-        <Text variant="small" color="onBandQuiet" numberOfLines={2}>{me.zoneLabel}</Text>
+        <Text variant="heading" color="onBand" numberOfLines={2}>
+          {me.displayName}
+        </Text>
+        <Text variant="small" color="onBandQuiet" numberOfLines={2}>
+          {me.zoneLabel}
+        </Text>
         {me.plan === 'pro' && (
           <Row wrap>
             <ProBadge />
@@ -46,17 +50,28 @@ export function ProfileScreen(): ReactElement {
   const gate = usePlanGate();
   const { install, update } = useInstallation();
   const pro = me.plan === 'pro';
-  const proTerm = me.proUntil ? t('profile.proUntil', { date: formatDate(me.proUntil) }) : undefined;
+  const proTerm = me.proUntil
+    ? t('profile.proUntil', { date: formatDate(me.proUntil) })
+    : undefined;
   // Partners complete trades and leave ratings while this tab is out of sight.
   useFocusEffect(useCallback(() => void refreshMe(), []));
 
   return (
     <Screen title={t('common:tabs.profile')} hero={<Identity />}>
       <OfflineBanner />
-      {update && <Banner message={t('common:updateReady')} action={{ label: t('common:update'), onPress: update }} />}
+      {update && (
+        <Banner
+          message={t('common:updateReady')}
+          action={{ label: t('common:update'), onPress: update }}
+        />
+      )}
       <Standing me={me} />
       <RowGroup>
-        <ListRow icon={BookOpen} title={t('profile.albums')} onPress={() => router.push('/albums')} />
+        <ListRow
+          icon={BookOpen}
+          title={t('profile.albums')}
+          onPress={() => router.push('/albums')}
+        />
         <ListRow icon={Bell} title={t('profile.alerts')} onPress={() => router.push('/alerts')} />
         <ListRow
           icon={ChartColumn}
@@ -66,11 +81,27 @@ export function ProfileScreen(): ReactElement {
             if (gate.pass('stats')) router.push('/stats');
           }}
         />
-        <ListRow icon={Settings} title={t('settings.title')} onPress={() => router.push('/settings')} />
+        <ListRow
+          icon={Settings}
+          title={t('settings.title')}
+          onPress={() => router.push('/settings')}
+        />
       </RowGroup>
       <RowGroup>
-        <ListRow icon={Crown} title={t(pro ? 'profile.myPlan' : 'profile.getPro')} subtitle={pro ? proTerm : t('profile.proPitch')} onPress={() => openPaywall()} />
-        {install && <ListRow icon={Download} title={t('profile.install')} subtitle={t('profile.installHint')} onPress={install} />}
+        <ListRow
+          icon={Crown}
+          title={t(pro ? 'profile.myPlan' : 'profile.getPro')}
+          subtitle={pro ? proTerm : t('profile.proPitch')}
+          onPress={() => openPaywall()}
+        />
+        {install && (
+          <ListRow
+            icon={Download}
+            title={t('profile.install')}
+            subtitle={t('profile.installHint')}
+            onPress={install}
+          />
+        )}
       </RowGroup>
     </Screen>
   );

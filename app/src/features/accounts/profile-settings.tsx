@@ -31,12 +31,38 @@ export function ProfileSettings(): ReactElement {
   return (
     <Section title={t('common:tabs.profile')}>
       <RowGroup>
-        <ListRow icon={UserRound} title={t('name.label')} subtitle={me.displayName} onPress={() => setEditing('name')} />
-        <ListRow icon={MapPin} title={t('zone.title')} subtitle={me.zoneLabel ?? ''} onPress={() => setEditing('zone')} />
-        <CheckboxRow title={t('adult.box')} subtitle={t('adult.hint')} value={adult} onChange={(ticked) => save({ adult: ticked })} />
+        <ListRow
+          icon={UserRound}
+          title={t('name.label')}
+          subtitle={me.displayName}
+          onPress={() => setEditing('name')}
+        />
+        <ListRow
+          icon={MapPin}
+          title={t('zone.title')}
+          subtitle={me.zoneLabel ?? ''}
+          onPress={() => setEditing('zone')}
+        />
+        <CheckboxRow
+          title={t('adult.box')}
+          subtitle={t('adult.hint')}
+          value={adult}
+          onChange={(ticked) => save({ adult: ticked })}
+        />
       </RowGroup>
-      <Sheet visible={editing === 'name'} title={t('name.change')} onDismiss={close} footer={<Button label={t('common:save')} loading={update.isPending} onPress={saveName} />}>
-        <NameField value={name} onChangeText={setName} onSubmitEditing={saveName} checked={tried} autoFocus />
+      <Sheet
+        visible={editing === 'name'}
+        title={t('name.change')}
+        onDismiss={close}
+        footer={<Button label={t('common:save')} loading={update.isPending} onPress={saveName} />}
+      >
+        <NameField
+          value={name}
+          onChangeText={setName}
+          onSubmitEditing={saveName}
+          checked={tried}
+          autoFocus
+        />
       </Sheet>
       <Sheet visible={editing === 'zone'} title={t('zone.changeTitle')} onDismiss={close}>
         <ZoneSearch autoFocus onPick={(zone) => save({ zoneId: zone.id })} />

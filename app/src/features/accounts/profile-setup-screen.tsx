@@ -48,7 +48,18 @@ export function ProfileSetupScreen(): ReactElement {
         <Column gap="xs">
           <Text variant="label">{t('zone.label')}</Text>
           <RowGroup>
-            <ListRow {...zoneLines(zone.label)} icon={MapPinCheck} right={<Button compact kind="text" label={t('zone.change')} onPress={() => setZone(undefined)} />} />
+            <ListRow
+              {...zoneLines(zone.label)}
+              icon={MapPinCheck}
+              right={
+                <Button
+                  compact
+                  kind="text"
+                  label={t('zone.change')}
+                  onPress={() => setZone(undefined)}
+                />
+              }
+            />
           </RowGroup>
         </Column>
       ) : (
@@ -58,7 +69,9 @@ export function ProfileSetupScreen(): ReactElement {
         <RowGroup>
           <CheckboxRow title={t('adult.box')} value={adult} onChange={setAdult} />
         </RowGroup>
-        <Text variant="small" color="quiet">{t('adult.hint')}</Text>
+        <Text variant="small" color="quiet">
+          {t('adult.hint')}
+        </Text>
       </Column>
     </Screen>
   );

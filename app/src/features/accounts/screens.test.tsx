@@ -18,7 +18,11 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 describe('Sign in', () => {
   async function askForCode(replies, params?) {
     const sent = { 'POST /auth/email/start': { delivery: 'terminal' }, 'GET /me': ME };
-    const rendered = renderScreen(<SignInScreen />, { me: null, params, replies: { ...sent, ...replies } });
+    const rendered = renderScreen(<SignInScreen />, {
+      me: null,
+      params,
+      replies: { ...sent, ...replies },
+    });
     type('Email', ' Ana@Example.com ');
     press('Email me a code');
     await screen.findByText(/The code for ana@example.com is printed in the terminal/);
@@ -27,7 +31,10 @@ describe('Sign in', () => {
 
   test('a wrong code is told beside its field, and the right one leads to the wanted address', async () => {
     await askForCode(
-      { 'POST /auth/email/verify': ({ body }) => (body.code === '123456' ? SESSION : new Refusal({ code: 'wrong-code' })) },
+      {
+        'POST /auth/email/verify': ({ body }) =>
+          body.code === '123456' ? SESSION : new Refusal({ code: 'wrong-code' }),
+      },
       { next: '/chats/7' },
     );
     type('6-digit code', '000000');
@@ -45,7 +52,11 @@ describe('Sign in', () => {
   });
 
   test('an unreachable server says "Can\'t sign in, retry" and keeps the address', async () => {
-    renderScreen(<SignInScreen />, { me: null, online: false, replies: { 'POST /auth/email/start': new TypeError('failed') } });
+    renderScreen(<SignInScreen />, {
+      me: null,
+      online: false,
+      replies: { 'POST /auth/email/start': new TypeError('failed') },
+    });
     type('Email', 'ana@example.com');
     press('Email me a code');
     expect(await screen.findByText("Can't sign in, retry")).toBeOnTheScreen();
@@ -54,7 +65,10 @@ describe('Sign in', () => {
 
   test('backing out of the passkey prompt is not an error', async () => {
     jest.mocked(get).mockRejectedValue(new Error('UserCancelled'));
-    renderScreen(<SignInScreen />, { me: null, replies: { 'POST /auth/passkey/options': { challenge: 'abc' } } });
+    renderScreen(<SignInScreen />, {
+      me: null,
+      replies: { 'POST /auth/passkey/options': { challenge: 'abc' } },
+    });
     press('Sign in with a passkey');
     await waitFor(() => expect(get).toHaveBeenCalledWith({ challenge: 'abc' }));
     await screen.findByRole('button', { name: 'Sign in with a passkey', busy: false });
@@ -66,7 +80,10 @@ describe('Profile setup', () => {
   const me = { displayName: '', zoneId: null, zoneLabel: null, adult: false };
 
   test('it needs a name and a picked zone, and sends the adult box unticked by default', async () => {
-    const { requests } = renderScreen(<ProfileSetupScreen />, { me, replies: { 'GET /zones': { zones: [CENTRO] }, 'PATCH /me': ME } });
+    const { requests } = renderScreen(<ProfileSetupScreen />, {
+      me,
+      replies: { 'GET /zones': { zones: [CENTRO] }, 'PATCH /me': ME },
+    });
     type('Display name', 'A');
     type('Neighbourhood or city', 'centro gdl');
     press('Continue');
@@ -77,7 +94,9 @@ describe('Profile setup', () => {
     fireEvent.press(await screen.findByRole('button', { name: CENTRO.label }));
     press('Continue');
     await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/albums'));
-    expect(requests.filter(({ route }) => route === 'PATCH /me').map(({ body }) => body)).toEqual([{ displayName: 'Ana', zoneId: 'centro', adult: false }]);
+    expect(requests.filter(({ route }) => route === 'PATCH /me').map(({ body }) => body)).toEqual([
+      { displayName: 'Ana', zoneId: 'centro', adult: false },
+    ]);
   });
 
   test.each([
@@ -95,23 +114,34 @@ describe('Profile and Settings', () => {
     renderScreen(<ProfileScreen />, { me: { completedTrades: 4 } });
     expect(screen.getByText('4 of 10 trades toward the badge')).toBeOnTheScreen();
     press(/Stats/);
-    expect(router.navigate).toHaveBeenCalledWith({ pathname: '/paywall', params: { limit: 'stats' } });
+    expect(router.navigate).toHaveBeenCalledWith({
+      pathname: '/paywall',
+      params: { limit: 'stats' },
+    });
     expect(router.push).not.toHaveBeenCalled();
   });
 
   test('a name that fails to save is told, and stays in its field', async () => {
-    renderScreen(<SettingsScreen />, { replies: { 'PATCH /me': new Refusal({ code: 'storage-full' }) } });
+    renderScreen(<SettingsScreen />, {
+      replies: { 'PATCH /me': new Refusal({ code: 'storage-full' }) },
+    });
     press(/Display name/);
     fireEvent.changeText(await screen.findByDisplayValue('Ana'), 'Anita');
     press('Save');
-    expect(await screen.findByText(/out of space/, { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/out of space/, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Anita')).toBeOnTheScreen();
   });
 
   test('another device is signed out only after a question', async () => {
     const device = { id: 'old', device: 'Android', current: false, lastUsedAt: ME.createdAt };
     const { requests } = renderScreen(<SecurityScreen />, {
-      replies: { 'GET /me/passkeys': { passkeys: [] }, 'GET /me/devices': { devices: [device] }, 'DELETE /me/devices/old': { ok: true } },
+      replies: {
+        'GET /me/passkeys': { passkeys: [] },
+        'GET /me/devices': { devices: [device] },
+        'DELETE /me/devices/old': { ok: true },
+      },
     });
     const deletions = () => requests.filter(({ route }) => route.startsWith('DELETE'));
     fireEvent.press(await screen.findByRole('button', { name: 'Sign out of Android' }));

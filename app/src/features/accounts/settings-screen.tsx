@@ -23,9 +23,23 @@ export function SettingsScreen(): ReactElement {
       <AppearanceSettings />
       <Section title={t('settings.account')}>
         <RowGroup>
-          <ListRow icon={KeyRound} title={t('settings.security')} subtitle={email} onPress={() => router.push('/security')} />
-          <ListRow icon={Ban} title={t('settings.blocked')} onPress={() => router.push('/blocked')} />
-          <ListRow icon={FolderLock} title={t('settings.myData')} subtitle={t('settings.myDataHint')} onPress={() => router.push('/my-data')} />
+          <ListRow
+            icon={KeyRound}
+            title={t('settings.security')}
+            subtitle={email}
+            onPress={() => router.push('/security')}
+          />
+          <ListRow
+            icon={Ban}
+            title={t('settings.blocked')}
+            onPress={() => router.push('/blocked')}
+          />
+          <ListRow
+            icon={FolderLock}
+            title={t('settings.myData')}
+            subtitle={t('settings.myDataHint')}
+            onPress={() => router.push('/my-data')}
+          />
         </RowGroup>
       </Section>
       <SignOutButton />

@@ -5,11 +5,23 @@ import { failureMessage } from '@/i18n/failure-message';
 import { Banner } from '@/ui/banner';
 
 /** The server's reason when it gave one, and "Can't sign in, retry" when it could not be reached. */
-export function SignInFailure({ error, onRetry }: { error: Error | null; onRetry: () => void }): ReactElement | null {
+export function SignInFailure({
+  error,
+  onRetry,
+}: {
+  error: Error | null;
+  onRetry: () => void;
+}): ReactElement | null {
   const { t } = useTranslation(['accounts', 'common']);
   if (!error) return null;
   if (error instanceof Refusal && !['internal', 'unavailable'].includes(error.failure.code)) {
     return <Banner tone="error" message={failureMessage(error)} />;
   }
-  return <Banner tone="error" message={t('signIn.unreachable')} action={{ label: t('common:retry'), onPress: onRetry }} />;
+  return (
+    <Banner
+      tone="error"
+      message={t('signIn.unreachable')}
+      action={{ label: t('common:retry'), onPress: onRetry }}
+    />
+  );
 }

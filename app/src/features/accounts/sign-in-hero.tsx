@@ -21,18 +21,30 @@ export function SignInHero(): ReactElement {
     <Column gap="xs">
       <View aria-hidden style={styles.hand}>
         {HAND.map(({ turn, drop, ...sticker }) => (
-          <View key={sticker.number} style={[styles.paper, { transform: [{ translateY: drop }, { rotate: `${turn}deg` }] }]}>
+          <View
+            key={sticker.number}
+            style={[styles.paper, { transform: [{ translateY: drop }, { rotate: `${turn}deg` }] }]}
+          >
             <StickerTile {...sticker} width={66} />
           </View>
         ))}
       </View>
-      <Text variant="display" color="onBand" center maxFontSizeMultiplier={1.3}>{t('signIn.headline')}</Text>
-      <Text color="onBandQuiet" center>{t('signIn.pitch')}</Text>
+      <Text variant="display" color="onBand" center maxFontSizeMultiplier={1.3}>
+        {t('signIn.headline')}
+      </Text>
+      <Text color="onBandQuiet" center>
+        {t('signIn.pitch')}
+      </Text>
     </Column>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   hand: { height: 128, flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'center' },
-  paper: { marginHorizontal: -2, padding: SPACE.xs, borderRadius: RADIUS.card, backgroundColor: colors.card },
+  paper: {
+    marginHorizontal: -2,
+    padding: SPACE.xs,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.card,
+  },
 }));

@@ -21,7 +21,8 @@ function Onward(): ReactElement {
   const next = useNextAddress();
   const zoneId = me.data?.zoneId;
   useEffect(() => {
-    if (zoneId === null) router.replace({ pathname: '/profile-setup', params: next ? { next } : {} });
+    if (zoneId === null)
+      router.replace({ pathname: '/profile-setup', params: next ? { next } : {} });
     else if (zoneId) router.dismissTo(next ?? '/');
   }, [zoneId, next]);
   return <QueryView query={me}>{() => <LoadingState />}</QueryView>;
@@ -32,7 +33,8 @@ export function SignInScreen(): ReactElement {
   const session = useSession();
   const [email, setEmail] = useState('');
   const [sent, setSent] = useState<SentCode>();
-  const switchLanguage = (): void => void usePreferences.setState({ language: i18n.language === 'es' ? 'en' : 'es' });
+  const switchLanguage = (): void =>
+    void usePreferences.setState({ language: i18n.language === 'es' ? 'en' : 'es' });
 
   if (session) {
     return (
@@ -49,7 +51,13 @@ export function SignInScreen(): ReactElement {
     );
   }
   return (
-    <Screen title={t('common:appName')} width="form" back={false} actions={[{ icon: Languages, label: t('signIn.otherLanguage'), onPress: switchLanguage }]} hero={<SignInHero />}>
+    <Screen
+      title={t('common:appName')}
+      width="form"
+      back={false}
+      actions={[{ icon: Languages, label: t('signIn.otherLanguage'), onPress: switchLanguage }]}
+      hero={<SignInHero />}
+    >
       <EmailStep email={email} onChange={setEmail} onSent={setSent} />
     </Screen>
   );

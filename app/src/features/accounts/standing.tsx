@@ -14,7 +14,9 @@ function Figure({ value, label }: { value: string; label: string }): ReactElemen
   return (
     <Column accessible gap="none" align="center" style={{ flexGrow: 1 }}>
       <Text variant="display">{value}</Text>
-      <Text variant="small" color="quiet">{label}</Text>
+      <Text variant="small" color="quiet">
+        {label}
+      </Text>
     </Column>
   );
 }
@@ -27,9 +29,18 @@ export function Standing({ me }: { me: Me }): ReactElement {
   return (
     <Card>
       <Row wrap>
-        <Figure value={me.ratingCount > 0 ? `${formatNumber(me.ratingAvg, 1)}★` : t('common:unrated')} label={t('profile.ratings', { count: me.ratingCount })} />
-        <Figure value={formatNumber(me.completedTrades)} label={t('profile.trades', { count: me.completedTrades })} />
-        <Figure value={formatNumber(me.partnerCount)} label={t('profile.partners', { count: me.partnerCount })} />
+        <Figure
+          value={me.ratingCount > 0 ? `${formatNumber(me.ratingAvg, 1)}★` : t('common:unrated')}
+          label={t('profile.ratings', { count: me.ratingCount })}
+        />
+        <Figure
+          value={formatNumber(me.completedTrades)}
+          label={t('profile.trades', { count: me.completedTrades })}
+        />
+        <Figure
+          value={formatNumber(me.partnerCount)}
+          label={t('profile.partners', { count: me.partnerCount })}
+        />
       </Row>
       {!me.verified && (
         <>
@@ -39,7 +50,11 @@ export function Standing({ me }: { me: Me }): ReactElement {
             <Column gap="xs" grow>
               <Text variant="label">{progress}</Text>
               <ProgressBar label={progress} value={done} max={TRADES_FOR_BADGE} color="gold" />
-              {me.plan === 'free' && <Text variant="small" color="quiet">{t('profile.badgeNeedsPro')}</Text>}
+              {me.plan === 'free' && (
+                <Text variant="small" color="quiet">
+                  {t('profile.badgeNeedsPro')}
+                </Text>
+              )}
             </Column>
           </Row>
         </>

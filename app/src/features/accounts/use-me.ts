@@ -30,10 +30,13 @@ export function refreshMe(): Promise<void> {
 
 export async function saveMe(change: ProfileChange): Promise<Me> {
   const me = await json(accountsApi.me.$patch({ json: change }));
+  // Who is near, and who may be seen at all, follow from these two.
+  if (change.zoneId !== undefined || change.adult !== undefined) {
+    void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' });
+  }
+  // A read still on its way could be older than this reply.
   await queryClient.cancelQueries({ queryKey: meQuery.queryKey });
   queryClient.setQueryData(meQuery.queryKey, me);
-  // Who is near, and who may be seen at all, follow from these two.
-  if (change.zoneId !== undefined || change.adult !== undefined) void queryClient.invalidateQueries();
   return me;
 }
 

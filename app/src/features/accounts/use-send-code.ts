@@ -8,9 +8,12 @@ export interface SentCode extends CodeSent {
   email: string;
 }
 
-export function useSendCode(onSent: (sent: SentCode) => void): UseMutationResult<CodeSent, Error, string> {
+export function useSendCode(
+  onSent: (sent: SentCode) => void,
+): UseMutationResult<CodeSent, Error, string> {
   return useMutation({
-    mutationFn: (email) => json(accountsApi.auth.email.start.$post({ json: { email, language: currentLanguage() } })),
+    mutationFn: (email) =>
+      json(accountsApi.auth.email.start.$post({ json: { email, language: currentLanguage() } })),
     onSuccess: (sent, email) => onSent({ ...sent, email }),
     meta: { inlineError: true },
   });

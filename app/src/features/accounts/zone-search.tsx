@@ -38,14 +38,27 @@ function Candidates({ text, onPick }: { text: string; onPick: (zone: Zone) => vo
   });
 
   if (search.isError && !search.isFetching) {
-    return <Banner tone="error" message={t('zone.unavailable')} action={{ label: t('common:retry'), onPress: () => void search.refetch() }} />;
+    return (
+      <Banner
+        tone="error"
+        message={t('zone.unavailable')}
+        action={{ label: t('common:retry'), onPress: () => void search.refetch() }}
+      />
+    );
   }
   if (!search.data) return <LoadingState />;
   if (search.data.zones.length === 0) return <Banner tone="neutral" message={t('zone.notFound')} />;
   return (
     <RowGroup>
       {search.data.zones.map((zone) => (
-        <ListRow key={zone.id} {...zoneLines(zone.label)} aria-label={zone.label} icon={MapPin} chevron={false} onPress={() => onPick(zone)} />
+        <ListRow
+          key={zone.id}
+          {...zoneLines(zone.label)}
+          aria-label={zone.label}
+          icon={MapPin}
+          chevron={false}
+          onPress={() => onPick(zone)}
+        />
       ))}
     </RowGroup>
   );

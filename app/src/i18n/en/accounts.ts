@@ -12,7 +12,8 @@ export const accounts = {
     codeTitle: 'Enter your code',
     sent: {
       mail: 'We sent a code to {{email}}. If it is slow to arrive, look in your spam folder.',
-      terminal: 'This server sends no mail. The code for {{email}} is printed in the terminal where it runs.',
+      terminal:
+        'This server sends no mail. The code for {{email}} is printed in the terminal where it runs.',
     },
     code: '{{digits}}-digit code',
     codeHint: 'It works once, for {{minutes}} minutes.',
@@ -24,8 +25,10 @@ export const accounts = {
   signOut: {
     action: 'Sign out',
     unsyncedTitle: 'Sign out before syncing?',
-    unsynced_one: "{{count}} change to your album hasn't reached the server. It stays on this device, and is sent when you sign in here again.",
-    unsynced_other: "{{count}} changes to your album haven't reached the server. They stay on this device, and are sent when you sign in here again.",
+    unsynced_one:
+      "{{count}} change to your album hasn't reached the server. It stays on this device, and is sent when you sign in here again.",
+    unsynced_other:
+      "{{count}} changes to your album haven't reached the server. They stay on this device, and are sent when you sign in here again.",
     anyway: 'Sign out anyway',
   },
   setup: { title: 'Set up your profile' },

@@ -15,7 +15,8 @@ export const accounts: Translation<typeof english> = {
     codeTitle: 'Escribe tu código',
     sent: {
       mail: 'Enviamos un código a {{email}}. Si tarda, búscalo en el correo no deseado.',
-      terminal: 'Este servidor no envía correos. El código para {{email}} aparece en la terminal donde corre.',
+      terminal:
+        'Este servidor no envía correos. El código para {{email}} aparece en la terminal donde corre.',
     },
     code: 'Código de {{digits}} dígitos',
     codeHint: 'Sirve una sola vez, durante {{minutes}} minutos.',
@@ -27,8 +28,10 @@ export const accounts: Translation<typeof english> = {
   signOut: {
     action: 'Cerrar sesión',
     unsyncedTitle: '¿Salir sin sincronizar?',
-    unsynced_one: '{{count}} cambio de tu álbum no ha llegado al servidor. Se queda en este dispositivo y se envía cuando vuelvas a entrar aquí.',
-    unsynced_other: '{{count}} cambios de tu álbum no han llegado al servidor. Se quedan en este dispositivo y se envían cuando vuelvas a entrar aquí.',
+    unsynced_one:
+      '{{count}} cambio de tu álbum no ha llegado al servidor. Se queda en este dispositivo y se envía cuando vuelvas a entrar aquí.',
+    unsynced_other:
+      '{{count}} cambios de tu álbum no han llegado al servidor. Se quedan en este dispositivo y se envían cuando vuelvas a entrar aquí.',
     anyway: 'Salir de todos modos',
   },
   setup: { title: 'Crea tu perfil' },
@@ -104,6 +107,7 @@ export const accounts: Translation<typeof english> = {
     current: 'Este dispositivo',
     lastUsed: 'Último uso: {{date}}',
     signOut: 'Cerrar sesión en {{name}}',
-    signOutMessage: 'Ese dispositivo pierde el acceso al instante, hasta que alguien vuelva a entrar en él.',
+    signOutMessage:
+      'Ese dispositivo pierde el acceso al instante, hasta que alguien vuelva a entrar en él.',
   },
 };

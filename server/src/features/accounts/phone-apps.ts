@@ -9,14 +9,24 @@ export const phoneAppPages = new Hono<Env>()
     const { APP_ID, APPLE_TEAM_ID } = c.var.context.settings;
     const apps = [`${found(APPLE_TEAM_ID)}.${APP_ID}`];
     const components = phoneApp.linkedPaths.map((path) => ({ '/': `${path}*` }));
-    return c.json({ applinks: { details: [{ appIDs: apps, components }] }, webcredentials: { apps } });
+    return c.json({
+      applinks: { details: [{ appIDs: apps, components }] },
+      webcredentials: { apps },
+    });
   })
   .get('/.well-known/assetlinks.json', (c) => {
     const { APP_ID, ANDROID_CERT_SHA256 } = c.var.context.settings;
     return c.json([
       {
-        relation: ['delegate_permission/common.handle_all_urls', 'delegate_permission/common.get_login_creds'],
-        target: { namespace: 'android_app', package_name: APP_ID, sha256_cert_fingerprints: found(ANDROID_CERT_SHA256) },
+        relation: [
+          'delegate_permission/common.handle_all_urls',
+          'delegate_permission/common.get_login_creds',
+        ],
+        target: {
+          namespace: 'android_app',
+          package_name: APP_ID,
+          sha256_cert_fingerprints: found(ANDROID_CERT_SHA256),
+        },
       },
     ]);
   });

@@ -15,5 +15,8 @@ function androidOrigin(fingerprint: string): string {
 export function relyingParty(c: Call): RelyingParty {
   const origin = originOf(c);
   const { ANDROID_CERT_SHA256 = [] } = c.var.context.settings;
-  return { id: new URL(origin).hostname, origins: [origin, ...ANDROID_CERT_SHA256.map(androidOrigin)] };
+  return {
+    id: new URL(origin).hostname,
+    origins: [origin, ...ANDROID_CERT_SHA256.map(androidOrigin)],
+  };
 }
