@@ -1,4 +1,5 @@
-import { sparesOf, type Collection } from './copies';
+import type { Catalog, Section } from '../catalogs/catalog';
+import { sparesOf, type Collection, type CopiesChange } from './copies';
 
 export interface Progress {
   total: number;
@@ -30,4 +31,19 @@ export function progressOf(stickers: readonly { id: string }[], collection: Coll
 
 export function percentOf(owned: number, total: number): number {
   return total === 0 ? 0 : Math.floor((100 * owned) / total);
+}
+
+/** What the changes, already in the collection, have just finished: the album, a section or nothing. */
+export function finishedBy(
+  { sections, stickers }: Catalog,
+  collection: Collection,
+  changes: readonly CopiesChange[],
+): 'album' | Section | undefined {
+  const gained = changes.find(({ before, after }) => before === 0 && after > 0);
+  const code = stickers.find(({ id }) => id === gained?.stickerId)?.sectionCode;
+  if (code === undefined) return undefined;
+  const missing = stickers.filter(({ id }) => !collection.get(id));
+  if (missing.length === 0) return 'album';
+  if (missing.some(({ sectionCode }) => sectionCode === code)) return undefined;
+  return sections.find((section) => section.code === code);
 }

@@ -12,7 +12,7 @@ export interface CatalogNames {
   /** The player, or else the team. Empty when the catalog knows neither. */
   stickerName: (sticker: Sticker) => string;
   /** What a screen reader says: the code, the player and, given the copies, the state. */
-  stickerLabel: (sticker: Sticker, copies?: number) => string;
+  stickerLabel: (sticker: Sticker, copies?: number, reserved?: boolean) => string;
 }
 
 type StarterName = keyof typeof english.starterNames;
@@ -35,10 +35,10 @@ export function useCatalogNames(): CatalogNames {
       sectionName: ({ code, name }) => translate(name || code, code) || t('otherStickers'),
       stickerName: ({ playerName, team, sectionCode }) =>
         playerName || translate(team, sectionCode),
-      stickerLabel: ({ number, playerName }, copies) => {
+      stickerLabel: ({ number, playerName }, copies, reserved) => {
         const state =
           copies !== undefined && t(`state.${statusOf(copies)}`, { count: sparesOf(copies) });
-        return [number, playerName, state].filter(Boolean).join(', ');
+        return [number, playerName, state, reserved && t('reserved')].filter(Boolean).join(', ');
       },
     };
   }, [t]);

@@ -1,0 +1,1 @@
+export { AlbumsScreen as default } from '@/features/inventory/albums-screen';

@@ -1,0 +1,154 @@
+import type { Filter } from '@sticker-trade/core/inventory/filters';
+import { quotaMonth } from '@sticker-trade/core/plans/plans';
+import { router } from 'expo-router';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Lock from 'lucide-react-native/icons/lock';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { meQuery, useMe } from '@/features/accounts/use-me';
+import { usePlanGate } from '@/features/accounts/use-plan-gate';
+import { useCatalogNames } from '@/features/catalogs/use-names';
+import { queryClient } from '@/platform/query-client';
+import { serverNow } from '@/platform/server-clock';
+import { Button } from '@/ui/button';
+import { Field } from '@/ui/field';
+import { IconButton } from '@/ui/icon-button';
+import { Column, Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/states';
+import { SPACE } from '@/ui/theme';
+import { AlbumGrid } from './album-grid';
+import { ReadOnlyBanner, SetbackBanner, StatusLine } from './album-notices';
+import { useAlbumPreferences } from './album-preferences';
+import { AlbumOptions, Shortcuts } from './album-tools';
+import { AlbumProgress, FilterBar } from './album-totals';
+import { Celebration } from './celebration';
+import type { OpenAlbum } from './use-albums';
+import { useShownGroups } from './use-shown-groups';
+import { WithAlbum } from './with-album';
+
+export function AlbumScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <WithAlbum title={t('tabs.album')}>
+      {(open) => <Album key={open.album.id} {...open} />}
+    </WithAlbum>
+  );
+}
+
+function Album(open: OpenAlbum): ReactElement {
+  const { t } = useTranslation('album');
+  const { catalogName } = useCatalogNames();
+  const [filter, setFilter] = useState<Filter>('all');
+  // Undefined while the search box is closed.
+  const [query, setQuery] = useState<string>();
+  const [optionsOpen, setOptionsOpen] = useState(false);
+  const locked = useAlbumPreferences((preferences) => preferences.locked);
+  const searched = useDeferredValue(query);
+  const groups = useShownGroups(open, filter, searched);
+
+  const showAll = (): void => {
+    setFilter('all');
+    setQuery(undefined);
+  };
+  const example = open.catalog.stickers[9]?.number ?? '1';
+
+  return (
+    <Screen
+      title={catalogName(open.catalog)}
+      scroll={false}
+      width="wide"
+      actions={[
+        { icon: Search, label: t('search'), onPress: () => setQuery(query ?? '') },
+        { icon: LibraryBig, label: t('picker.title'), onPress: () => router.push('/albums') },
+        {
+          icon: locked ? Lock : EllipsisVertical,
+          label: t('tools.options'),
+          onPress: () => setOptionsOpen(true),
+        },
+      ]}
+      band={
+        query === undefined ? (
+          <Row gap="lg">
+            <AlbumProgress {...open} />
+            <ScanButton />
+          </Row>
+        ) : (
+          <Field
+            autoFocus
+            hideLabel
+            icon={Search}
+            label={t('searchHint')}
+            placeholder={t('searchHint')}
+            value={query}
+            onChangeText={setQuery}
+            maxLength={200}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="search"
+            right={
+              <IconButton icon={X} label={t('closeSearch')} onPress={() => setQuery(undefined)} />
+            }
+          />
+        )
+      }
+    >
+      <View style={styles.bar}>
+        <FilterBar {...open} value={filter} onChange={setFilter} />
+        <SetbackBanner />
+      </View>
+      <AlbumGrid
+        {...open}
+        groups={groups}
+        view={`${filter}/${searched ?? ''}`}
+        header={
+          query === undefined && (
+            <Column style={styles.header} gap="sm">
+              {open.album.readOnly && <ReadOnlyBanner />}
+              <Shortcuts />
+              <StatusLine {...open} />
+            </Column>
+          )
+        }
+        empty={
+          <EmptyState
+            icon={Search}
+            title={t(searched ? 'nothing.search' : `nothing.${filter}`)}
+            message={searched ? t('nothing.searchHint', { example }) : undefined}
+            action={{ label: t('nothing.showAll'), onPress: showAll }}
+          />
+        }
+      />
+      {optionsOpen && <AlbumOptions onClose={() => setOptionsOpen(false)} />}
+      <Celebration />
+    </Screen>
+  );
+}
+
+function ScanButton(): ReactElement {
+  const { t } = useTranslation('album');
+  const gate = usePlanGate();
+  const { scansUsed } = useMe();
+  const scan = (): void => {
+    // A count saved in an earlier month says nothing of this month's quota.
+    const age = Date.now() - (queryClient.getQueryState(meQuery.queryKey)?.dataUpdatedAt ?? 0);
+    const current = quotaMonth(new Date(serverNow() - age)) === quotaMonth(new Date(serverNow()));
+    if (gate.pass('scansPerMonth', current ? scansUsed : 0)) router.push('/scan');
+  };
+  return <Button kind="band" icon={ScanLine} label={t('scan')} onPress={scan} />;
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+  },
+  header: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+});
