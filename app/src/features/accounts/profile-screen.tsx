@@ -7,6 +7,7 @@ import Download from 'lucide-react-native/icons/download';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DemoBanner } from '@/features/demo/demo-banner';
 import { formatDate } from '@/i18n/format';
 import { useInstallation } from '@/platform/installation';
 import { Avatar } from '@/ui/avatar';
@@ -59,6 +60,7 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen title={t('common:tabs.profile')} hero={<Identity />}>
       <OfflineBanner />
+      <DemoBanner />
       {update && (
         <Banner
           message={t('common:updateReady')}

@@ -63,6 +63,17 @@ describe('Sign in', () => {
     expect(screen.getByDisplayValue('ana@example.com')).toBeOnTheScreen();
   });
 
+  test('a demo server offers its sample accounts, each one tap from signed in', async () => {
+    const accounts = [{ id: 'luz', displayName: 'Luz', title: { en: 'PRO, 9 trades', es: '' } }];
+    const { requests } = renderScreen(<SignInScreen />, {
+      me: null,
+      replies: { 'GET /demo/accounts': { accounts }, 'POST /demo/sign-in': SESSION, 'GET /me': ME },
+    });
+    fireEvent.press(await screen.findByRole('button', { name: /PRO, 9 trades/ }));
+    await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/'));
+    expect(requests[1].body).toEqual({ id: 'luz' });
+  });
+
   test('backing out of the passkey prompt is not an error', async () => {
     jest.mocked(get).mockRejectedValue(new Error('UserCancelled'));
     renderScreen(<SignInScreen />, {

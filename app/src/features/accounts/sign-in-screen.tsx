@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Languages from 'lucide-react-native/icons/languages';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SampleAccounts } from '@/features/demo/sample-accounts';
 import { usePreferences } from '@/platform/preferences';
 import { useSession } from '@/platform/session';
 import { QueryView } from '@/ui/query-view';
@@ -58,6 +59,7 @@ export function SignInScreen(): ReactElement {
       actions={[{ icon: Languages, label: t('signIn.otherLanguage'), onPress: switchLanguage }]}
       hero={<SignInHero />}
     >
+      <SampleAccounts />
       <EmailStep email={email} onChange={setEmail} onSent={setSent} />
     </Screen>
   );
