@@ -4,6 +4,7 @@ import type { Context } from './platform/context';
 import { listen, type Listener } from './platform/http/listen';
 import { createSite } from './platform/http/site';
 import { createWorker, type Worker } from './platform/jobs/worker';
+import { createMetrics } from './platform/metrics';
 import { listenHost } from './platform/settings';
 
 export interface Server extends Listener {
@@ -15,8 +16,11 @@ export async function startServer(context: Context, { runJobs = true } = {}): Pr
   const stops: (() => Promise<void> | void)[] = [];
   const api = createApi(context, (stop) => stops.push(stop));
   const worker = await createWorker(context, createHandlers(context));
-  const site = createSite(context, api, createPages());
-  const listener = await listen(site, listenHost(context.settings), context.settings.PORT);
+  const { PORT, METRICS_PORT, METRICS_HOST } = context.settings;
+  const metrics = METRICS_PORT === undefined ? undefined : createMetrics(context);
+  const site = createSite(context, { api, pages: createPages(), observe: metrics?.observe });
+  const listener = await listen(site, listenHost(context.settings), PORT);
+  if (metrics) stops.push((await listen(metrics.site, METRICS_HOST, Number(METRICS_PORT))).close);
   if (runJobs) stops.push(worker.start());
 
   async function close(): Promise<void> {

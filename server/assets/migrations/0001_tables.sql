@@ -92,6 +92,11 @@ CREATE TABLE "push_devices" (
 	CONSTRAINT "push_devices_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
+CREATE TABLE "running_backups" (
+	"id" text PRIMARY KEY NOT NULL,
+	"until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "billing_plans" (
 	"id" text PRIMARY KEY NOT NULL,
 	"period" text NOT NULL,

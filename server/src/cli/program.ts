@@ -1,6 +1,8 @@
 import { Command, CommanderError } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { faultCode } from '../platform/log';
+import { addBackupCommands } from './backup';
+import { addMailCommand } from './mail';
 import { Exit, type Cli } from './cli';
 import { addProCommands } from './pro';
 import { addServeCommands } from './serve';
@@ -15,6 +17,8 @@ function createProgram(cli: Cli): Command {
   addServeCommands(program, cli, runCommand);
   addSqlCommand(program, cli);
   addProCommands(program, cli);
+  addBackupCommands(program, cli);
+  addMailCommand(program, cli);
   return program;
 }
 

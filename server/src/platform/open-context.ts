@@ -21,7 +21,9 @@ export async function openContext(
     clock,
     log,
     settings,
-    files: createDiskStore(join(settings.DATA_DIR, 'photos')),
+    files: settings.S3_BUCKET
+      ? (await import('./files/s3-store')).createS3Store(settings.S3_BUCKET, settings)
+      : createDiskStore(join(settings.DATA_DIR, 'photos')),
     mailer: createMailer(settings),
     secret: Buffer.from(secret, 'hex'),
   };

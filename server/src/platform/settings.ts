@@ -88,6 +88,11 @@ const environmentSchema = v.object({
   // Safety
 
   // Storage and metrics
+  S3_BUCKET: text,
+  S3_ENDPOINT: url('https', 'http'),
+  S3_REGION: v.optional(v.string(), 'us-east-1'),
+  METRICS_PORT: v.optional(port),
+  METRICS_HOST: v.optional(v.string(), '127.0.0.1'),
 });
 
 export type Environment = Record<string, string | undefined>;

@@ -1,6 +1,4 @@
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rmSync } from 'node:fs';
 import { runCommand } from '../cli/program';
 import type { Context, Scope } from '../platform/context';
 import { openDatabase } from '../platform/db/open-database';
@@ -14,7 +12,8 @@ import { startServer } from '../server';
 import { createClient, type Client } from './client';
 import { openMailbox, type Mailbox } from './mailbox';
 import { administer, createDatabase } from './postgres-cluster';
-import { embeddedTemplate, POSTGRES_TEMPLATE } from './templates';
+import { preparedFolder, temporaryFolder } from './process';
+import { POSTGRES_TEMPLATE } from './templates';
 import { createTestClock, type TestClock } from './test-clock';
 
 export interface TestServer {
@@ -51,14 +50,9 @@ export async function startTestServer({
   clusterUrl,
   live = false,
 }: TestServerOptions = {}): Promise<TestServer> {
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'sticker-trade-test-'));
+  const DATA_DIR = clusterUrl ? temporaryFolder() : await preparedFolder();
   const name = `test_${newId()}`;
   const DATABASE_URL = clusterUrl && (await createDatabase(clusterUrl, name, POSTGRES_TEMPLATE));
-  if (!clusterUrl) {
-    cpSync(join(await embeddedTemplate(), 'database'), join(DATA_DIR, 'database'), {
-      recursive: true,
-    });
-  }
   const mailbox = await openMailbox();
   const local = { PORT: '0', HOST: '127.0.0.1', LOG_LEVEL: 'debug', SMTP_URL: mailbox.url };
   const settings = readSettings({ ...local, DATA_DIR, DATABASE_URL, ...env }, { demo });

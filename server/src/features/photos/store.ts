@@ -1,6 +1,6 @@
 import { eq, sql, sum, type SQL } from 'drizzle-orm';
 import { refuse } from '@sticker-trade/core/errors/failures';
-import { after, HOUR } from '@sticker-trade/core/limits/durations';
+import { after, HOUR, MINUTE } from '@sticker-trade/core/limits/durations';
 import { SIZE_LIMITS } from '@sticker-trade/core/limits/limits';
 import type { UploadTarget } from '@sticker-trade/core/photos/photo';
 import type { Caller, Scope } from '../../platform/context';
@@ -9,6 +9,7 @@ import { newId } from '../../platform/ids';
 import { defineJob, enqueue, handle, type Handler } from '../../platform/jobs/outbox';
 import type { EncodedPhoto } from './encode-photo';
 import type { StoredPhoto } from './fragments';
+import { isBackupRunning } from '../backups/fragments';
 import { media } from './schema';
 
 // A file is written before its row and removed after it, so a row always has its file. Whatever
@@ -22,6 +23,9 @@ export interface Draft {
 const REMOVE_FILES = defineJob<{ paths: string[] }>('remove-photo-files');
 
 async function removeUnrecorded(scope: Scope, { paths }: { paths: string[] }): Promise<void> {
+  if (await isBackupRunning(scope)) {
+    return enqueue(scope, REMOVE_FILES, { paths }, { runAt: after(scope.now, MINUTE) });
+  }
   const rows = await scope.db
     .select({ path: media.path })
     .from(media)

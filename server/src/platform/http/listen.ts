@@ -29,7 +29,9 @@ export async function listen(site: Hono<Env>, host: string, port: number): Promi
   server.keepAliveTimeout = 130 * SECOND;
   await once(server.listen(port, host), 'listening').catch((error: Error) => {
     const cause = faultCode(error) === 'EADDRINUSE' ? 'it is in use' : error.message;
-    throw new OperatorError(`Cannot listen on port ${port}: ${cause}. Set PORT to another.`);
+    throw new OperatorError(
+      `Cannot listen on port ${port}: ${cause}. Choose another in the PORT setting.`,
+    );
   });
 
   async function close(): Promise<void> {
