@@ -4,6 +4,12 @@ import { phoneAppPages } from './features/accounts/phone-apps';
 import { accountRoutes } from './features/accounts/routes';
 import { alertRoutes } from './features/alerts/routes';
 import { billingRoutes } from './features/billing/routes';
+import { blockRoutes } from './features/blocks/routes';
+import { openRooms } from './features/chats/rooms';
+import { chatRoutes } from './features/chats/routes';
+import { streamRoutes } from './features/chats/stream-routes';
+import { offerRoutes } from './features/offers/routes';
+import { ratingRoutes } from './features/ratings/routes';
 import { inventoryRoutes } from './features/inventory/routes';
 import { catalogRoutes } from './features/catalogs/routes';
 import { matchRoutes } from './features/matches/routes';
@@ -36,6 +42,10 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   api.route('/', marketplaceRoutes);
   api.route('/', billingRoutes);
   api.route('/', alertRoutes);
+  const rooms = openRooms(context);
+  onStop(rooms.stop);
+  api.route('/', chatRoutes).route('/', streamRoutes(rooms));
+  api.route('/', offerRoutes).route('/', ratingRoutes).route('/', blockRoutes);
   return withReference(api);
 }
 

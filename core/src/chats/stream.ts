@@ -1,13 +1,6 @@
 import { SECOND } from '../limits/durations';
 import type { ChatEvent } from './message';
 
-/**
- * A browser cannot set headers on a WebSocket, so it offers two subprotocols: this one, which the
- * server picks, and its token behind `TOKEN_PROTOCOL_PREFIX`.
- */
-export const STREAM_PROTOCOL = 'sticker-trade';
-export const TOKEN_PROTOCOL_PREFIX = 'bearer.';
-
 /** Under the 60 seconds after which common proxies drop a quiet connection. */
 export const HEARTBEAT_MS = 25 * SECOND;
 

@@ -85,3 +85,6 @@ export const chatSparesSchema = v.object({
   theirs: v.array(spareSchema),
 });
 export type ChatSpares = v.InferOutput<typeof chatSparesSchema>;
+
+/** The stickers of the offer about to be replaced count as free. */
+export const sparesQuerySchema = v.object({ replacesId: v.optional(idSchema) });

@@ -1,0 +1,62 @@
+import { and, eq } from 'drizzle-orm';
+import { refuse } from '@sticker-trade/core/errors/failures';
+import { after } from '@sticker-trade/core/limits/durations';
+import { isMeetTimeAllowed, RESERVATION_MS } from '@sticker-trade/core/offers/transitions';
+import { requirePlan } from '../features/billing/fragments';
+import { requireOpen, sidesOf, speakIn } from '../features/chats/membership';
+import { takeSeq } from '../features/chats/sequence';
+import { isAgreed, offersWhere, type StoredOffer } from '../features/offers/fragments';
+import { lockOffer, requireStep, updateOffer, type OfferChange } from '../features/offers/offers';
+import { offers } from '../features/offers/schema';
+import { checkStock } from '../features/offers/stock';
+import type { Caller, Scope } from '../platform/context';
+
+/** Whoever caused a change: the caller, or someone being suspended or deleted. */
+export type Actor = Scope & { userId: string };
+
+/** The one way in which an offer changes, each time as a step of its chat's sequence. */
+export async function changeOffer(actor: Actor, offer: StoredOffer, change: OfferChange): Promise<void> {
+  await updateOffer(actor, offer, change, await takeSeq(actor, offer.chatId, actor.userId));
+}
+
+/** The steps that need nothing but the table's leave, and work in a closed chat too. */
+export async function stepOffer(
+  caller: Caller,
+  offerId: string,
+  action: 'decline' | 'cancel' | 'release',
+): Promise<void> {
+  const offer = await lockOffer(caller, offerId);
+  await changeOffer(caller, offer, { status: requireStep(caller, offer, action) });
+}
+
+export async function acceptOffer(caller: Caller, offerId: string): Promise<void> {
+  const offer = await lockOffer(caller, offerId);
+  const status = requireStep(caller, offer, 'accept');
+  await speakIn(caller, await sidesOf(caller, offer.chatId));
+  let alreadyOwned = await checkStock(caller, offer);
+
+  const [replaced] = offer.replacesId
+    ? await offersWhere(caller, and(eq(offers.id, offer.replacesId), isAgreed))
+    : [];
+  if (replaced) {
+    // Stickers marked at the meet-up, before the swap was corrected, must not become spares.
+    const onTheirWay = new Set([...replaced.give, ...replaced.receive]);
+    for (const id of replaced.alreadyOwned) onTheirWay.delete(id);
+    alreadyOwned = alreadyOwned.filter((id) => !onTheirWay.has(id));
+    await changeOffer(caller, replaced, { status: requireStep(caller, replaced, 'cancel') });
+  }
+  await changeOffer(caller, offer, { status, alreadyOwned });
+}
+
+export async function reserveOffer(caller: Caller, offerId: string, meetAt: Date): Promise<void> {
+  const offer = await lockOffer(caller, offerId);
+  await requirePlan(caller, 'reservations');
+  const status = requireStep(caller, offer, 'reserve');
+  if (!isMeetTimeAllowed(meetAt, caller.now)) {
+    const message = 'The meet time must be within the next 24 hours';
+    refuse({ code: 'invalid', issues: [{ path: 'meetAt', message }] });
+  }
+  requireOpen(await sidesOf(caller, offer.chatId));
+  await checkStock(caller, offer);
+  await changeOffer(caller, offer, { status, meetAt, reservedUntil: after(caller.now, RESERVATION_MS) });
+}
