@@ -163,6 +163,54 @@ CREATE TABLE "stickers" (
 	CONSTRAINT "slot_counts_from_one" CHECK (least("stickers"."page", "stickers"."page_row", "stickers"."page_column", "stickers"."span") >= 1)
 );
 --> statement-breakpoint
+CREATE TABLE "chat_members" (
+	"chat_id" text NOT NULL,
+	"user_id" text NOT NULL,
+	"partner_id" text NOT NULL,
+	"slot" integer,
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	"unanswered_messages" integer DEFAULT 0 NOT NULL,
+	"unanswered_offers" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "chat_members_chat_id_user_id_pk" PRIMARY KEY("chat_id","user_id"),
+	CONSTRAINT "chat_members_userId_slot_unique" UNIQUE("user_id","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "chats" (
+	"id" text PRIMARY KEY NOT NULL,
+	"first_id" text NOT NULL,
+	"second_id" text NOT NULL,
+	"listing_id" text,
+	"seq" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chats_firstId_secondId_unique" UNIQUE("first_id","second_id"),
+	CONSTRAINT "pair_in_order" CHECK ("chats"."first_id" collate "C" < "chats"."second_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" text PRIMARY KEY NOT NULL,
+	"chat_id" text NOT NULL,
+	"seq" integer NOT NULL,
+	"sender_id" text NOT NULL,
+	"type" text NOT NULL,
+	"body" text DEFAULT '' NOT NULL,
+	"offer_id" text,
+	"media_id" text,
+	"listing" jsonb,
+	"client_id" text,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_chatId_seq_unique" UNIQUE("chat_id","seq"),
+	CONSTRAINT "messages_chatId_clientId_senderId_unique" UNIQUE("chat_id","client_id","sender_id")
+);
+--> statement-breakpoint
+CREATE TABLE "socket_leases" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"chat_id" text NOT NULL,
+	"sign_in_id" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "user_albums" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" text NOT NULL,
@@ -215,6 +263,33 @@ CREATE TABLE "listings" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "offer_changes" (
+	"chat_id" text NOT NULL,
+	"seq" integer NOT NULL,
+	"offer_id" text NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "offer_changes_chat_id_seq_pk" PRIMARY KEY("chat_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"chat_id" text NOT NULL,
+	"from_user_id" text NOT NULL,
+	"to_user_id" text NOT NULL,
+	"give" text[] NOT NULL,
+	"receive" text[] NOT NULL,
+	"status" text NOT NULL,
+	"replaces_id" text,
+	"already_owned" text[] DEFAULT '{}' NOT NULL,
+	"reserved_until" timestamp (3) with time zone,
+	"meet_at" timestamp (3) with time zone,
+	"completed_by" text[] DEFAULT '{}' NOT NULL,
+	"seq" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "completed_by_both" CHECK (("offers"."status" = 'completed') = (cardinality("offers"."completed_by") = 2))
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" text PRIMARY KEY NOT NULL,
 	"owner_id" text NOT NULL,
@@ -227,6 +302,18 @@ CREATE TABLE "media" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "media_path_unique" UNIQUE("path"),
 	CONSTRAINT "chat_photo_has_chat" CHECK (("media"."purpose" = 'chat') = ("media"."chat_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"id" text PRIMARY KEY NOT NULL,
+	"offer_id" text NOT NULL,
+	"rater_id" text NOT NULL,
+	"ratee_id" text NOT NULL,
+	"stars" integer NOT NULL,
+	"comment" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ratings_offerId_raterId_unique" UNIQUE("offer_id","rater_id"),
+	CONSTRAINT "stars_in_range" CHECK ("ratings"."stars" between 1 and 5)
 );
 --> statement-breakpoint
 CREATE TABLE "reputations" (
@@ -324,6 +411,15 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sections" ADD CONSTRAINT "sections_catalog_id_catalogs_id_fk" FOREIGN KEY ("catalog_id") REFERENCES "public"."catalogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stickers" ADD CONSTRAINT "stickers_catalog_id_catalogs_id_fk" FOREIGN KEY ("catalog_id") REFERENCES "public"."catalogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_members" ADD CONSTRAINT "chat_members_chat_id_chats_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."chats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_members" ADD CONSTRAINT "chat_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_members" ADD CONSTRAINT "chat_members_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chats" ADD CONSTRAINT "chats_first_id_users_id_fk" FOREIGN KEY ("first_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chats" ADD CONSTRAINT "chats_second_id_users_id_fk" FOREIGN KEY ("second_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_chat_id_chats_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."chats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "socket_leases" ADD CONSTRAINT "socket_leases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_albums" ADD CONSTRAINT "user_albums_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_albums" ADD CONSTRAINT "user_albums_catalog_id_catalogs_id_fk" FOREIGN KEY ("catalog_id") REFERENCES "public"."catalogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "edit_answers" ADD CONSTRAINT "edit_answers_album_id_user_albums_id_fk" FOREIGN KEY ("album_id") REFERENCES "public"."user_albums"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -333,7 +429,15 @@ ALTER TABLE "share_links" ADD CONSTRAINT "share_links_album_id_user_albums_id_fk
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_sticker_id_stickers_id_fk" FOREIGN KEY ("sticker_id") REFERENCES "public"."stickers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offer_changes" ADD CONSTRAINT "offer_changes_chat_id_chats_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."chats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offer_changes" ADD CONSTRAINT "offer_changes_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_chat_id_chats_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."chats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_rater_id_users_id_fk" FOREIGN KEY ("rater_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_ratee_id_users_id_fk" FOREIGN KEY ("ratee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reputations" ADD CONSTRAINT "reputations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_album_id_user_albums_id_fk" FOREIGN KEY ("album_id") REFERENCES "public"."user_albums"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -349,13 +453,21 @@ CREATE INDEX "alerts_from_user_id_index" ON "alerts" USING btree ("from_user_id"
 CREATE INDEX "entitlements_user_id_expires_at_index" ON "entitlements" USING btree ("user_id","expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "stickers_number_is_unique" ON "stickers" USING btree ("catalog_id",regexp_replace(upper(translate("number", ' -', '')), '(^|[^0-9])0+(?=[1-9])', '\1', 'g'));--> statement-breakpoint
+CREATE INDEX "messages_media_id_index" ON "messages" USING btree ("media_id") WHERE "messages"."media_id" is not null;--> statement-breakpoint
+CREATE INDEX "socket_leases_user_id_index" ON "socket_leases" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_kept_album" ON "user_albums" USING btree ("user_id") WHERE "user_albums"."kept";--> statement-breakpoint
 CREATE INDEX "edit_answers_created_at_index" ON "edit_answers" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_active_listing" ON "listings" USING btree ("seller_id","sticker_id") WHERE "listings"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "listings_seller_id_created_at_index" ON "listings" USING btree ("seller_id","created_at");--> statement-breakpoint
 CREATE INDEX "listings_created_at_id_index" ON "listings" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_media_id_index" ON "listings" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "offers_chat_id_index" ON "offers" USING btree ("chat_id");--> statement-breakpoint
+CREATE INDEX "offers_from_user_id_status_index" ON "offers" USING btree ("from_user_id","status");--> statement-breakpoint
+CREATE INDEX "offers_to_user_id_status_index" ON "offers" USING btree ("to_user_id","status");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_proposed_offer" ON "offers" USING btree ("chat_id") WHERE "offers"."status" = 'proposed';--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "ratings_ratee_id_created_at_id_index" ON "ratings" USING btree ("ratee_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "ratings_rater_id_index" ON "ratings" USING btree ("rater_id");--> statement-breakpoint
 CREATE INDEX "scans_user_id_month_index" ON "scans" USING btree ("user_id","month");--> statement-breakpoint
 CREATE INDEX "scans_album_id_created_at_index" ON "scans" USING btree ("album_id","created_at");--> statement-breakpoint
 CREATE INDEX "scans_media_id_index" ON "scans" USING btree ("media_id");--> statement-breakpoint

@@ -13,7 +13,8 @@ export async function block(caller: Caller, userId: string): Promise<void> {
     refuse({ code: 'invalid', issues: [{ path: 'userId', message: 'You cannot block yourself' }] });
   }
   const locked = await lockUsers(caller, [caller.userId, userId]);
-  if (!locked.some(({ id, deletedAt }) => id === userId && !deletedAt)) refuse({ code: 'not-found' });
+  if (!locked.some(({ id, deletedAt }) => id === userId && !deletedAt))
+    refuse({ code: 'not-found' });
   await insertBlock(caller, userId);
 
   const chatId = await chatIdWith(caller, userId);

@@ -31,7 +31,8 @@ export async function proposeOffer(
 
   const [waiting] = await offersWhere(caller, proposedIn(chatId));
   if (waiting) {
-    const status = statusAfter(waiting, 'counter', caller.userId) ?? refuse({ code: 'offer-pending' });
+    const status =
+      statusAfter(waiting, 'counter', caller.userId) ?? refuse({ code: 'offer-pending' });
     await changeOffer(caller, waiting, { status });
   }
   const draft = {

@@ -4,6 +4,10 @@ import { addRating } from '../features/ratings/ratings';
 import type { Caller } from '../platform/context';
 
 /** A block does not stand in the way: nobody escapes a rating by blocking their partner. */
-export async function rateTrade(caller: Caller, offerId: string, given: NewRating): Promise<Rating> {
+export async function rateTrade(
+  caller: Caller,
+  offerId: string,
+  given: NewRating,
+): Promise<Rating> {
   return addRating(caller, await lockOffer(caller, offerId), given);
 }

@@ -15,7 +15,11 @@ import type { Caller, Scope } from '../platform/context';
 export type Actor = Scope & { userId: string };
 
 /** The one way in which an offer changes, each time as a step of its chat's sequence. */
-export async function changeOffer(actor: Actor, offer: StoredOffer, change: OfferChange): Promise<void> {
+export async function changeOffer(
+  actor: Actor,
+  offer: StoredOffer,
+  change: OfferChange,
+): Promise<void> {
   await updateOffer(actor, offer, change, await takeSeq(actor, offer.chatId, actor.userId));
 }
 
@@ -58,5 +62,9 @@ export async function reserveOffer(caller: Caller, offerId: string, meetAt: Date
   }
   requireOpen(await sidesOf(caller, offer.chatId));
   await checkStock(caller, offer);
-  await changeOffer(caller, offer, { status, meetAt, reservedUntil: after(caller.now, RESERVATION_MS) });
+  await changeOffer(caller, offer, {
+    status,
+    meetAt,
+    reservedUntil: after(caller.now, RESERVATION_MS),
+  });
 }

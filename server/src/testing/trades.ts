@@ -47,13 +47,21 @@ export async function propose(from: Client, to: { id: string }, terms: Terms): P
 }
 
 /** An accepted offer. */
-export async function agree(from: Client, to: Client & { id: string }, terms: Terms): Promise<TradeOffer> {
+export async function agree(
+  from: Client,
+  to: Client & { id: string },
+  terms: Terms,
+): Promise<TradeOffer> {
   const { id } = await propose(from, to, terms);
   return (await to.ok.post(`/offers/${id}/accept`)) as TradeOffer;
 }
 
 /** A completed trade. */
-export async function trade(from: Client, to: Client & { id: string }, terms: Terms): Promise<TradeOffer> {
+export async function trade(
+  from: Client,
+  to: Client & { id: string },
+  terms: Terms,
+): Promise<TradeOffer> {
   const { id } = await agree(from, to, terms);
   await from.ok.post(`/offers/${id}/complete`);
   return (await to.ok.post(`/offers/${id}/complete`)) as TradeOffer;

@@ -7,13 +7,18 @@ import { users } from '../accounts/schema';
 import { blocks } from './schema';
 
 export async function insertBlock({ db, userId, now }: Caller, blockedId: string): Promise<void> {
-  await db.insert(blocks).values({ blockerId: userId, blockedId, createdAt: now }).onConflictDoNothing();
+  await db
+    .insert(blocks)
+    .values({ blockerId: userId, blockedId, createdAt: now })
+    .onConflictDoNothing();
 }
 
 /** Their chat stays closed, and a block by the other person stays in force. */
 export async function unblock(caller: Caller, blockedId: string): Promise<void> {
   await lockUsers(caller, [caller.userId, blockedId]);
-  await caller.db.delete(blocks).where(and(eq(blocks.blockerId, caller.userId), eq(blocks.blockedId, blockedId)));
+  await caller.db
+    .delete(blocks)
+    .where(and(eq(blocks.blockerId, caller.userId), eq(blocks.blockedId, blockedId)));
 }
 
 export async function listBlocks(caller: Caller, cursor?: string): Promise<BlockPage> {

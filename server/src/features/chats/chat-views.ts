@@ -1,6 +1,12 @@
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { TRADE_PROMPTS, type Chat, type ChatDetail, type ChatPage, type Inbox } from '@sticker-trade/core/chats/chat';
+import {
+  TRADE_PROMPTS,
+  type Chat,
+  type ChatDetail,
+  type ChatPage,
+  type Inbox,
+} from '@sticker-trade/core/chats/chat';
 import { mayWriteIn, stageOf } from '@sticker-trade/core/chats/slots';
 import { found } from '@sticker-trade/core/errors/failures';
 import { LIVE_STATUSES } from '@sticker-trade/core/offers/transitions';
@@ -53,14 +59,20 @@ async function chatsWhere(caller: Caller, where?: SQL, cursor?: string): Promise
     })
     .from(chatMembers)
     .innerJoin(chats, eq(chats.id, chatMembers.chatId))
-    .innerJoin(partners, and(eq(partners.chatId, chats.id), eq(partners.userId, chatMembers.partnerId)))
+    .innerJoin(
+      partners,
+      and(eq(partners.chatId, chats.id), eq(partners.userId, chatMembers.partnerId)),
+    )
     .leftJoin(lastMessages, and(eq(lastMessages.chatId, chats.id), eq(lastMessages.seq, lastSeq)))
     .where(and(isChatOf(caller.userId), where, paging.where))
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   const { rows, next } = pageOf(fetched, ({ chat }) => [chat.lastMessageAt, chat.id]);
   const [people, plan, slots] = await Promise.all([
-    collectorsById(caller, rows.map(({ mine }) => mine.partnerId)),
+    collectorsById(
+      caller,
+      rows.map(({ mine }) => mine.partnerId),
+    ),
     planOf(caller, caller.userId),
     slotsOf(caller, caller.userId),
   ]);
@@ -109,7 +121,10 @@ export async function readInbox(caller: Caller): Promise<Inbox> {
       })
       .from(chatMembers)
       .innerJoin(chats, eq(chats.id, chatMembers.chatId))
-      .innerJoin(partners, and(eq(partners.chatId, chats.id), eq(partners.userId, chatMembers.partnerId)))
+      .innerJoin(
+        partners,
+        and(eq(partners.chatId, chats.id), eq(partners.userId, chatMembers.partnerId)),
+      )
       .where(isChatOf(caller.userId)),
   );
 }

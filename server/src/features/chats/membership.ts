@@ -27,7 +27,11 @@ function rowOf({ chatId, userId }: Member): SQL | undefined {
 export async function sidesOf(caller: Caller, chatId: string): Promise<Sides> {
   const mine = await memberOf(caller, chatId);
   const partnerRow = rowOf({ ...mine, userId: mine.partnerId });
-  return { chatId, mine, theirs: only(await caller.db.select().from(chatMembers).where(partnerRow)) };
+  return {
+    chatId,
+    mine,
+    theirs: only(await caller.db.select().from(chatMembers).where(partnerRow)),
+  };
 }
 
 export async function lockChat(caller: Caller, chatId: string): Promise<Sides> {
@@ -56,7 +60,9 @@ export async function chatIdWith(caller: Caller, partnerId: string): Promise<str
 export async function insertChat({ db, now, userId }: Caller, partnerId: string): Promise<string> {
   const chatId = newId();
   const [firstId, secondId] = userId < partnerId ? [userId, partnerId] : [partnerId, userId];
-  await db.insert(chats).values({ id: chatId, firstId, secondId, createdAt: now, lastMessageAt: now });
+  await db
+    .insert(chats)
+    .values({ id: chatId, firstId, secondId, createdAt: now, lastMessageAt: now });
   await db.insert(chatMembers).values([
     { chatId, userId, partnerId },
     { chatId, userId: partnerId, partnerId: userId },
@@ -98,7 +104,10 @@ export async function speakIn(caller: Caller, sides: Sides, item?: RequestItem):
   const sent = mine[UNANSWERED[item]];
   const max = REQUEST_LIMITS[item];
   if (sent >= max) refuse({ code: 'request-full', holds: item, max });
-  await caller.db.update(chatMembers).set({ [UNANSWERED[item]]: sent + 1 }).where(rowOf(mine));
+  await caller.db
+    .update(chatMembers)
+    .set({ [UNANSWERED[item]]: sent + 1 })
+    .where(rowOf(mine));
 }
 
 /** Locks the person's chats in id order, so that two people leaving at once cannot deadlock. */

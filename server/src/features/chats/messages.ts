@@ -49,7 +49,11 @@ export async function sentEarlier(
     .select()
     .from(messages)
     .where(
-      and(eq(messages.chatId, chatId), eq(messages.clientId, clientId), eq(messages.senderId, caller.userId)),
+      and(
+        eq(messages.chatId, chatId),
+        eq(messages.clientId, clientId),
+        eq(messages.senderId, caller.userId),
+      ),
     );
   return row && toMessage(row);
 }
@@ -70,14 +74,21 @@ export async function readHistory(
     .select()
     .from(messages)
     .where(
-      and(eq(messages.chatId, chatId), gt(messages.seq, after ?? 0), lt(messages.seq, Math.min(before ?? Infinity, seq + 1))),
+      and(
+        eq(messages.chatId, chatId),
+        gt(messages.seq, after ?? 0),
+        lt(messages.seq, Math.min(before ?? Infinity, seq + 1)),
+      ),
     )
     .orderBy(forwards ? asc(messages.seq) : desc(messages.seq))
     .limit(MESSAGES_PER_PAGE + 1);
   const page = rows.slice(0, MESSAGES_PER_PAGE).map(toMessage);
   return {
     messages: forwards ? page : page.reverse(),
-    offers: await offersById(caller, page.flatMap(({ offerId }) => offerId ?? [])),
+    offers: await offersById(
+      caller,
+      page.flatMap(({ offerId }) => offerId ?? []),
+    ),
     more: rows.length > page.length,
     seq,
   };
@@ -92,10 +103,17 @@ export async function eventsAfter(scope: Scope, chatId: string, after: number): 
     and(eq(table.chatId, chatId), gt(table.seq, after), lte(table.seq, last));
 
   const sent = await scope.db.select().from(messages).where(within(messages));
-  const events = sent.map((row): ChatEvent => ({ type: 'message', seq: row.seq, message: toMessage(row) }));
+  const events = sent.map((row): ChatEvent => ({
+    type: 'message',
+    seq: row.seq,
+    message: toMessage(row),
+  }));
   if (events.length < last - after) {
     const changes = await scope.db.select().from(offerChanges).where(within(offerChanges));
-    for (const offer of await offersById(scope, changes.map(({ offerId }) => offerId))) {
+    for (const offer of await offersById(
+      scope,
+      changes.map(({ offerId }) => offerId),
+    )) {
       for (const change of changes.filter(({ offerId }) => offerId === offer.id)) {
         events.push({ type: 'offer-updated', seq: change.seq, offer });
       }
@@ -104,7 +122,11 @@ export async function eventsAfter(scope: Scope, chatId: string, after: number): 
   return { events: events.sort((a, b) => a.seq - b.seq), more: last < seq };
 }
 
-export async function readEvents(caller: Caller, chatId: string, after: number): Promise<EventPage> {
+export async function readEvents(
+  caller: Caller,
+  chatId: string,
+  after: number,
+): Promise<EventPage> {
   await memberOf(caller, chatId);
   return eventsAfter(caller, chatId, after);
 }

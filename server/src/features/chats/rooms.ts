@@ -89,7 +89,10 @@ export function openRooms(context: Context): Rooms {
 
   /** Closes the sockets whose right to listen ended without this process hearing of it. */
   async function dropRevoked(guests: readonly Guest[]): Promise<void> {
-    const standing = await standingLeases(context, guests.map(({ leaseId }) => leaseId));
+    const standing = await standingLeases(
+      context,
+      guests.map(({ leaseId }) => leaseId),
+    );
     for (const { leaseId, socket } of guests) {
       if (!standing.has(leaseId)) socket.close(POLICY_VIOLATION);
     }
@@ -122,7 +125,10 @@ export function openRooms(context: Context): Rooms {
         else guest.socket.terminate();
         guest.answeredPing = false;
       }
-      tell(everyone().filter(({ socket }) => socket.protocol !== ''), { type: 'heartbeat' });
+      tell(
+        everyone().filter(({ socket }) => socket.protocol !== ''),
+        { type: 'heartbeat' },
+      );
     }, HEARTBEAT_MS),
     setInterval(() => {
       const guests = everyone();
@@ -151,7 +157,12 @@ export function openRooms(context: Context): Rooms {
     async stop() {
       for (const unsubscribe of subscriptions) unsubscribe();
       for (const timer of timers) clearInterval(timer);
-      inBackground(releaseLeases(context, everyone().map(({ leaseId }) => leaseId)));
+      inBackground(
+        releaseLeases(
+          context,
+          everyone().map(({ leaseId }) => leaseId),
+        ),
+      );
       rooms.clear();
       await Promise.all(chores);
     },

@@ -4,7 +4,14 @@ import { DAY, MINUTE } from '@sticker-trade/core/limits/durations';
 import { spendRate } from '../../platform/rates';
 import { signUp } from '../../testing/people';
 import { joinChat } from '../../testing/sockets';
-import { agree, offerBody, openChat, propose, requestChat, signUpTrader } from '../../testing/trades';
+import {
+  agree,
+  offerBody,
+  openChat,
+  propose,
+  requestChat,
+  signUpTrader,
+} from '../../testing/trades';
 import { useServer } from '../../testing/use-server';
 import { newTown } from '../../testing/zones';
 import { users } from '../accounts/schema';
@@ -51,7 +58,10 @@ test('a request spends a slot only when it is answered', async () => {
   expect(await slotsUsed(dani)).toBe(0);
   for (const chatId of requests) expect((await say(dani, chatId)).status).toBe(200);
 
-  expect(await dani.ok.get(`/chats/${offer.chatId}`)).toMatchObject({ stage: 'request-received', readOnly: true });
+  expect(await dani.ok.get(`/chats/${offer.chatId}`)).toMatchObject({
+    stage: 'request-received',
+    readOnly: true,
+  });
   expect((await say(dani, offer.chatId)).body.error).toEqual(CHAT_LIMIT);
   expect((await dani.post(`/offers/${offer.id}/accept`)).body.error).toEqual(CHAT_LIMIT);
   expect((await dani.post(`/offers/${offer.id}/decline`)).status).toBe(200);
@@ -64,7 +74,11 @@ test('an unanswered request holds three messages and one offer, also after reope
   await ana.ok.post(`/offers/${id}/cancel`);
   await beto.ok.post(`/chats/${chatId}/close`);
   await requestChat(ana, beto);
-  expect((await say(ana, chatId)).body.error).toEqual({ code: 'request-full', holds: 'messages', max: 3 });
+  expect((await say(ana, chatId)).body.error).toEqual({
+    code: 'request-full',
+    holds: 'messages',
+    max: 3,
+  });
   const second = await ana.post(`/chats/${chatId}/offers`, offerBody({ give: ['MEX 2'] }));
   expect(second.body.error).toEqual({ code: 'request-full', holds: 'offers', max: 1 });
 
@@ -78,7 +92,10 @@ test("a new chat needs the plan's radius or a share link, and reopening needs ne
   const ana = await signUpTrader(server, { zoneId: await town(0) });
   const beto = await signUp(server, { zoneId: await town(8), pro: true });
   const caro = await signUp(server, { zoneId: await town(70) });
-  expect((await ana.post('/chats', { userId: beto.id })).body.error).toEqual({ code: 'plan-limit', limit: 'radiusKm' });
+  expect((await ana.post('/chats', { userId: beto.id })).body.error).toEqual({
+    code: 'plan-limit',
+    limit: 'radiusKm',
+  });
   await beto.ok.post(`/chats/${await requestChat(beto, ana)}/close`);
   expect((await ana.post('/chats', { userId: beto.id })).body.stage).toBe('request-sent');
 
@@ -115,8 +132,15 @@ test('messages and offer changes share one gapless sequence, and count as unread
   expect((await say(beto, chatId, ' ')).status).toBe(400);
   await say(beto, chatId, 'See you');
   const { events } = await ana.ok.get(`/chats/${chatId}/events`);
-  expect(events.map(({ seq, type }) => `${seq} ${type}`)).toEqual(['1 offer-updated', '2 message', '3 offer-updated', '4 message']);
-  expect((await ana.ok.get('/chats')).chats).toMatchObject([{ unread: 2, prompt: 'agreed', lastMessage: { body: 'See you' } }]);
+  expect(events.map(({ seq, type }) => `${seq} ${type}`)).toEqual([
+    '1 offer-updated',
+    '2 message',
+    '3 offer-updated',
+    '4 message',
+  ]);
+  expect((await ana.ok.get('/chats')).chats).toMatchObject([
+    { unread: 2, prompt: 'agreed', lastMessage: { body: 'See you' } },
+  ]);
   expect((await beto.ok.get('/inbox')).unread).toBe(0);
 
   await ana.ok.post(`/chats/${chatId}/read`, { seq: 3 });
@@ -138,7 +162,9 @@ test('history and events are paged, in both directions, with nothing left out', 
   const chatId = await requestChat(ana, beto);
   const all = Array.from({ length: 150 }, (_, n) => n + 1);
   const base = { chatId, senderId: ana.id, type: 'text', sentAt: server.clock.now() };
-  await server.context.db.insert(messages).values(all.map((seq) => ({ ...base, id: `${chatId}${seq}`, seq })));
+  await server.context.db
+    .insert(messages)
+    .values(all.map((seq) => ({ ...base, id: `${chatId}${seq}`, seq })));
   await server.context.db.update(chats).set({ seq: 150 }).where(eq(chats.id, chatId));
   const read = async (path) => {
     const page = await beto.ok.get(`/chats/${chatId}/${path}`);
@@ -156,8 +182,14 @@ test('the list of chats is paged, even when they share an instant', async () => 
   const { db } = server.context;
   const now = server.clock.now();
   const ids = Array.from({ length: 55 }, (_, n) => `zzzzzzzz${n + 10}`);
-  await db.insert(users).values(ids.map((id) => ({ id, adult: true, createdAt: now, lastSeenAt: now })));
-  await db.insert(chats).values(ids.map((id) => ({ id, firstId: ana.id, secondId: id, createdAt: now, lastMessageAt: now })));
+  await db
+    .insert(users)
+    .values(ids.map((id) => ({ id, adult: true, createdAt: now, lastSeenAt: now })));
+  await db
+    .insert(chats)
+    .values(
+      ids.map((id) => ({ id, firstId: ana.id, secondId: id, createdAt: now, lastMessageAt: now })),
+    );
   await db.insert(chatMembers).values(
     ids.flatMap((id) => [
       { chatId: id, userId: ana.id, partnerId: id },

@@ -1,6 +1,12 @@
 import { Hono } from 'hono';
 import { compress } from 'hono/compress';
-import { chatDetailSchema, chatPageSchema, chatStartSchema, inboxSchema, readMarkSchema } from '@sticker-trade/core/chats/chat';
+import {
+  chatDetailSchema,
+  chatPageSchema,
+  chatStartSchema,
+  inboxSchema,
+  readMarkSchema,
+} from '@sticker-trade/core/chats/chat';
 import {
   eventPageSchema,
   eventsQuerySchema,
@@ -33,7 +39,11 @@ export const chatRoutes = new Hono<Env>()
   )
   .post(
     '/chats',
-    route({ summary: 'Start, find or reopen the chat with someone', access, reply: chatDetailSchema }),
+    route({
+      summary: 'Start, find or reopen the chat with someone',
+      access,
+      reply: chatDetailSchema,
+    }),
     body(chatStartSchema),
     async (c) => {
       const chatId = await write(c, (caller) => startChat(caller, c.req.valid('json')));
@@ -67,7 +77,9 @@ export const chatRoutes = new Hono<Env>()
     param(idParamSchema),
     body(readMarkSchema),
     async (c) => {
-      await write(c, (caller) => markRead(caller, c.req.valid('param').id, c.req.valid('json').seq));
+      await write(c, (caller) =>
+        markRead(caller, c.req.valid('param').id, c.req.valid('json').seq),
+      );
       return c.json(DONE);
     },
   )
@@ -77,7 +89,8 @@ export const chatRoutes = new Hono<Env>()
     compress(),
     param(idParamSchema),
     query(historyQuerySchema),
-    async (c) => c.json(await readHistory(callerOf(c), c.req.valid('param').id, c.req.valid('query'))),
+    async (c) =>
+      c.json(await readHistory(callerOf(c), c.req.valid('param').id, c.req.valid('query'))),
   )
   .post(
     '/chats/:id/messages',
@@ -85,7 +98,11 @@ export const chatRoutes = new Hono<Env>()
     param(idParamSchema),
     body(newMessageSchema),
     async (c) =>
-      c.json(await write(c, (caller) => sendMessage(caller, c.req.valid('param').id, c.req.valid('json')))),
+      c.json(
+        await write(c, (caller) =>
+          sendMessage(caller, c.req.valid('param').id, c.req.valid('json')),
+        ),
+      ),
   )
   .get(
     '/chats/:id/events',
@@ -93,7 +110,8 @@ export const chatRoutes = new Hono<Env>()
     compress(),
     param(idParamSchema),
     query(eventsQuerySchema),
-    async (c) => c.json(await readEvents(callerOf(c), c.req.valid('param').id, c.req.valid('query').after)),
+    async (c) =>
+      c.json(await readEvents(callerOf(c), c.req.valid('param').id, c.req.valid('query').after)),
   );
 
 export type ChatRoutes = typeof chatRoutes;

@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, jsonb, pgTable, primaryKey, text, unique } from 'drizzle-orm/pg-core';
+import {
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+} from 'drizzle-orm/pg-core';
 import { MESSAGE_TYPES, type ListingCard } from '@sticker-trade/core/chats/message';
 import { instant } from '../../platform/db/columns';
 import { users } from '../accounts/schema';

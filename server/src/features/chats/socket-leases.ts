@@ -30,12 +30,17 @@ export async function takeLease(caller: Caller, chatId: string): Promise<string>
     refuse({ code: 'too-many-sockets', limit: 'socketsPerPerson', max });
   }
   const id = newId();
-  await db.insert(socketLeases).values({ id, userId, chatId, signInId, expiresAt: after(now, LEASE_MS) });
+  await db
+    .insert(socketLeases)
+    .values({ id, userId, chatId, signInId, expiresAt: after(now, LEASE_MS) });
   return id;
 }
 
 export async function renewLeases({ db, now }: Scope, leaseIds: readonly string[]): Promise<void> {
-  await db.update(socketLeases).set({ expiresAt: after(now, LEASE_MS) }).where(among(leaseIds));
+  await db
+    .update(socketLeases)
+    .set({ expiresAt: after(now, LEASE_MS) })
+    .where(among(leaseIds));
 }
 
 export async function releaseLeases({ db }: Context, leaseIds: readonly string[]): Promise<void> {
@@ -43,13 +48,19 @@ export async function releaseLeases({ db }: Context, leaseIds: readonly string[]
 }
 
 /** Those of the leases whose holder is still signed in and allowed in the chat. */
-export async function standingLeases({ db }: Context, leaseIds: readonly string[]): Promise<Set<string>> {
+export async function standingLeases(
+  { db }: Context,
+  leaseIds: readonly string[],
+): Promise<Set<string>> {
   const rows = await db
     .select({ id: socketLeases.id })
     .from(socketLeases)
     .innerJoin(signIns, eq(signIns.id, socketLeases.signInId))
     .innerJoin(users, eq(users.id, socketLeases.userId))
-    .innerJoin(chatMembers, and(eq(chatMembers.chatId, socketLeases.chatId), eq(chatMembers.userId, users.id)))
+    .innerJoin(
+      chatMembers,
+      and(eq(chatMembers.chatId, socketLeases.chatId), eq(chatMembers.userId, users.id)),
+    )
     .where(and(among(leaseIds), isSocial, not(isBlocked(users.id, chatMembers.partnerId))));
   return new Set(rows.map(({ id }) => id));
 }

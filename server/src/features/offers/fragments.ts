@@ -56,7 +56,11 @@ export const offerStickerColumns = {
 };
 
 /** In album order. */
-export function offerStickers(scope: Scope, ids: readonly string[], where?: SQL): Promise<OfferSticker[]> {
+export function offerStickers(
+  scope: Scope,
+  ids: readonly string[],
+  where?: SQL,
+): Promise<OfferSticker[]> {
   return scope.db
     .select(offerStickerColumns)
     .from(stickers)
@@ -69,7 +73,10 @@ export async function describeOffers(
   stored: readonly StoredOffer[],
 ): Promise<TradeOffer[]> {
   if (stored.length === 0) return [];
-  const named = await offerStickers(scope, stored.flatMap(({ give, receive }) => [...give, ...receive]));
+  const named = await offerStickers(
+    scope,
+    stored.flatMap(({ give, receive }) => [...give, ...receive]),
+  );
   const completedIds = stored.filter(({ status }) => status === 'completed').map(({ id }) => id);
   const rated =
     completedIds.length === 0
@@ -111,7 +118,10 @@ export async function commitmentsOf(
   among?: SQL,
 ): Promise<(userId: string) => Commitments> {
   const people = arrayOf('text', userIds);
-  const theirs = or(sql`${offers.fromUserId} = any(${people})`, sql`${offers.toUserId} = any(${people})`);
+  const theirs = or(
+    sql`${offers.fromUserId} = any(${people})`,
+    sql`${offers.toUserId} = any(${people})`,
+  );
   const none = () => ({
     promised: new Map<string, number>(),
     held: new Set<string>(),

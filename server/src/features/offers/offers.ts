@@ -1,13 +1,24 @@
 import { and, eq } from 'drizzle-orm';
 import { found, refuse } from '@sticker-trade/core/errors/failures';
 import type { OfferPage, TradeOffer } from '@sticker-trade/core/offers/offer';
-import { statusAfter, type OfferAction, type OfferStatus } from '@sticker-trade/core/offers/transitions';
+import {
+  statusAfter,
+  type OfferAction,
+  type OfferStatus,
+} from '@sticker-trade/core/offers/transitions';
 import type { Caller, Scope } from '../../platform/context';
 import { only } from '../../platform/db/database';
 import { newestFirst, pageOf } from '../../platform/db/newest-first';
 import { newId } from '../../platform/ids';
 import { lockUsers } from '../accounts/fragments';
-import { describeOffers, involves, isAgreed, offersById, offersWhere, type StoredOffer } from './fragments';
+import {
+  describeOffers,
+  involves,
+  isAgreed,
+  offersById,
+  offersWhere,
+  type StoredOffer,
+} from './fragments';
 import { offerChanges, offers } from './schema';
 
 async function ownOffer(caller: Caller, offerId: string): Promise<StoredOffer> {
@@ -28,7 +39,15 @@ export async function listAgreedOffers(caller: Caller, cursor?: string): Promise
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   const { rows, next } = pageOf(fetched, ({ createdAt, id }) => [createdAt, id]);
-  return { offers: (await offersById(caller, rows.map(({ id }) => id))).reverse(), next };
+  return {
+    offers: (
+      await offersById(
+        caller,
+        rows.map(({ id }) => id),
+      )
+    ).reverse(),
+    next,
+  };
 }
 
 /** Locks both members, and gives the offer as it stands under that lock. */
@@ -41,7 +60,8 @@ export async function lockOffer(caller: Caller, offerId: string): Promise<Stored
 /** The status to which the caller's step leads, or a 409. */
 export function requireStep(caller: Caller, offer: StoredOffer, action: OfferAction): OfferStatus {
   return (
-    statusAfter(offer, action, caller.userId) ?? refuse({ code: 'offer-stale', status: offer.status })
+    statusAfter(offer, action, caller.userId) ??
+    refuse({ code: 'offer-stale', status: offer.status })
   );
 }
 
@@ -60,7 +80,9 @@ export async function insertOffer(scope: Scope, draft: OfferDraft, seq: number):
 
 /** Everything about an offer that can change. Its stickers never do. */
 export type OfferChange = Pick<StoredOffer, 'status'> &
-  Partial<Pick<StoredOffer, 'alreadyOwned' | 'reservedUntil' | 'meetAt' | 'completedBy' | 'completedAt'>>;
+  Partial<
+    Pick<StoredOffer, 'alreadyOwned' | 'reservedUntil' | 'meetAt' | 'completedBy' | 'completedAt'>
+  >;
 
 export async function updateOffer(
   scope: Scope,
@@ -68,6 +90,9 @@ export async function updateOffer(
   change: OfferChange,
   seq: number,
 ): Promise<void> {
-  await scope.db.update(offers).set({ ...change, seq }).where(eq(offers.id, id));
+  await scope.db
+    .update(offers)
+    .set({ ...change, seq })
+    .where(eq(offers.id, id));
   await scope.db.insert(offerChanges).values({ chatId, seq, offerId: id, status: change.status });
 }

@@ -27,7 +27,9 @@ test('chats started together never pass the slots, and a pair gets one chat', as
   const others = await times(6, () => signUp(server, { zoneId: ana.zoneId }));
   const started = await times(6, (n) => ana.post('/chats', { userId: others[n].id }));
   expect(successes(started)).toHaveLength(2);
-  const mutual = await times(6, (n) => others[n % 2].ok.post('/chats', { userId: others[1 - (n % 2)].id }));
+  const mutual = await times(6, (n) =>
+    others[n % 2].ok.post('/chats', { userId: others[1 - (n % 2)].id }),
+  );
   expect(new Set(mutual.map(({ id }) => id)).size).toBe(1);
 });
 
@@ -48,7 +50,9 @@ test('an offer accepted, declined and blocked at once ends up not live', async (
     ana.ok.post('/blocks', { userId: beto.id }),
   ]);
   expect(successes([accepted, declined]).length).toBeLessThan(2);
-  expect((await ana.ok.get(`/offers/${id}`)).status).toBe(declined.status === 200 ? 'declined' : 'cancelled');
+  expect((await ana.ok.get(`/offers/${id}`)).status).toBe(
+    declined.status === 200 ? 'declined' : 'cancelled',
+  );
 });
 
 test('messages and offers sent together leave no gap, and one proposed offer', async () => {

@@ -9,11 +9,16 @@ const server = useServer();
 const SWAP = { give: ['MEX 2'], receive: ['ARG 2'] };
 
 async function pair({ pro = false } = {}) {
-  const ana = await signUpTrader(server, { displayName: 'Ana', pro, copies: { 'MEX 2': 2, 'MEX 3': 3 } });
+  const ana = await signUpTrader(server, {
+    displayName: 'Ana',
+    pro,
+    copies: { 'MEX 2': 2, 'MEX 3': 3 },
+  });
   const beto = await neighbour(ana, { 'ARG 2': 2, 'ARG 3': 2 });
   return { ana, beto };
 }
-const neighbour = ({ zoneId }, copies = {}) => signUpTrader(server, { displayName: 'Beto', zoneId, copies });
+const neighbour = ({ zoneId }, copies = {}) =>
+  signUpTrader(server, { displayName: 'Beto', zoneId, copies });
 const step = (person, offer, action, body?) => person.post(`/offers/${offer.id}/${action}`, body);
 const statusOf = async (person, offer) => (await person.ok.get(`/offers/${offer.id}`)).status;
 const inAnHour = () => ({ meetAt: after(server.clock.now(), HOUR).toISOString() });
@@ -50,7 +55,10 @@ test('only the right member takes each step, and a stranger finds nothing', asyn
   const { ana, beto } = await pair();
   const offer = await propose(ana, beto, SWAP);
   for (const action of ['accept', 'decline', 'complete', 'release']) {
-    expect((await step(ana, offer, action)).body.error).toEqual({ code: 'offer-stale', status: 'proposed' });
+    expect((await step(ana, offer, action)).body.error).toEqual({
+      code: 'offer-stale',
+      status: 'proposed',
+    });
   }
   expect((await step(beto, offer, 'cancel')).status).toBe(409);
   expect((await step(await neighbour(ana), offer, 'accept')).status).toBe(404);
@@ -73,7 +81,13 @@ test('an offer needs known stickers, each named once', async () => {
   const path = `/chats/${await openChat(ana, beto)}/offers`;
   const id = stickerId('MEX 2');
   const tooMany = Array.from({ length: 2001 }, (_, n) => String(n));
-  for (const body of [{}, { give: ['nothing'] }, { give: [id, id] }, { give: [id], receive: [id] }, { give: tooMany }]) {
+  for (const body of [
+    {},
+    { give: ['nothing'] },
+    { give: [id, id] },
+    { give: [id], receive: [id] },
+    { give: tooMany },
+  ]) {
     expect((await ana.post(path, body)).status).toBe(400);
   }
 });
@@ -124,7 +138,10 @@ test("a reservation holds both people's stickers, whatever their count, for 24 h
   await expect(propose(caro, beto, { receive: ['ARG 2'] })).rejects.toThrow('reserved');
 
   server.clock.advance(1);
-  expect(await ana.ok.get(`/offers/${offer.id}`)).toMatchObject({ status: 'accepted', reservedUntil: null });
+  expect(await ana.ok.get(`/offers/${offer.id}`)).toMatchObject({
+    status: 'accepted',
+    reservedUntil: null,
+  });
   expect((await step(beto, offer, 'release')).status).toBe(409);
   expect((await step(caro, waiting, 'accept')).status).toBe(200);
 });
@@ -132,13 +149,19 @@ test("a reservation holds both people's stickers, whatever their count, for 24 h
 test('reserving takes PRO and a time within 24 hours, and either member releases', async () => {
   const { ana, beto } = await pair({ pro: true });
   const offer = await agree(ana, beto, SWAP);
-  expect((await step(beto, offer, 'reserve', inAnHour())).body.error).toEqual({ code: 'plan-limit', limit: 'reservations' });
+  expect((await step(beto, offer, 'reserve', inAnHour())).body.error).toEqual({
+    code: 'plan-limit',
+    limit: 'reservations',
+  });
   const at = (ms) => ({ meetAt: after(server.clock.now(), ms).toISOString() });
   for (const body of [at(-1), at(DAY + 1), { meetAt: 'soon' }]) {
     expect((await step(ana, offer, 'reserve', body)).status).toBe(400);
   }
   expect((await step(ana, offer, 'reserve', at(DAY))).body.status).toBe('reserved');
-  expect((await step(beto, offer, 'release')).body).toMatchObject({ status: 'accepted', meetAt: null });
+  expect((await step(beto, offer, 'release')).body).toMatchObject({
+    status: 'accepted',
+    meetAt: null,
+  });
 });
 
 test('accepting a correction cancels the old offer, and what was marked meanwhile is no spare', async () => {
@@ -177,7 +200,12 @@ test('each member rates a completed trade once, and is prompted until they do', 
   const second = await agree(ana, beto, { give: ['MEX 3'] });
   expect((await step(ana, second, 'rating', { stars: 5 })).status).toBe(409);
   await completeBoth(second, ana, beto);
-  for (const body of [{ stars: 0 }, { stars: 6 }, { stars: 4.5 }, { stars: 4, comment: 'x'.repeat(201) }]) {
+  for (const body of [
+    { stars: 0 },
+    { stars: 6 },
+    { stars: 4.5 },
+    { stars: 4, comment: 'x'.repeat(201) },
+  ]) {
     expect((await step(ana, first, 'rating', body)).status).toBe(400);
   }
   await step(ana, first, 'rating', { stars: 5, comment: 'On time' });
@@ -185,9 +213,17 @@ test('each member rates a completed trade once, and is prompted until they do', 
   await step(ana, second, 'rating', { stars: 2 });
   expect((await step(ana, first, 'rating', { stars: 1 })).body.error.code).toBe('already-rated');
 
-  expect(await beto.ok.get('/me')).toMatchObject({ ratingAvg: 3.5, ratingCount: 2, completedTrades: 2, partnerCount: 1 });
+  expect(await beto.ok.get('/me')).toMatchObject({
+    ratingAvg: 3.5,
+    ratingCount: 2,
+    completedTrades: 2,
+    partnerCount: 1,
+  });
   expect((await ana.ok.get(`/chats/${first.chatId}`)).prompt).toBeNull();
-  expect(await beto.ok.get(`/chats/${first.chatId}`)).toMatchObject({ prompt: 'rate', offers: [{ ratedBy: [ana.id] }, {}] });
+  expect(await beto.ok.get(`/chats/${first.chatId}`)).toMatchObject({
+    prompt: 'rate',
+    offers: [{ ratedBy: [ana.id] }, {}],
+  });
   expect((await beto.ok.get(`/collectors/${beto.id}/ratings`)).ratings).toMatchObject([
     { stars: 2 },
     { stars: 5, comment: 'On time', raterName: 'Ana' },
@@ -199,8 +235,14 @@ test('a block hides both people, closes their chat and cancels live offers, unti
   const accepted = await agree(ana, beto, SWAP);
   const proposed = await propose(ana, beto, { give: ['MEX 3'] });
   await beto.ok.post('/blocks', { userId: ana.id });
-  expect([await statusOf(ana, accepted), await statusOf(ana, proposed)]).toEqual(['cancelled', 'cancelled']);
-  for (const [one, other] of [[ana, beto], [beto, ana]]) {
+  expect([await statusOf(ana, accepted), await statusOf(ana, proposed)]).toEqual([
+    'cancelled',
+    'cancelled',
+  ]);
+  for (const [one, other] of [
+    [ana, beto],
+    [beto, ana],
+  ]) {
     expect((await one.ok.get('/chats')).chats).toEqual([]);
     expect((await one.post('/chats', { userId: other.id })).status).toBe(404);
     expect((await one.get(`/chats/${accepted.chatId}/messages`)).status).toBe(404);
@@ -208,7 +250,9 @@ test('a block hides both people, closes their chat and cancels live offers, unti
   }
   await ana.ok.delete(`/blocks/${beto.id}`);
   expect((await ana.ok.get('/blocks')).blocks).toEqual([]);
-  expect((await beto.ok.get('/blocks')).blocks).toMatchObject([{ userId: ana.id, displayName: 'Ana' }]);
+  expect((await beto.ok.get('/blocks')).blocks).toMatchObject([
+    { userId: ana.id, displayName: 'Ana' },
+  ]);
   await beto.ok.delete(`/blocks/${ana.id}`);
   expect((await ana.ok.get('/chats')).chats).toMatchObject([{ status: 'closed' }]);
 });
@@ -218,6 +262,9 @@ test("ending someone's dealings cancels live offers and keeps finished trades", 
   const done = await trade(ana, beto, SWAP);
   const live = await agree(ana, beto, { give: ['MEX 3'] });
   await server.transact((scope) => endAllDealings(scope, ana.id));
-  expect([await statusOf(beto, done), await statusOf(beto, live)]).toEqual(['completed', 'cancelled']);
+  expect([await statusOf(beto, done), await statusOf(beto, live)]).toEqual([
+    'completed',
+    'cancelled',
+  ]);
   expect((await beto.ok.get('/inbox')).slotsUsed).toBe(0);
 });

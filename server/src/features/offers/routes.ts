@@ -60,7 +60,11 @@ export const offerRoutes = new Hono<Env>()
     id,
     body(newOfferSchema),
     async (c) =>
-      c.json(await write(c, (caller) => proposeOffer(caller, c.req.valid('param').id, c.req.valid('json')))),
+      c.json(
+        await write(c, (caller) =>
+          proposeOffer(caller, c.req.valid('param').id, c.req.valid('json')),
+        ),
+      ),
   )
   .get(
     '/offers',
@@ -78,8 +82,12 @@ export const offerRoutes = new Hono<Env>()
   .post('/offers/:id/decline', offerRoute('Decline an offer'), id, async (c) =>
     c.json(await step(c, c.req.valid('param').id, (...args) => stepOffer(...args, 'decline'))),
   )
-  .post('/offers/:id/cancel', offerRoute('Withdraw my offer, or cancel an accepted one'), id, async (c) =>
-    c.json(await step(c, c.req.valid('param').id, (...args) => stepOffer(...args, 'cancel'))),
+  .post(
+    '/offers/:id/cancel',
+    offerRoute('Withdraw my offer, or cancel an accepted one'),
+    id,
+    async (c) =>
+      c.json(await step(c, c.req.valid('param').id, (...args) => stepOffer(...args, 'cancel'))),
   )
   .post(
     '/offers/:id/reserve',
@@ -88,7 +96,9 @@ export const offerRoutes = new Hono<Env>()
     body(reservationSchema),
     async (c) => {
       const meetAt = new Date(c.req.valid('json').meetAt);
-      return c.json(await step(c, c.req.valid('param').id, (...args) => reserveOffer(...args, meetAt)));
+      return c.json(
+        await step(c, c.req.valid('param').id, (...args) => reserveOffer(...args, meetAt)),
+      );
     },
   )
   .post('/offers/:id/release', offerRoute('End a reservation early'), id, async (c) =>

@@ -63,13 +63,19 @@ export async function sparesBetween(
 ): Promise<ChatSpares> {
   const members = [caller.userId, partnerId];
   const commitments = await commitmentsOf(caller, members, ne(offers.id, replacesId));
-  const holds = await commitmentsOf(caller, members, and(isHeld(caller), ne(offers.chatId, chatId)));
+  const holds = await commitmentsOf(
+    caller,
+    members,
+    and(isHeld(caller), ne(offers.chatId, chatId)),
+  );
   const live = await caller.db
     .select({ userId: albums.userId, catalogId: albums.catalogId })
     .from(albums)
     .where(and(inArray(albums.userId, members), isLive(caller)));
 
-  async function sideOf(userId: string): Promise<Trader & { userId: string; catalogIds: string[] }> {
+  async function sideOf(
+    userId: string,
+  ): Promise<Trader & { userId: string; catalogIds: string[] }> {
     return {
       ...commitments(userId),
       userId,

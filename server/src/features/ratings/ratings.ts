@@ -24,7 +24,13 @@ export async function countTrade(scope: Scope, offer: StoredOffer): Promise<void
   const partnerCount = together === 1 ? 1 : 0;
   await scope.db
     .insert(reputations)
-    .values([offer.fromUserId, offer.toUserId].map((userId) => ({ userId, completedTrades: 1, partnerCount })))
+    .values(
+      [offer.fromUserId, offer.toUserId].map((userId) => ({
+        userId,
+        completedTrades: 1,
+        partnerCount,
+      })),
+    )
     .onConflictDoUpdate({
       target: reputations.userId,
       set: {
@@ -35,7 +41,11 @@ export async function countTrade(scope: Scope, offer: StoredOffer): Promise<void
 }
 
 /** Both members must be locked. */
-export async function addRating(caller: Caller, offer: StoredOffer, given: NewRating): Promise<Rating> {
+export async function addRating(
+  caller: Caller,
+  offer: StoredOffer,
+  given: NewRating,
+): Promise<Rating> {
   const { db, userId, now } = caller;
   if (offer.status !== 'completed') refuse({ code: 'offer-stale', status: offer.status });
   const rateeId = offer.fromUserId === userId ? offer.toUserId : offer.fromUserId;
@@ -59,7 +69,11 @@ export async function addRating(caller: Caller, offer: StoredOffer, given: NewRa
 }
 
 /** Ratings by someone who is hidden from the caller are left out, though their stars still count. */
-export async function listRatings(caller: Caller, rateeId: string, cursor?: string): Promise<RatingPage> {
+export async function listRatings(
+  caller: Caller,
+  rateeId: string,
+  cursor?: string,
+): Promise<RatingPage> {
   const [ratee] = await caller.db
     .select({ id: users.id })
     .from(users)
@@ -69,7 +83,13 @@ export async function listRatings(caller: Caller, rateeId: string, cursor?: stri
     .select({ rating: ratings, raterName: users.displayName, commentShown: isInGoodStanding })
     .from(ratings)
     .innerJoin(users, eq(users.id, ratings.raterId))
-    .where(and(eq(ratings.rateeId, found(ratee).id), not(isBlocked(caller.userId, ratings.raterId)), paging.where))
+    .where(
+      and(
+        eq(ratings.rateeId, found(ratee).id),
+        not(isBlocked(caller.userId, ratings.raterId)),
+        paging.where,
+      ),
+    )
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   const { rows, next } = pageOf(fetched, ({ rating }) => [rating.createdAt, rating.id]);

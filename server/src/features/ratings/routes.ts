@@ -1,5 +1,9 @@
 import { Hono } from 'hono';
-import { newRatingSchema, ratingPageSchema, ratingSchema } from '@sticker-trade/core/ratings/rating';
+import {
+  newRatingSchema,
+  ratingPageSchema,
+  ratingSchema,
+} from '@sticker-trade/core/ratings/rating';
 import { cursorQuerySchema } from '@sticker-trade/core/wire/cursor';
 import { idParamSchema } from '@sticker-trade/core/wire/fields';
 import { rateTrade } from '../../flows/rate-trade';
@@ -17,14 +21,17 @@ export const ratingRoutes = new Hono<Env>()
     param(idParamSchema),
     body(newRatingSchema),
     async (c) =>
-      c.json(await write(c, (caller) => rateTrade(caller, c.req.valid('param').id, c.req.valid('json')))),
+      c.json(
+        await write(c, (caller) => rateTrade(caller, c.req.valid('param').id, c.req.valid('json'))),
+      ),
   )
   .get(
     '/collectors/:id/ratings',
     route({ summary: "List a collector's ratings, newest first", access, reply: ratingPageSchema }),
     param(idParamSchema),
     query(cursorQuerySchema),
-    async (c) => c.json(await listRatings(callerOf(c), c.req.valid('param').id, c.req.valid('query').cursor)),
+    async (c) =>
+      c.json(await listRatings(callerOf(c), c.req.valid('param').id, c.req.valid('query').cursor)),
   );
 
 export type RatingRoutes = typeof ratingRoutes;
