@@ -1,15 +1,15 @@
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({
-  getRandomBytes: (length: number) => require('node:crypto').randomBytes(length),
+  getRandomBytes: (length: number) => jest.requireActual('node:crypto').randomBytes(length),
 }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
-jest.mock('expo-router', () => require('./fake-router'));
+jest.mock('expo-router', () => jest.requireActual('./fake-router'));
 jest.mock('react-native-passkeys', () => ({
   isSupported: () => true,
   create: jest.fn(),
