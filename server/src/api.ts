@@ -14,6 +14,7 @@ import { inventoryRoutes } from './features/inventory/routes';
 import { catalogRoutes } from './features/catalogs/routes';
 import { matchRoutes } from './features/matches/routes';
 import { zoneRoutes } from './features/zones/routes';
+import { sampleRoutes } from './features/demo/sample-routes';
 import { marketplaceRoutes } from './features/marketplace/routes';
 import { photoRoutes } from './features/photos/routes';
 import { createRecognizer } from './features/scans/recognizer/recognizer';
@@ -39,6 +40,7 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   api.route('/', inventoryRoutes);
   api.route('/', photoRoutes);
   api.route('/', scanRoutes(recognizer));
+  if (context.settings.demo) api.route('/', sampleRoutes);
   api.route('/', marketplaceRoutes);
   api.route('/', billingRoutes);
   api.route('/', alertRoutes);

@@ -18,14 +18,18 @@ export async function shelve(userId: string, queue: string, item: ShelvedPhoto):
   await new File(item.photo.uri).copy(fileOf(userId, queue, item));
 }
 
-export function listShelved(userId: string, queue: string): Promise<ShelvedPhoto[]> {
+/** Gives copies in the cache, so that a screen can go on showing a photo that has left the shelf. */
+export async function listShelved(userId: string, queue: string): Promise<ShelvedPhoto[]> {
   const shelf = folder(userId, queue);
-  return Promise.resolve(
-    (shelf.exists ? shelf.list() : []).flatMap(({ name, uri }) => {
-      const { id, width, height } = NAME.exec(name)?.groups ?? {};
-      return id ? [{ id, photo: { uri, width: Number(width), height: Number(height) } }] : [];
-    }),
-  );
+  const items: ShelvedPhoto[] = [];
+  for (const file of shelf.exists ? shelf.list() : []) {
+    const { id, width, height } = NAME.exec(file.name)?.groups ?? {};
+    if (!id) continue;
+    const copy = new File(Paths.cache, file.name);
+    await file.copy(copy, { overwrite: true });
+    items.push({ id, photo: { uri: copy.uri, width: Number(width), height: Number(height) } });
+  }
+  return items;
 }
 
 export function unshelve(userId: string, queue: string, item: ShelvedPhoto): Promise<void> {

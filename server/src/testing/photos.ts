@@ -1,5 +1,7 @@
 import sharp from 'sharp';
+import type { Listing, NewListing } from '@sticker-trade/core/marketplace/listing';
 import type { Media } from '@sticker-trade/core/photos/photo';
+import { stickerId } from './albums';
 import type { Client } from './client';
 
 /** A small JPEG of one colour. */
@@ -18,4 +20,15 @@ export async function upload(person: Client, chatId?: string): Promise<Media> {
 /** The path of a photo's `url`, as a test client takes it. */
 export function pathOf(url: string): string {
   return url.replace('/api', '');
+}
+
+/** Lists one of a PRO person's spares. */
+export async function publish(
+  seller: Client,
+  number: string,
+  terms: Partial<NewListing> = {},
+): Promise<Listing> {
+  const mediaId = terms.mediaId ?? (await upload(seller)).id;
+  const listing = { stickerId: stickerId(number), priceText: '25', currency: 'MXN', ...terms };
+  return (await seller.ok.post('/listings', { ...listing, mediaId })) as Listing;
 }

@@ -11,6 +11,8 @@ export interface Attempt {
    * and changes after a refusal, so that Retry is judged afresh.
    */
   id: string;
+  /** The same on every try. */
+  photoId: string;
   photo: LocalPhoto;
   onProgress: (share: number) => void;
 }

@@ -69,6 +69,7 @@ export function useUploadQueue(
     try {
       await deliver({
         id: `${upload.id}.${upload.refusals}`,
+        photoId: upload.id,
         photo: upload.photo,
         onProgress: (progress) => update({ progress }),
       });

@@ -1,4 +1,70 @@
 import type { scan as english } from '../en/scan';
 import type { Translation } from '../translation';
 
-export const scan: Translation<typeof english> = {};
+export const scan: Translation<typeof english> = {
+  title: 'Escanear',
+  left: 'Te quedan {{left}} de {{max}} escaneos este mes',
+  unlimited: 'Escaneos ilimitados',
+  start: 'Escanear una foto',
+  noNames:
+    'Este álbum aún no tiene nombres de jugadores, así que fotografía el reverso, donde está el número.',
+  guide: {
+    pile: 'Una estampa o un montón',
+    backsUp: 'Ponlas boca abajo, sin encimarlas.',
+    eitherSide: 'De frente o de reverso, sin encimarlas.',
+    page: 'Una página del álbum',
+    onePage: 'Una página por foto, que llene el cuadro.',
+    light: 'Luz pareja',
+    noGlare: 'Si no encontramos nada, no gastas escaneo.',
+  },
+  retaking: 'Fotografía {{sticker}} para tu Álbum virtual.',
+  reading: 'Leyendo tus estampas…',
+  noMatch:
+    'No encontramos estampas de este álbum. Acércate y evita los reflejos. No se te descontó ningún escaneo.',
+  onlyEmptySlots_one:
+    'Encontramos un espacio vacío y ninguna estampa. No se te descontó ningún escaneo.',
+  onlyEmptySlots_other:
+    'Encontramos {{count}} espacios vacíos y ninguna estampa. No se te descontó ningún escaneo.',
+  emptySlots_one: 'Espacio vacío en esta página: {{numbers}}',
+  emptySlots_other: '{{count}} espacios vacíos en esta página: {{numbers}}',
+  yourPhoto: 'Tu foto',
+  found_one: '{{count}} estampa',
+  found_other: '{{count}} estampas',
+  selectAll: 'Marcar todas',
+  selectNone: 'Desmarcar todas',
+  new: 'Nueva',
+  haveIt: 'Ya la tienes',
+  typed: 'Escrita',
+  confidence: '{{percent}}% seguro',
+  seen: '{{count}} en la foto',
+  keepAs: 'Guardar {{number}} como',
+  verdict: { owned: 'La tengo', duplicate: 'Repetida', reject: 'Rechazar' },
+  copies_one: '{{count}} copia',
+  copies_other: '{{count}} copias',
+  edit: 'Editar {{number}}, {{result}}',
+  copiesAfter: 'Copias en total',
+  wrongSticker: '¿No es esa? Escribe el código correcto',
+  add: 'Agregar una que faltó',
+  code: 'Código o jugador',
+  unknownCode: 'Este álbum no tiene una estampa así.',
+  keepTyping: 'Coinciden {{count}} estampas. Sigue escribiendo.',
+  confirm_one: 'Confirmar {{count}} estampa',
+  confirm_other: 'Confirmar {{count}} estampas',
+  nothingChosen: 'Elige las estampas que guardas',
+  saved_one: '{{count}} estampa guardada',
+  saved_other: '{{count}} estampas guardadas',
+  discard: {
+    title: '¿Descartar estos resultados?',
+    message: 'Tu álbum se queda igual. El escaneo sí cuenta para este mes.',
+    action: 'Descartar escaneo',
+  },
+  samples: {
+    try: 'Probar con una foto de ejemplo',
+    fronts: 'Tres de frente, leídas por nombre',
+    backs: 'Tres reversos',
+    table: 'Una mesa llena de reversos',
+    page: 'Una página del álbum',
+    byName: 'Frentes y páginas',
+    byNameHint: 'Abre el álbum Sample Cup, que sí tiene nombres.',
+  },
+};

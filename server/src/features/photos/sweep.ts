@@ -3,6 +3,7 @@ import { after, DAY } from '@sticker-trade/core/limits/durations';
 import type { Scope } from '../../platform/context';
 import { transact } from '../../platform/db/transact';
 import { every, type Handler } from '../../platform/jobs/outbox';
+import { messages } from '../chats/schema';
 import { listings } from '../marketplace/schema';
 import { stickerPhotos } from '../scans/schema';
 import { media } from './schema';
@@ -13,7 +14,7 @@ const UNUSED_KEPT_MS = 8 * DAY;
 const BATCH = 500;
 
 /** Every table that shows a photo for good. A scan's whole photo is needed only until Confirm. */
-const USES = [listings, stickerPhotos];
+const USES = [listings, messages, stickerPhotos];
 
 async function deleteUnused(scope: Scope): Promise<number> {
   const { db, now } = scope;

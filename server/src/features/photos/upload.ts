@@ -1,8 +1,8 @@
-import { refuse } from '@sticker-trade/core/errors/failures';
 import type { Media, UploadTarget } from '@sticker-trade/core/photos/photo';
 import type { Caller, Commit } from '../../platform/context';
 import { spendRate } from '../../platform/rates';
 import { lockUsers } from '../accounts/fragments';
+import { memberOf } from '../chats/fragments';
 import { encodePhoto } from './encode-photo';
 import { toMedia } from './fragments';
 import { draftOf, recordPhotos, withFiles } from './store';
@@ -14,7 +14,7 @@ export async function uploadPhoto(
   target: UploadTarget,
   bytes: Buffer,
 ): Promise<Media> {
-  if (target.purpose === 'chat') refuse({ code: 'not-found' });
+  if (target.purpose === 'chat') await memberOf(caller, target.chatId);
   await spendRate(caller, 'uploads', caller.userId);
   const draft = draftOf(caller, target, await encodePhoto(bytes));
   return withFiles(caller, [draft], () =>

@@ -1,0 +1,1 @@
+export { VirtualAlbumScreen as default } from '@/features/virtual-album/virtual-album-screen';
