@@ -64,8 +64,11 @@ export const tradeOfferSchema = v.object({
 });
 export type TradeOffer = v.InferOutput<typeof tradeOfferSchema>;
 
+const agreedOfferSchema = v.object({ ...tradeOfferSchema.entries, partnerName: v.string() });
+export type AgreedOffer = v.InferOutput<typeof agreedOfferSchema>;
+
 export const offerPageSchema = v.object({
-  offers: v.array(tradeOfferSchema),
+  offers: v.array(agreedOfferSchema),
   next: v.nullable(v.string()),
 });
 export type OfferPage = v.InferOutput<typeof offerPageSchema>;

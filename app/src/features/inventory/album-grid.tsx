@@ -18,13 +18,12 @@ import { useCatalogNames } from '@/features/catalogs/use-names';
 import { Menu } from '@/ui/menu';
 import { Sheet } from '@/ui/sheet';
 import { makeStyles, useWide } from '@/ui/theme';
+import { useReservedStickers } from '@/features/offers/use-agreed-offers';
 import { AlbumCell } from './album-cell';
 import { CountEditor } from './count-editor';
 import { TeamHeading, TeamLine } from './team-heading';
 import { useAlbumActions } from './use-album-actions';
 import type { OpenAlbum } from './use-albums';
-
-const NONE_RESERVED: ReadonlySet<string> = new Set();
 
 interface AlbumGridProps extends OpenAlbum {
   groups: readonly SectionGroup[];
@@ -52,7 +51,7 @@ export function AlbumGrid({
   const [marking, setMarking] = useState<SectionGroup>();
   const [jumping, setJumping] = useState(false);
   const { tap, edit, setCopies, markTeam } = useAlbumActions({ album, catalog }, setEditing);
-  const reserved = NONE_RESERVED;
+  const reserved = useReservedStickers();
   const albumId = album.id;
   useEffect(() => grid.current?.toTop(), [view]);
 

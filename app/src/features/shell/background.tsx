@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ChatSync } from '@/features/chats/chat-sync';
 import { InventorySync } from '@/features/inventory/inventory-sync';
 import { PreferenceSync } from '@/features/accounts/preference-sync';
 
@@ -12,6 +13,7 @@ export function Background(): ReactElement {
       <InventorySync />
 
       {/* Chats */}
+      <ChatSync />
 
       {/* Alerts */}
     </>

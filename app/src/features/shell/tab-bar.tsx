@@ -7,6 +7,7 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useInbox } from '@/features/chats/chats-api';
 import { CountBadge } from '@/ui/badges';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -26,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   const { t } = useTranslation();
   const wide = useWide();
-  const unreadChats = 0;
+  const unreadChats = useInbox()?.unread ?? 0;
 
   return (
     <View

@@ -27,6 +27,13 @@ export const failures = {
   // Matches and the planner
 
   // Chats and offers
+  'chat-closed': 'This chat is closed. Reopen it first.',
+  'too-many-sockets': 'Too many chats are open on your devices. Close a window.',
+  'request-full': 'Wait for an answer before sending more.',
+  'offer-pending': 'Your last offer has no answer yet. Withdraw it to send another.',
+  'offer-stale': 'That offer has changed. The chat shows where it stands.',
+  'stickers-short': 'Some of those stickers are no longer available.',
+  'already-rated': 'You have already rated this trade.',
 
   // Photos and scans
   'scan-closed': 'That scan has ended. Start a new one.',

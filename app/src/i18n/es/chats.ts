@@ -1,4 +1,92 @@
 import type { chats as english } from '../en/chats';
 import type { Translation } from '../translation';
 
-export const chats: Translation<typeof english> = {};
+export const chats: Translation<typeof english> = {
+  title: 'Chats',
+  slots: '{{used}} de {{max}} chats abiertos',
+  empty: {
+    title: 'Aún no tienes chats',
+    message: 'Busca a alguien que tenga las que te faltan y empieza un intercambio.',
+    action: 'Ver quién las tiene',
+  },
+  checklists: 'Tus listas para el encuentro sí funcionan',
+  unread_one: '{{count}} sin leer',
+  unread_other: '{{count}} sin leer',
+  stage: {
+    'request-received': 'Solicitud',
+    'request-sent': 'Solicitud enviada',
+    closed: 'Cerrado',
+  },
+  readOnly: 'Solo lectura',
+  prompt: {
+    answer: 'Tienes una oferta',
+    rate: 'Falta calificar',
+    reserved: 'Apartado',
+    agreed: 'Cambio acordado',
+    waiting: 'Oferta enviada',
+  },
+  preview: {
+    none: 'Aún no hay mensajes',
+    mine: 'Tú: {{text}}',
+    photo: 'Foto',
+    offer: 'Oferta',
+    listing: 'Anuncio',
+  },
+  options: 'Opciones del chat',
+  viewProfile: 'Ver perfil',
+  close: {
+    action: 'Cerrar chat',
+    question: '¿Cerrar este chat?',
+    effect:
+      'Libera un chat para los dos y cancela la oferta sin responder. Los cambios aceptados siguen en pie, y cualquiera puede reabrirlo.',
+  },
+  reopen: 'Reabrir',
+  notice: {
+    closed: 'Este chat está cerrado.',
+    deleted: 'Esta persona eliminó su cuenta.',
+    request: '{{name}} quiere intercambiar. Responder ocupa uno de tus chats.',
+    requestSent_one: 'Puedes enviar {{count}} mensaje más hasta que {{name}} responda.',
+    requestSent_other: 'Puedes enviar {{count}} mensajes más hasta que {{name}} responda.',
+    requestFull: 'Podrás escribir de nuevo cuando {{name}} responda.',
+    readOnly: 'Tus chats gratis están ocupados. Cierra uno, u obtén PRO, para escribir aquí.',
+    seePro: 'Ver PRO',
+  },
+  meetSafely: 'Véanse en un lugar público, de día, y nunca dejes que un menor vaya solo.',
+  start: 'Saluda, o manda una oferta: ya viene con un cambio parejo.',
+  earlier: 'Ver mensajes anteriores',
+  messages: 'Mensajes',
+  message: {
+    label: 'Mensaje',
+    from: '{{name}}, {{time}}: {{text}}',
+    you: 'Tú',
+    send: 'Enviar',
+    attach: 'Adjuntar una foto',
+    tooLong: 'Un mensaje admite hasta {{max}} caracteres.',
+    sending: 'Enviando…',
+    notSent: 'No se envió. {{reason}}',
+    edit: 'Editar',
+    copy: 'Copiar texto',
+    copied: 'Copiado',
+    viewPhoto: 'Ver foto',
+    hiddenPhoto: 'Foto oculta. Toca para verla.',
+    removedPhoto: 'Esta foto se eliminó',
+    removedListing: 'Este anuncio se eliminó',
+    options: 'Opciones del mensaje',
+  },
+  report: 'Reportar',
+  block: {
+    action: 'Bloquear',
+    named: 'Bloquear a {{name}}',
+    question: '¿Bloquear a {{name}}?',
+    effect:
+      'Dejarán de verse en toda la app. Su chat se cierra y sus ofertas abiertas se cancelan. No se le avisa.',
+    done: 'Bloqueaste a {{name}}',
+  },
+  blocked: {
+    title: 'Personas bloqueadas',
+    none: 'No has bloqueado a nadie',
+    how: 'Bloquear está en el menú de cada chat, coleccionista, anuncio y calificación.',
+    unblock: 'Desbloquear',
+    unblockNamed: 'Desbloquear a {{name}}',
+  },
+};

@@ -29,6 +29,13 @@ export const failures: Translation<typeof english> = {
   // Matches and the planner
 
   // Chats and offers
+  'chat-closed': 'Este chat está cerrado. Reábrelo primero.',
+  'too-many-sockets': 'Hay demasiados chats abiertos en tus dispositivos. Cierra una ventana.',
+  'request-full': 'Espera una respuesta antes de enviar más.',
+  'offer-pending': 'Tu última oferta sigue sin respuesta. Retírala para enviar otra.',
+  'offer-stale': 'Esa oferta ya cambió. En el chat puedes ver cómo va.',
+  'stickers-short': 'Algunas de esas estampas ya no están disponibles.',
+  'already-rated': 'Ya calificaste este cambio.',
 
   // Photos and scans
   'scan-closed': 'Ese escaneo ya terminó. Empieza uno nuevo.',

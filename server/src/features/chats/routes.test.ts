@@ -100,7 +100,7 @@ test("a new chat needs the plan's radius or a share link, and reopening needs ne
   expect((await ana.post('/chats', { userId: beto.id })).body.stage).toBe('request-sent');
 
   expect((await caro.post('/chats', { userId: ana.id, shareToken: 'guess' })).status).toBe(404);
-  const { token } = await ana.ok.put(`/albums/${ana.album.id}/share-link`);
+  const { token } = await ana.ok.post(`/albums/${ana.album.id}/share-link`);
   expect((await caro.post('/chats', { userId: beto.id, shareToken: token })).status).toBe(404);
   expect((await caro.post('/chats', { userId: ana.id, shareToken: token })).status).toBe(200);
 });

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { found, refuse } from '@sticker-trade/core/errors/failures';
 import type { OfferPage, TradeOffer } from '@sticker-trade/core/offers/offer';
 import {
@@ -11,6 +11,7 @@ import { only } from '../../platform/db/database';
 import { newestFirst, pageOf } from '../../platform/db/newest-first';
 import { newId } from '../../platform/ids';
 import { lockUsers } from '../accounts/fragments';
+import { users } from '../accounts/schema';
 import {
   describeOffers,
   involves,
@@ -32,20 +33,21 @@ export async function readOffer(caller: Caller, offerId: string): Promise<TradeO
 
 export async function listAgreedOffers(caller: Caller, cursor?: string): Promise<OfferPage> {
   const paging = newestFirst(offers.createdAt, offers.id, cursor);
+  const isPartner = and(involves(users.id), ne(users.id, caller.userId));
   const fetched = await caller.db
-    .select({ id: offers.id, createdAt: offers.createdAt })
+    .select({ id: offers.id, createdAt: offers.createdAt, partnerName: users.displayName })
     .from(offers)
+    .innerJoin(users, isPartner)
     .where(and(involves(caller.userId), isAgreed, paging.where))
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   const { rows, next } = pageOf(fetched, ({ createdAt, id }) => [createdAt, id]);
+  const names = new Map(rows.map(({ id, partnerName }) => [id, partnerName]));
+  const oldestFirst = await offersById(caller, [...names.keys()]);
   return {
-    offers: (
-      await offersById(
-        caller,
-        rows.map(({ id }) => id),
-      )
-    ).reverse(),
+    offers: oldestFirst
+      .reverse()
+      .map((offer) => ({ ...offer, partnerName: names.get(offer.id) ?? '' })),
     next,
   };
 }
