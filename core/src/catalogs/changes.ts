@@ -1,7 +1,16 @@
 import { withSlots } from './layout';
 import type { Revision, StoredCatalog, StoredSticker } from './revise';
 
-const FIELDS = ['playerName', 'team', 'sectionCode', 'foil', 'page', 'row', 'column', 'span'] as const;
+const FIELDS = [
+  'playerName',
+  'team',
+  'sectionCode',
+  'foil',
+  'page',
+  'row',
+  'column',
+  'span',
+] as const;
 
 export interface Changes {
   /** One for each thing that changes, for the operator to read. */

@@ -37,7 +37,10 @@ function headerKey(header: string): string {
 }
 
 /** Which cell of a row holds each column, if this row is the header. */
-export function columnsIn(cells: readonly string[], names: ColumnNames): Map<ChecklistColumn, number> {
+export function columnsIn(
+  cells: readonly string[],
+  names: ColumnNames,
+): Map<ChecklistColumn, number> {
   const keys = cells.map(headerKey);
   const taken = new Set(Object.values(names).map(headerKey));
   const found = new Map<ChecklistColumn, number>();
@@ -51,7 +54,10 @@ export function columnsIn(cells: readonly string[], names: ColumnNames): Map<Che
 }
 
 /** A header that stands twice, which leaves it open which of the two is meant. */
-export function repeatedHeader(cells: readonly string[], used: Iterable<number>): string | undefined {
+export function repeatedHeader(
+  cells: readonly string[],
+  used: Iterable<number>,
+): string | undefined {
   const keys = cells.map(headerKey);
   const at = [...used].find((index) => keys.lastIndexOf(keys[index] ?? '') !== index);
   return at === undefined ? undefined : cells[at];

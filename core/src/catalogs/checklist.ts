@@ -13,7 +13,9 @@ import {
 import { numberKey } from './sticker-number';
 
 /** What one row says. A column that the file lacks, or leaves wholly empty, is absent. */
-export interface ChecklistRow extends Partial<Pick<Sticker, Exclude<ChecklistColumn, 'sectionName'>>> {
+export interface ChecklistRow extends Partial<
+  Pick<Sticker, Exclude<ChecklistColumn, 'sectionName'>>
+> {
   /** As the spreadsheet numbers it. */
   line: number;
   number: string;
@@ -43,7 +45,11 @@ const GARBLED = /\uFFFD|[ÃÂ][\u0080-\u00BF]|Ã[‰“‘š]|â€/;
 const DATE = /^(\d{1,2}[-/ ]mar\.?([-/ ]\d+)?|\d+[-/]\d+[-/]\d+.*)$/i;
 
 export function cleanCell(cell: string): string {
-  const text = cell.normalize('NFC').replace(/[\u200B\uFEFF\u00AD]/g, '').replace(/\s+/g, ' ').trim();
+  const text = cell
+    .normalize('NFC')
+    .replace(/[\u200B\uFEFF\u00AD]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
 }
 
@@ -104,7 +110,9 @@ export function readChecklist(table: readonly string[][], header: Header): Check
   if (twice) return refused(`Row ${header.index + 1}: two columns are called "${twice}".`);
   if (body.length === 0) return refused('The file has a header but no stickers.');
   if (body.length > SIZE_LIMITS.catalogStickers) {
-    return refused(`The file has ${body.length} stickers, and a catalog holds ${SIZE_LIMITS.catalogStickers} at most.`);
+    return refused(
+      `The file has ${body.length} stickers, and a catalog holds ${SIZE_LIMITS.catalogStickers} at most.`,
+    );
   }
 
   const columns = [...header.columns].filter(
@@ -115,12 +123,15 @@ export function readChecklist(table: readonly string[][], header: Header): Check
   const rows = body.map(({ line, cells }) => {
     const row: ChecklistRow = { line, number: '' };
     if (cells.slice(headers.length).some(Boolean)) {
-      faults.push(`Row ${line}: it has more cells than the header. Put names that hold a separator in quotes.`);
+      faults.push(
+        `Row ${line}: it has more cells than the header. Put names that hold a separator in quotes.`,
+      );
     }
     for (const [column, at] of columns) {
       const text = cells[at] ?? '';
       const cell = readCell(column, text);
-      if ('fault' in cell) faults.push(`Row ${line}: ${column} ${JSON.stringify(text.slice(0, 40))} ${cell.fault}.`);
+      if ('fault' in cell)
+        faults.push(`Row ${line}: ${column} ${JSON.stringify(text.slice(0, 40))} ${cell.fault}.`);
       else if (cell.value !== undefined) Object.assign(row, { [column]: cell.value });
     }
     const first = lines.get(numberKey(row.number));

@@ -34,9 +34,14 @@ export function reviseSections(
 ): { codes: string[]; named: Section[]; faults: string[] } {
   const byName = codesByName(placed, known);
   const codes = placed.map(({ row: { sectionCode, sectionName, team = '' }, current }) => {
-    if (sectionCode) return known.find((s) => s.code.toLowerCase() === sectionCode.toLowerCase())?.code ?? sectionCode;
+    if (sectionCode)
+      return (
+        known.find((s) => s.code.toLowerCase() === sectionCode.toLowerCase())?.code ?? sectionCode
+      );
     if (sectionName) return byName.get(sectionName) ?? sectionName;
-    return current ?? (sectionCode === '' ? '' : (known.find((s) => s.name === team)?.code ?? team));
+    return (
+      current ?? (sectionCode === '' ? '' : (known.find((s) => s.name === team)?.code ?? team))
+    );
   });
 
   const faults: string[] = [];
@@ -45,7 +50,9 @@ export function reviseSections(
     const first = rows.find((row) => row.sectionName);
     const other = rows.find((row) => row.sectionName && row.sectionName !== first?.sectionName);
     if (first && other) {
-      faults.push(`Row ${other.line}: section ${code} is "${other.sectionName}" here, but "${first.sectionName}" in row ${first.line}.`);
+      faults.push(
+        `Row ${other.line}: section ${code} is "${other.sectionName}" here, but "${first.sectionName}" in row ${first.line}.`,
+      );
     }
     const before = known.find((section) => section.code === code)?.name;
     const name = first?.sectionName ?? before ?? (theOnly(rows.map((row) => row.team)) || code);

@@ -59,8 +59,11 @@ function overlaps(stickers: readonly StoredSticker[], rows: Map<string, Checklis
     const other = cells.map((cell) => holders.get(cell)).find(Boolean);
     for (const cell of cells) holders.set(cell, sticker);
     const given = other && (rows.get(sticker.id) ?? rows.get(other.id));
-    if (!other || (given?.page ?? given?.row ?? given?.column ?? given?.span) === undefined) return [];
-    return [`Row ${given?.line}: ${sticker.number} and ${other.number} share a slot on page ${page}, row ${row}.`];
+    if (!other || (given?.page ?? given?.row ?? given?.column ?? given?.span) === undefined)
+      return [];
+    return [
+      `Row ${given?.line}: ${sticker.number} and ${other.number} share a slot on page ${page}, row ${row}.`,
+    ];
   });
 }
 
@@ -94,7 +97,9 @@ export function revise(
   const { codes, named, faults } = reviseSections(placed, catalog.sections);
   let nextPosition = 1 + Math.max(-1, ...catalog.stickers.map(({ position }) => position));
   const slotOf = slotFinder();
-  const after = new Map(catalog.stickers.map((s) => [s.id, { ...s, retired: s.retired || retire }]));
+  const after = new Map(
+    catalog.stickers.map((s) => [s.id, { ...s, retired: s.retired || retire }]),
+  );
   const listed = new Map<string, ChecklistRow>();
   rows.forEach((row, at) => {
     const sticker = stored(row) ?? newSticker(catalog.id, nextPosition++, row.number);
@@ -104,7 +109,15 @@ export function revise(
       faults.push(`Row ${row.line}: a row or column needs a page.`);
     }
     const sectionCode = codes[at] ?? '';
-    after.set(sticker.id, { ...sticker, ...slot, playerName, team, foil, sectionCode, retired: false });
+    after.set(sticker.id, {
+      ...sticker,
+      ...slot,
+      playerName,
+      team,
+      foil,
+      sectionCode,
+      retired: false,
+    });
     listed.set(sticker.id, row);
   });
 
@@ -115,7 +128,9 @@ export function revise(
   });
   const total = stickers.filter(({ retired }) => !retired).length;
   if (unknown.length === 0 && total > SIZE_LIMITS.catalogStickers) {
-    faults.push(`The catalog would have ${total} stickers, and it holds ${SIZE_LIMITS.catalogStickers} at most.`);
+    faults.push(
+      `The catalog would have ${total} stickers, and it holds ${SIZE_LIMITS.catalogStickers} at most.`,
+    );
   }
   if (unknown.length === 0) faults.push(...overlaps(stickers, listed));
   return { stickers, sections: named, unknown, faults };

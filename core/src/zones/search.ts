@@ -39,6 +39,7 @@ const SAME_CITY_KM = 30;
 const SAME_PLACE_KM = 2;
 /** Nearly any shorter key is one letter away from some village. */
 const SHORTEST_MISSPELLING = 5;
+const SHORTEST_TWICE_MISSPELT = 8;
 const ENOUGH_RESULTS = 3;
 const POINTS = {
   whole: 25,
@@ -49,7 +50,8 @@ const POINTS = {
   area: 5,
   misspelt: -1000,
 };
-const FALLBACK = -200;
+/** Below even a name and an area that are both misspelt: those account for every word typed. */
+const FALLBACK = 3 * POINTS.misspelt;
 const CENTRE = /^(zona )?(centro( historico)?|downtown)$/;
 
 function spansOf(text: string): { words: string[]; spans: Span[]; commas: number[] } {
@@ -68,9 +70,21 @@ function spansOf(text: string): { words: string[]; spans: Span[]; commas: number
   return { words, spans, commas };
 }
 
+/** One slip is allowed, and two in a long name that begins right. */
+function isNear(span: Span, key: string): boolean {
+  if (span.near.has(key)) return true;
+  const comparable =
+    key.startsWith(startOf(span) ?? '\n') && Math.abs(key.length - span.key.length) <= 2;
+  return comparable && nearKeys(key).some((near) => span.near.has(near));
+}
+
+function startOf({ key, near }: Span): string | undefined {
+  return near.size > 0 && key.length >= SHORTEST_TWICE_MISSPELT ? key.slice(0, 3) : undefined;
+}
+
 function pointsFor(span: Span, { zone, key }: Named): number | undefined {
   const begins = span.prefixes.some((prefix) => key.startsWith(prefix));
-  if (key !== span.key && !begins) return span.near.has(key) ? POINTS.misspelt : undefined;
+  if (key !== span.key && !begins) return isNear(span, key) ? POINTS.misspelt : undefined;
   const name = placeName(zone.label);
   const own = tellingWords(name);
   if (key !== span.key) {
@@ -170,7 +184,10 @@ export async function searchZones(text: string, lookUp: NameLookup): Promise<Zon
         span.near = new Set(nearKeys(span.key));
       }
     }
-    const near = await lookUp({ keys: spans.flatMap((span) => [...span.near]), prefixes: [] });
+    const near = await lookUp({
+      keys: spans.flatMap((span) => [...span.near]),
+      prefixes: spans.flatMap((span) => startOf(span) ?? []),
+    });
     hits = rank(text, query, [...names, ...near]);
   }
   return hits.map(({ zone }) => zone);

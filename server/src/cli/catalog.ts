@@ -1,6 +1,9 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import { writeChecklist } from '@sticker-trade/core/catalogs/checklist';
-import { CHECKLIST_COLUMNS, type ColumnNames } from '@sticker-trade/core/catalogs/checklist-columns';
+import {
+  CHECKLIST_COLUMNS,
+  type ColumnNames,
+} from '@sticker-trade/core/catalogs/checklist-columns';
 import { listCatalogs } from '../features/catalogs/catalogs';
 import { readChecklistFile, type FileOptions } from '../features/catalogs/checklist-file';
 import { catalogOf } from '../features/catalogs/fragments';
@@ -14,7 +17,9 @@ function parseColumns(pairs: string): ColumnNames {
       const [name = '', header = ''] = pair.split('=').map((side) => side.trim());
       const column = CHECKLIST_COLUMNS.find((known) => known.toLowerCase() === name.toLowerCase());
       if (column && header) return [column, header];
-      throw new InvalidArgumentError(`Write column=header, for any of ${CHECKLIST_COLUMNS.join(', ')}.`);
+      throw new InvalidArgumentError(
+        `Write column=header, for any of ${CHECKLIST_COLUMNS.join(', ')}.`,
+      );
     }),
   );
 }

@@ -3,10 +3,12 @@ import manifest from '../../../package.json' with { type: 'json' };
 import { faultCode } from '../platform/log';
 import { addBackupCommands } from './backup';
 import { addMailCommand } from './mail';
+import { addCatalogCommands } from './catalog';
 import { Exit, type Cli } from './cli';
 import { addProCommands } from './pro';
 import { addServeCommands } from './serve';
 import { addSqlCommand } from './sql';
+import { addZoneCommands } from './zones';
 
 function createProgram(cli: Cli): Command {
   const program = new Command('sticker-trade')
@@ -15,6 +17,8 @@ function createProgram(cli: Cli): Command {
     .exitOverride()
     .configureOutput({ writeOut: cli.write, writeErr: cli.writeError });
   addServeCommands(program, cli, runCommand);
+  addCatalogCommands(program, cli);
+  addZoneCommands(program, cli);
   addSqlCommand(program, cli);
   addProCommands(program, cli);
   addBackupCommands(program, cli);

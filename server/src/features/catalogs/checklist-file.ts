@@ -59,7 +59,9 @@ async function readSheets(bytes: Buffer): Promise<{ sheet: string; data: Table }
 
 async function parseWorkbook(bytes: Buffer, { columns = {}, sheet }: FileOptions): Promise<Table> {
   const sheets = await readSheets(bytes).catch((error: Error) => {
-    throw new OperatorError(`The file is not a readable xlsx (${error.message}). Save it as "CSV UTF-8".`);
+    throw new OperatorError(
+      `The file is not a readable xlsx (${error.message}). Save it as "CSV UTF-8".`,
+    );
   });
   const fitting = sheets.filter((s) => (sheet ? s.sheet === sheet : findHeader(s.data, columns)));
   if (fitting.length > 1 || (sheet && fitting.length === 0)) {
@@ -88,7 +90,8 @@ export async function readChecklistFile(file: string, options: FileOptions): Pro
   const { columns = {} } = options;
   const isZip = bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
   const table = isZip ? await parseWorkbook(bytes, options) : parseText(bytes, columns);
-  const header = findHeader(table, columns) ?? refuseHeaders(table, `"${columns.number ?? 'number'}"`);
+  const header =
+    findHeader(table, columns) ?? refuseHeaders(table, `"${columns.number ?? 'number'}"`);
   const found = new Set<string>(header.columns.keys());
   for (const [column, name] of Object.entries(columns)) {
     if (!found.has(column)) refuseHeaders(table, `"${name}"`);

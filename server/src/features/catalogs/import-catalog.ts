@@ -42,13 +42,22 @@ async function readStored(db: Db, id: string): Promise<StoredCatalog> {
   const { sortOrder, position, catalogId } = stickers;
   return {
     id,
-    stickers: await db.select().from(stickers).where(eq(catalogId, id)).orderBy(sortOrder, position),
+    stickers: await db
+      .select()
+      .from(stickers)
+      .where(eq(catalogId, id))
+      .orderBy(sortOrder, position),
     sections: await db.select().from(sections).where(eq(sections.catalogId, id)),
   };
 }
 
 async function store(db: Db, id: string, revision: Revision): Promise<void> {
-  const { id: _id, catalogId: _catalog, position: _position, ...editable } = getTableColumns(stickers);
+  const {
+    id: _id,
+    catalogId: _catalog,
+    position: _position,
+    ...editable
+  } = getTableColumns(stickers);
   const set = Object.fromEntries(
     Object.entries(editable).map(([field, column]) => [
       field,
@@ -82,7 +91,9 @@ export function importCatalog(
     const all = await db.select().from(catalogs).orderBy(catalogs.id).for('no key update');
     const existing = all.find((catalog) => catalog.id === id);
     if (!existing && !CATALOG_ID.test(id)) {
-      throw new OperatorError('A catalog id takes letters, digits and hyphens, as in liga-mx-2026.');
+      throw new OperatorError(
+        'A catalog id takes letters, digits and hyphens, as in liga-mx-2026.',
+      );
     }
     if (faults.length > 0) refuseFaults('The file has faults.', faults);
     const stored = await readStored(db, id);

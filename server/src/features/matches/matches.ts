@@ -11,6 +11,7 @@ import type { Caller } from '../../platform/context';
 import { collectorsById } from '../accounts/fragments';
 import { users } from '../accounts/schema';
 import { isPro } from '../billing/fragments';
+import { isSeller } from '../marketplace/fragments';
 import { reputations } from '../ratings/schema';
 import { rankMatches, searcherOf } from './fragments';
 
@@ -35,7 +36,7 @@ function filterOf(caller: Caller, filters: MatchFilters): SQL | undefined {
     verifiedOnly
       ? and(hasReputation(gte(completedTrades, TRADES_FOR_BADGE)), isPro(caller, users.id))
       : undefined,
-    sellersOnly ? isPro(caller, users.id) : undefined,
+    sellersOnly ? isSeller(caller, users.id) : undefined,
   );
 }
 

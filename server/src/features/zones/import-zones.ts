@@ -29,7 +29,9 @@ const MAX_FAULTS = 50;
 async function readFormat(file: string): Promise<ZoneFormat> {
   const head = await buffer(createReadStream(file, { end: HEAD_BYTES }));
   if (head.toString('latin1', 0, 4) === 'PK\x03\x04') {
-    throw new OperatorError('The file is a zip or a workbook. Unpack it, or save it as "CSV UTF-8".');
+    throw new OperatorError(
+      'The file is a zip or a workbook. Unpack it, or save it as "CSV UTF-8".',
+    );
   }
   if (head.includes(0)) refuseEncoding();
   const format = await formatOf(new TextDecoder().decode(head).split(/\r\n?|\n/, 30));

@@ -43,14 +43,19 @@ export async function storeNewZones(db: Db, entries: readonly ZoneEntry[]): Prom
  * Adds zones, and gives how many were new or corrected. Only an approximate zone ever moves, so that
  * nobody wakes up in another town. Ids must not repeat within a call.
  */
-export async function storeZones(db: Db, entries: readonly ZoneEntry[]): Promise<number> {
+export async function storeZones(
+  db: Db,
+  entries: readonly ZoneEntry[],
+  correct = true,
+): Promise<number> {
   await db.execute(sql`${insertNames(entries)} on conflict do nothing`);
   const rows = await queryRows<{ stored: number }>(
     db,
     sql`with stored as (${insertZones(entries)}
       on conflict (id) do update
         set lat = excluded.lat, lng = excluded.lng, approximate = excluded.approximate
-        where ${zones.approximate}
+        where ${correct} and ${zones.approximate}
+          and (${zones.lat}, ${zones.lng}, true) <> (excluded.lat, excluded.lng, excluded.approximate)
       returning 1)
     select count(*)::int as stored from stored`,
   );

@@ -26,9 +26,16 @@ const HEADERS = [
   /^(lng|lon|long|longitude|longitud)$/,
 ];
 
-function labelOf(name: string, county: string | undefined, state: string | undefined, country: string): string {
+function labelOf(
+  name: string,
+  county: string | undefined,
+  state: string | undefined,
+  country: string,
+): string {
   const parts = [name, county === name ? '' : county, state];
-  return [...parts.map((part) => part?.replaceAll(',', '')), countryName(country)].filter(Boolean).join(', ');
+  return [...parts.map((part) => part?.replaceAll(',', '')), countryName(country)]
+    .filter(Boolean)
+    .join(', ');
 }
 
 function degrees(cell = ''): number {
@@ -42,7 +49,8 @@ const GEONAMES = { delimiter: '\t', quoted: false, linesToSkip: 0 };
 async function countryFile(): Promise<ZoneFormat> {
   const areas = await readAreas();
   const read = (cells: string[]): Place | string | undefined => {
-    if (cells.length < GEONAME_COLUMNS) return `it has ${cells.length} of ${GEONAME_COLUMNS} columns`;
+    if (cells.length < GEONAME_COLUMNS)
+      return `it has ${cells.length} of ${GEONAME_COLUMNS} columns`;
     const { name, country, admin1, admin2, inhabited, ...facts } = geonameOf(cells);
     if (!inhabited || !isCountry(country)) return undefined;
     const state = `${country}.${admin1}`;
@@ -63,7 +71,12 @@ function readPostal(cells: string[]): Place | string | undefined {
 }
 
 /** An operator's own zones count as approximate, so that importing them again can correct them. */
-function ownFile(delimiter: string, linesToSkip: number, columns: number[], width: number): ZoneFormat {
+function ownFile(
+  delimiter: string,
+  linesToSkip: number,
+  columns: number[],
+  width: number,
+): ZoneFormat {
   const read = (cells: string[]): Place | string | undefined => {
     if (cells.slice(width).some((cell) => cell.trim())) {
       return 'it has more cells than the header: put a label that holds commas in quotes';
