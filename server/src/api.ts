@@ -12,6 +12,8 @@ import { offerRoutes } from './features/offers/routes';
 import { ratingRoutes } from './features/ratings/routes';
 import { inventoryRoutes } from './features/inventory/routes';
 import { catalogRoutes } from './features/catalogs/routes';
+import { listRoutes } from './features/lists/routes';
+import { plannerRoutes } from './features/planner/routes';
 import { matchRoutes } from './features/matches/routes';
 import { zoneRoutes } from './features/zones/routes';
 import { sampleRoutes } from './features/demo/sample-routes';
@@ -38,6 +40,8 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   api.route('/', catalogRoutes);
   api.route('/', matchRoutes);
   api.route('/', inventoryRoutes);
+  api.route('/', listRoutes);
+  api.route('/', plannerRoutes);
   api.route('/', photoRoutes);
   api.route('/', scanRoutes(recognizer));
   if (context.settings.demo) api.route('/', sampleRoutes);

@@ -11,7 +11,7 @@ const WORDS = {
     duplicate: 'duplicate',
   },
   es: {
-    header: ['número', 'equipo', 'jugador', 'estado', 'repetidas'],
+    header: ['estampa', 'equipo', 'jugador', 'estado', 'repetidas'],
     missing: 'falta',
     owned: 'tengo',
     duplicate: 'repetida',

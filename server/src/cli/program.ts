@@ -5,6 +5,7 @@ import { addBackupCommands } from './backup';
 import { addMailCommand } from './mail';
 import { addCatalogCommands } from './catalog';
 import { Exit, type Cli } from './cli';
+import { addListCommands } from './list';
 import { addProCommands } from './pro';
 import { addServeCommands } from './serve';
 import { addSqlCommand } from './sql';
@@ -19,6 +20,7 @@ function createProgram(cli: Cli): Command {
   addServeCommands(program, cli, runCommand);
   addCatalogCommands(program, cli);
   addZoneCommands(program, cli);
+  addListCommands(program, cli);
   addSqlCommand(program, cli);
   addProCommands(program, cli);
   addBackupCommands(program, cli);
