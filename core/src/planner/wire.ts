@@ -6,7 +6,9 @@ import { countSchema, idSchema, queryCountSchema } from '../wire/fields';
 export const tradePlanQuerySchema = v.object({
   albumId: idSchema,
   /** Without it, as many as the caller's plan allows. */
-  partners: v.optional(v.pipe(queryCountSchema, v.minValue(1), v.maxValue(PLAN_LIMITS.plannerPartners.pro))),
+  partners: v.optional(
+    v.pipe(queryCountSchema, v.minValue(1), v.maxValue(PLAN_LIMITS.plannerPartners.pro)),
+  ),
 });
 export type TradePlanQuery = v.InferOutput<typeof tradePlanQuerySchema>;
 

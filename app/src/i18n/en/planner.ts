@@ -1,1 +1,23 @@
-export const planner = {} as const;
+export const planner = {
+  title: 'Trade planner',
+  headline_one: 'Meet this collector and get {{stickers}}',
+  headline_other: 'Meet these {{count}} collectors and get {{stickers}}',
+  stickers_one: '{{count}} new sticker',
+  stickers_other: '{{count}} new stickers',
+  partners: 'People to meet',
+  upTo_one: 'Meet {{count}} person',
+  upTo_other: 'Meet up to {{count}} people',
+  note: 'Every swap is one for one. No spare is used twice, and what is promised or reserved stays out.',
+  balance: 'You get {{count}}, you give {{count}}',
+  receive: 'You get',
+  give: 'You give',
+  show: 'See the stickers',
+  hide: 'Hide the stickers',
+  offer: 'Make this offer',
+  empty: {
+    title: 'No swaps to plan yet',
+    message:
+      'Nobody within {{km}} km both has a sticker that you need and needs one of your spares.',
+    action: 'Share my list',
+  },
+} as const;

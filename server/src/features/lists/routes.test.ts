@@ -59,7 +59,10 @@ test('a link is hidden by a block, by the adult box and by suspension', async ()
 
   await ana.ok.patch('/me', { adult: true });
   expect((await server.guest.get(page)).status).toBe(200);
-  await server.context.db.update(users).set({ suspendedAt: server.clock.now() }).where(eq(users.id, ana.id));
+  await server.context.db
+    .update(users)
+    .set({ suspendedAt: server.clock.now() })
+    .where(eq(users.id, ana.id));
   expect((await server.guest.get(page)).status).toBe(404);
 });
 
@@ -71,9 +74,16 @@ test('list read prints the reading, or one line on what is wrong', async () => {
     return server.command('list', 'read', catalog, join(folder, 'list.txt'));
   };
   expect(JSON.parse((await read('Faltan México 3, 21\nRepetidas arg17 x2')).out)).toEqual({
-    missing: ['MEX 3'], owned: [], duplicates: { 'ARG 17': 2 }, rest: null, unread: ['21'],
+    missing: ['MEX 3'],
+    owned: [],
+    duplicates: { 'ARG 17': 2 },
+    rest: null,
+    unread: ['21'],
   });
-  expect(await read('', 'nope')).toMatchObject({ status: 1, error: 'error: There is no catalog "nope".\n' });
+  expect(await read('', 'nope')).toMatchObject({
+    status: 1,
+    error: 'error: There is no catalog "nope".\n',
+  });
   expect((await read(' '.repeat(204_801))).error).toContain('200 KB');
   expect((await read(Buffer.from('México 3', 'latin1'))).error).toContain('UTF-8');
 });

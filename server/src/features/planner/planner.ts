@@ -35,20 +35,36 @@ async function copiesOf(
     }
     copies.set(userId, counts);
   }
-  const promised = userIds.flatMap((userId) => [...commitments(userId).promised.keys()].map((id) => ({ userId, id })));
+  const promised = userIds.flatMap((userId) =>
+    [...commitments(userId).promised.keys()].map((id) => ({ userId, id })),
+  );
   if (promised.length === 0) return copies;
-  const pairs = sql`select * from unnest(${arrayOf('text', promised.map(({ userId }) => userId))}, ${arrayOf('text', promised.map(({ id }) => id))})`;
+  const pairs = sql`select * from unnest(${arrayOf(
+    'text',
+    promised.map(({ userId }) => userId),
+  )}, ${arrayOf(
+    'text',
+    promised.map(({ id }) => id),
+  )})`;
   const rows = await caller.db
     .select({ userId: albums.userId, id: inventoryItems.stickerId, count: inventoryItems.copies })
     .from(inventoryItems)
     .innerJoin(albums, eq(albums.id, inventoryItems.albumId))
-    .where(and(eq(albums.catalogId, catalog.id), sql`(${albums.userId}, ${inventoryItems.stickerId}) in (${pairs})`));
+    .where(
+      and(
+        eq(albums.catalogId, catalog.id),
+        sql`(${albums.userId}, ${inventoryItems.stickerId}) in (${pairs})`,
+      ),
+    );
   for (const { userId, id, count } of rows) copies.get(userId)?.set(id, count);
   return copies;
 }
 
 /** Plans one album's swaps. People who have been away are left out: a plan needs them to turn up. */
-export async function planTrades(caller: Caller, { albumId, partners }: TradePlanQuery): Promise<TradePlan> {
+export async function planTrades(
+  caller: Caller,
+  { albumId, partners }: TradePlanQuery,
+): Promise<TradePlan> {
   const { catalogId } = await ownAlbum(caller, albumId);
   if (partners) await requirePlan(caller, 'plannerPartners', partners - 1);
   const searcher = await searcherOf(caller);
@@ -57,19 +73,33 @@ export async function planTrades(caller: Caller, { albumId, partners }: TradePla
   if (!album) return { swaps: [], radiusKm };
 
   const filter = gt(users.lastSeenAt, after(caller.now, -AWAY_AFTER_MS));
-  const ranked = await rankMatches(caller, { ...searcher, albums: [album] }, { sort: 'swap', limit: PLANNER_CANDIDATES, filter });
+  const ranked = await rankMatches(
+    caller,
+    { ...searcher, albums: [album] },
+    { sort: 'swap', limit: PLANNER_CANDIDATES, filter },
+  );
   const matches = ranked.filter(({ theyHave, theyNeed }) => theyHave > 0 && theyNeed > 0);
   const userIds = matches.map(({ userId }) => userId);
   const commitments = await commitmentsOf(caller, [caller.userId, ...userIds]);
   const copies = await copiesOf(caller, album.catalog, userIds, commitments);
   const planned = planSwaps(
     album.catalog.stickers,
-    { copies: await collectionOf(caller, caller.userId, { catalogId }), ...commitments(caller.userId) },
-    userIds.map((userId) => ({ userId, copies: copies.get(userId) ?? new Map<string, number>(), ...commitments(userId) })),
+    {
+      copies: await collectionOf(caller, caller.userId, { catalogId }),
+      ...commitments(caller.userId),
+    },
+    userIds.map((userId) => ({
+      userId,
+      copies: copies.get(userId) ?? new Map<string, number>(),
+      ...commitments(userId),
+    })),
     partners ?? PLAN_LIMITS.plannerPartners[plan],
   );
 
-  const collectors = await collectorsById(caller, planned.map(({ userId }) => userId));
+  const collectors = await collectorsById(
+    caller,
+    planned.map(({ userId }) => userId),
+  );
   const swaps = planned.flatMap((swap) => {
     const collector = collectors.get(swap.userId);
     const match = matches.find(({ userId }) => userId === swap.userId);

@@ -26,27 +26,50 @@ async function agree(from, to, give, receive) {
 }
 
 test('a free plan has two partners, and PRO has more', async () => {
-  const [me, ana] = await neighbours({ 'MEX 1': 4, 'MEX 2': 2 }, { 'ARG 1': 2, 'ARG 2': 2 }, { 'ARG 1': 2, 'BRA 1': 2, 'MEX 2': 1 }, { 'COL 1': 2 });
+  const [me, ana] = await neighbours(
+    { 'MEX 1': 4, 'MEX 2': 2 },
+    { 'ARG 1': 2, 'ARG 2': 2 },
+    { 'ARG 1': 2, 'BRA 1': 2, 'MEX 2': 1 },
+    { 'COL 1': 2 },
+  );
   const { swaps } = await me.ok.get(me.planner);
   expect(swaps).toHaveLength(2);
-  expect(swaps[0]).toMatchObject({ userId: ana.id, distanceKm: 1, give: ids('MEX 1', 'MEX 2'), receive: ids('ARG 1', 'ARG 2') });
-  expect(await me.get(`${me.planner}&partners=3`)).toMatchObject({ status: 402, body: { error: { limit: 'plannerPartners' } } });
+  expect(swaps[0]).toMatchObject({
+    userId: ana.id,
+    distanceKm: 1,
+    give: ids('MEX 1', 'MEX 2'),
+    receive: ids('ARG 1', 'ARG 2'),
+  });
+  expect(await me.get(`${me.planner}&partners=3`)).toMatchObject({
+    status: 402,
+    body: { error: { limit: 'plannerPartners' } },
+  });
 
   await makePro(server, me);
-  const received = (await me.ok.get(`${me.planner}&partners=5`)).swaps.flatMap(({ receive }) => receive);
+  const received = (await me.ok.get(`${me.planner}&partners=5`)).swaps.flatMap(
+    ({ receive }) => receive,
+  );
   expect(received.sort()).toEqual(ids('ARG 1', 'ARG 2', 'BRA 1', 'COL 1').sort());
   expect((await me.get(`${me.planner}&partners=6`)).status).toBe(400);
   expect((await ana.get(me.planner)).status).toBe(404);
 });
 
 test('a plan leaves out what either side has promised or reserved, and blocked people', async () => {
-  const [me, ana, beto] = await neighbours({ 'MEX 2': 2, 'MEX 3': 2, 'MEX 4': 2 }, { 'ARG 2': 2, 'ARG 3': 3 }, {});
+  const [me, ana, beto] = await neighbours(
+    { 'MEX 2': 2, 'MEX 3': 2, 'MEX 4': 2 },
+    { 'ARG 2': 2, 'ARG 3': 3 },
+    {},
+  );
   await agree(me, beto, ids('MEX 2'), []);
   const offer = await agree(ana, beto, ids('ARG 2', 'ARG 3'), []);
-  expect((await me.ok.get(me.planner)).swaps).toMatchObject([{ give: ids('MEX 3'), receive: ids('ARG 3') }]);
+  expect((await me.ok.get(me.planner)).swaps).toMatchObject([
+    { give: ids('MEX 3'), receive: ids('ARG 3') },
+  ]);
 
   await makePro(server, ana);
-  await ana.ok.post(`/offers/${offer.id}/reserve`, { meetAt: new Date(server.clock.now().getTime() + 3_600_000).toISOString() });
+  await ana.ok.post(`/offers/${offer.id}/reserve`, {
+    meetAt: new Date(server.clock.now().getTime() + 3_600_000).toISOString(),
+  });
   expect((await me.ok.get(me.planner)).swaps).toEqual([]);
 
   await ana.ok.post(`/offers/${offer.id}/cancel`);

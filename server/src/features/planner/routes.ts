@@ -6,7 +6,11 @@ import { planTrades } from './planner';
 
 export const plannerRoutes = new Hono<Env>().get(
   '/planner',
-  route({ summary: 'The swaps that together bring the most new stickers', access: 'social', reply: tradePlanSchema }),
+  route({
+    summary: 'The swaps that together bring the most new stickers',
+    access: 'social',
+    reply: tradePlanSchema,
+  }),
   query(tradePlanQuerySchema),
   async (c) => c.json(await planTrades(callerOf(c), c.req.valid('query'))),
 );

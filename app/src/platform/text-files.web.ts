@@ -1,0 +1,34 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { MINUTE } from '@sticker-trade/core/limits/durations';
+
+export async function pickFile(): Promise<Blob | undefined> {
+  return (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+}
+
+export function saveTextFile(name: string, text: string, mimeType: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), MINUTE);
+  return Promise.resolve();
+}
+
+const PRINT_FRAME = 'print-frame';
+
+/** expo-print would print the app's own window here, so the page gets a frame of its own. */
+export function printPage(html: string): Promise<void> {
+  document.getElementById(PRINT_FRAME)?.remove();
+  const frame = Object.assign(document.createElement('iframe'), {
+    id: PRINT_FRAME,
+    srcdoc: html,
+    tabIndex: -1,
+    ariaHidden: 'true',
+  });
+  frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
+  return new Promise((resolve) => {
+    frame.onload = () => {
+      resolve();
+      frame.contentWindow?.print();
+    };
+    document.body.append(frame);
+  });
+}
