@@ -4,6 +4,7 @@ import FolderLock from 'lucide-react-native/icons/folder-lock';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AlertSettings } from '@/features/alerts/alert-settings';
 import { OfflineBanner } from '@/ui/banner';
 import { RowGroup, Section } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
       <OfflineBanner />
       <ProfileSettings />
       <AppearanceSettings />
+      <AlertSettings />
       <Section title={t('settings.account')}>
         <RowGroup>
           <ListRow

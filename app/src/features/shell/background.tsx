@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ChatSync } from '@/features/chats/chat-sync';
+import { AlertWatcher } from '@/features/alerts/alert-watcher';
 import { InventorySync } from '@/features/inventory/inventory-sync';
 import { PreferenceSync } from '@/features/accounts/preference-sync';
 
@@ -16,6 +17,7 @@ export function Background(): ReactElement {
       <ChatSync />
 
       {/* Alerts */}
+      <AlertWatcher />
     </>
   );
 }

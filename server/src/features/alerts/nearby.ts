@@ -1,4 +1,4 @@
-import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { BUZZ_GAP_MS } from '@sticker-trade/core/alerts/alert';
 import type { Catalog } from '@sticker-trade/core/catalogs/catalog';
 import { hasBit } from '@sticker-trade/core/inventory/bits';
@@ -9,10 +9,10 @@ import { arrayOf, queryRows } from '../../platform/db/database';
 import { isSocial } from '../accounts/fragments';
 import { users } from '../accounts/schema';
 import { isPro } from '../billing/fragments';
-import { isBlocked } from '../blocks/fragments';
 import { catalogOf } from '../catalogs/fragments';
 import { isLive } from '../inventory/fragments';
 import { albums } from '../inventory/schema';
+import { isVisibleTo } from '../matches/fragments';
 import { homeOf, nearTable, zonesWithin, type NearZone } from '../zones/fragments';
 import { notifier, type NewAlert } from './notifier';
 import { alertedStickers, alertLogs } from './schema';
@@ -51,11 +51,9 @@ function findAndMark(
   const today = now.toISOString().slice(0, 10);
   const sent = sql`case when ${alertLogs.month} = ${quotaMonth(now)} then ${alertLogs.sent} else 0 end`;
   const listens = and(
-    ne(users.id, fromUserId),
+    isVisibleTo(fromUserId),
     eq(users.alertsEnabled, true),
-    isSocial,
     isLive(scope),
-    not(isBlocked(fromUserId, users.id)),
     sql`near.km <= coalesce(${users.radiusKm}, near.km)`,
     isWithin(scope, sql`near.km`, 'radiusKm'),
     isWithin(scope, sql`${sent} + 1`, 'alertsPerMonth'),

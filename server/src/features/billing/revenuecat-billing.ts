@@ -4,11 +4,12 @@ import { refuse } from '@sticker-trade/core/errors/failures';
 import { after, MINUTE } from '@sticker-trade/core/limits/durations';
 import type { Caller, Scope } from '../../platform/context';
 import { transact } from '../../platform/db/transact';
+import type { Commit } from '../../platform/http/write';
 import { defineJob, enqueue, handle, type Handler } from '../../platform/jobs/outbox';
 import { spendRate } from '../../platform/rates';
 import type { Settings } from '../../platform/settings';
 import { lockUsers } from '../accounts/fragments';
-import type { Billing, Commit } from './billing';
+import type { Billing } from './billing';
 import { entitlementOf, setProUntil } from './periods';
 import {
   readCustomer,
@@ -74,7 +75,7 @@ export const confirmStoreCustomers: Handler = handle(
 
 /** The phone has paid or restored through its store, and the server now asks what came of it. */
 export function revenueCatBilling(account: RevenueCatAccount): Billing {
-  async function confirm(caller: Caller, commit: Commit): Promise<Entitlement> {
+  async function confirm(caller: Caller, commit: Commit<Entitlement>): Promise<Entitlement> {
     const { userId } = caller;
     await spendRate(caller, 'storeChecks', userId);
     const reading = await readCustomer(account, userId).catch(async (error: unknown) => {

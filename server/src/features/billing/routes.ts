@@ -3,11 +3,12 @@ import {
   entitlementSchema,
   planListSchema,
   purchaseSchema,
+  type Entitlement,
 } from '@sticker-trade/core/billing/billing';
 import { doneSchema } from '@sticker-trade/core/wire/fields';
 import { callerOf, type Call, type Env } from '../../platform/http/request';
 import { body, route } from '../../platform/http/route';
-import { write, writePublic } from '../../platform/http/write';
+import { writeAfter, writePublic } from '../../platform/http/write';
 import type { Billing } from './billing';
 import { localBilling } from './local-billing';
 import { revenueCatAccount, revenueCatBilling } from './revenuecat-billing';
@@ -43,13 +44,13 @@ export const billingRoutes = new Hono<Env>()
     body(purchaseSchema),
     async (c) => {
       const { planId } = c.req.valid('json');
-      return c.json(await billingOf(c).purchase(callerOf(c), planId, (work) => write(c, work)));
+      return c.json(await writeAfter<Entitlement>(c, (caller, commit) => billingOf(c).purchase(caller, planId, commit)));
     },
   )
   .post(
     '/billing/restore',
     route({ summary: 'Restore purchases', access: 'signed-in', reply: entitlementSchema }),
-    async (c) => c.json(await billingOf(c).restore(callerOf(c), (work) => write(c, work))),
+    async (c) => c.json(await writeAfter<Entitlement>(c, (caller, commit) => billingOf(c).restore(caller, commit))),
   )
   .post(
     '/billing/revenuecat',
