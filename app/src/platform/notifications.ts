@@ -18,7 +18,9 @@ export async function notificationPermission(): Promise<NotificationPermission> 
   return permissionOf(await Notifications.getPermissionsAsync());
 }
 
-export async function askNotificationPermission(channelName: string): Promise<NotificationPermission> {
+export async function askNotificationPermission(
+  channelName: string,
+): Promise<NotificationPermission> {
   // Android 13 shows its prompt only once the app has a channel.
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL, {

@@ -37,7 +37,11 @@ export async function pushDevice(webPushKey: () => Promise<string>): Promise<Pus
 /** Shown through the service worker, since Chrome on Android has no `new Notification`. */
 export async function showNotification({ title, body, data }: Alert): Promise<void> {
   const registration = await navigator.serviceWorker.ready;
-  await registration.showNotification(title, { body, tag: alertTag(data), data: { path: alertPath(data) } });
+  await registration.showNotification(title, {
+    body,
+    tag: alertTag(data),
+    data: { path: alertPath(data) },
+  });
 }
 
 export function listenToNotifications({ onTap }: NotificationListener): () => void {

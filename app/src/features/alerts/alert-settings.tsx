@@ -57,8 +57,20 @@ export function AlertSettings(): ReactElement {
     <Section title={t('title')}>
       <PermissionBanner />
       <RowGroup>
-        <SwitchRow icon={Bell} title={t('settings.nearby')} subtitle={t('settings.nearbyHint')} value={me.alertsEnabled} onChange={(alertsEnabled) => update.mutate({ alertsEnabled })} />
-        <SwitchRow icon={Mail} title={t('settings.mail')} subtitle={t('settings.mailHint')} value={me.mailEnabled} onChange={(mailEnabled) => update.mutate({ mailEnabled })} />
+        <SwitchRow
+          icon={Bell}
+          title={t('settings.nearby')}
+          subtitle={t('settings.nearbyHint')}
+          value={me.alertsEnabled}
+          onChange={(alertsEnabled) => update.mutate({ alertsEnabled })}
+        />
+        <SwitchRow
+          icon={Mail}
+          title={t('settings.mail')}
+          subtitle={t('settings.mailHint')}
+          value={me.mailEnabled}
+          onChange={(mailEnabled) => update.mutate({ mailEnabled })}
+        />
       </RowGroup>
       {me.alertsEnabled && <RadiusSetting />}
     </Section>

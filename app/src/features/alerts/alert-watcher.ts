@@ -50,13 +50,18 @@ export function AlertWatcher(): null {
   }, [pathname]);
 
   useEffect(
-    () => listenToNotifications({ isOpen: (path) => path === openPath.current, onTap: (path) => router.navigate(path) }),
+    () =>
+      listenToNotifications({
+        isOpen: (path) => path === openPath.current,
+        onTap: (path) => router.navigate(path),
+      }),
     [],
   );
 
   useEffect(() => {
     if (!alerts || !settled) return;
-    const isNews = ({ buzz, read, data }: Alert): boolean => buzz && !read && alertPath(data) !== openPath.current;
+    const isNews = ({ buzz, read, data }: Alert): boolean =>
+      buzz && !read && alertPath(data) !== openPath.current;
     takeFresh(userId, alerts)
       .then((fresh) => Promise.all(showsItself ? fresh.filter(isNews).map(showNotification) : []))
       // The in-app list has them all the same.

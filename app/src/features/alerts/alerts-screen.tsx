@@ -24,9 +24,19 @@ import { MoreButton } from './more-button';
 import { PermissionBanner } from './permission-banner';
 import { markAlertsRead, useAlertPages } from './use-alerts';
 
-const ICONS = { nearby: MapPin, request: MessageCircle, message: MessageCircle, photo: Camera, offer: ArrowLeftRight };
+const ICONS = {
+  nearby: MapPin,
+  request: MessageCircle,
+  message: MessageCircle,
+  photo: Camera,
+  offer: ArrowLeftRight,
+};
 
-function AlertRow({ alert: { title, body, data, read, createdAt } }: { alert: Alert }): ReactElement {
+function AlertRow({
+  alert: { title, body, data, read, createdAt },
+}: {
+  alert: Alert;
+}): ReactElement {
   const { t } = useTranslation('alerts');
   return (
     <ListRow
@@ -55,17 +65,28 @@ function Inbox(): ReactElement {
   return (
     <Screen title={t('title')}>
       {!alertsEnabled && (
-        <Banner icon={BellOff} message={t('off')} action={{ label: t('turnOn'), onPress: () => update.mutate({ alertsEnabled: true }) }} />
+        <Banner
+          icon={BellOff}
+          message={t('off')}
+          action={{ label: t('turnOn'), onPress: () => update.mutate({ alertsEnabled: true }) }}
+        />
       )}
       {alertsEnabled && first?.capped && (
-        <Banner tone="gold" icon={Crown} message={t('capped')} action={{ label: t('seePro'), onPress: () => openPaywall('alertsPerMonth') }} />
+        <Banner
+          tone="gold"
+          icon={Crown}
+          message={t('capped')}
+          action={{ label: t('seePro'), onPress: () => openPaywall('alertsPerMonth') }}
+        />
       )}
       <PermissionBanner />
       <QueryView query={query}>
         {(pages) =>
           first?.alerts.length ? (
             <RowGroup>
-              {pages.flatMap(({ alerts }) => alerts.map((alert) => <AlertRow key={alert.id} alert={alert} />))}
+              {pages.flatMap(({ alerts }) =>
+                alerts.map((alert) => <AlertRow key={alert.id} alert={alert} />),
+              )}
             </RowGroup>
           ) : (
             <EmptyState

@@ -58,7 +58,9 @@ function HolderList(): ReactElement {
         {(pages) =>
           pages[0]?.holders.length ? (
             <RowGroup>
-              {pages.flatMap(({ holders }) => holders.map((holder) => <HolderRow key={holder.userId} holder={holder} />))}
+              {pages.flatMap(({ holders }) =>
+                holders.map((holder) => <HolderRow key={holder.userId} holder={holder} />),
+              )}
             </RowGroup>
           ) : (
             <EmptyState

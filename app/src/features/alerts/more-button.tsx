@@ -6,5 +6,12 @@ import { Button } from '@/ui/button';
 export function MoreButton({ query }: { query: UseInfiniteQueryResult }): ReactElement | null {
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
-  return <Button kind="text" label={t('showMore')} loading={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />;
+  return (
+    <Button
+      kind="text"
+      label={t('showMore')}
+      loading={query.isFetchingNextPage}
+      onPress={() => void query.fetchNextPage()}
+    />
+  );
 }

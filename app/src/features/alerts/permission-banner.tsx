@@ -16,6 +16,8 @@ export function PermissionBanner(): ReactElement | null {
     return <Banner icon={BellRing} message={message} action={allow} />;
   }
   const open = openNotificationSettings;
-  const action = open ? { label: t('permission.openSettings'), onPress: () => void open() } : undefined;
+  const action = open
+    ? { label: t('permission.openSettings'), onPress: () => void open() }
+    : undefined;
   return <Banner tone="spare" icon={BellOff} message={message} action={action} />;
 }

@@ -1,7 +1,12 @@
 import type { AlertPage, Holders } from '@sticker-trade/core/alerts/alert';
 import { SECOND } from '@sticker-trade/core/limits/durations';
 import type { AlertRoutes } from '@sticker-trade/server/features/alerts/routes';
-import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useMe } from '@/features/accounts/use-me';
 import { apiClient, json } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
@@ -44,7 +49,12 @@ export function useHolderPages(id: string): UseInfiniteQueryResult<Holders[]> {
   return useInfiniteQuery({
     queryKey: ['alerts', 'holders', id],
     queryFn: ({ pageParam }) =>
-      json(api.stickers[':id'].holders.$get({ param: { id: encodeURIComponent(id) }, query: { offset: String(pageParam) } })),
+      json(
+        api.stickers[':id'].holders.$get({
+          param: { id: encodeURIComponent(id) },
+          query: { offset: String(pageParam) },
+        }),
+      ),
     initialPageParam: 0,
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages,

@@ -7,7 +7,12 @@ const KEY = ['notification-permission'];
 
 /** Read again on each return to the app, since it is changed outside it. */
 export function usePermission(): NotificationPermission | undefined {
-  return useQuery({ queryKey: KEY, queryFn: notificationPermission, networkMode: 'always', staleTime: 0 }).data;
+  return useQuery({
+    queryKey: KEY,
+    queryFn: notificationPermission,
+    networkMode: 'always',
+    staleTime: 0,
+  }).data;
 }
 
 export async function askPermission(channelName: string): Promise<void> {

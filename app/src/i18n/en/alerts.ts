@@ -2,7 +2,8 @@ export const alerts = {
   title: 'Alerts',
   unread: 'New',
   emptyTitle: 'No alerts yet',
-  emptyMessage: "We'll tell you when someone within {{km}} km gets a duplicate that you are missing.",
+  emptyMessage:
+    "We'll tell you when someone within {{km}} km gets a duplicate that you are missing.",
   seeMatches: 'See matches',
   capped: "You've had this month's free nearby alert. PRO has no limit.",
   seePro: 'See PRO',
@@ -13,7 +14,8 @@ export const alerts = {
     allow: 'Allow',
     denied: 'Notifications are blocked. Allow them in your settings for this app or site.',
     openSettings: 'Open settings',
-    unsupported: "This browser can't show notifications. On an iPhone, add the app to your Home Screen.",
+    unsupported:
+      "This browser can't show notifications. On an iPhone, add the app to your Home Screen.",
   },
   settings: {
     nearby: 'Nearby alerts',
@@ -26,7 +28,8 @@ export const alerts = {
   holders: {
     title: 'Who has it',
     emptyTitle: 'Nobody nearby has it now',
-    emptyMessage: 'It may have been swapped already. Your matches have others that you are missing.',
+    emptyMessage:
+      'It may have been swapped already. Your matches have others that you are missing.',
     count_one: '{{count}} trade',
     count_other: '{{count}} trades',
   },

@@ -5,18 +5,22 @@ export const alerts: Translation<typeof english> = {
   title: 'Alertas',
   unread: 'Nueva',
   emptyTitle: 'Aún no hay alertas',
-  emptyMessage: 'Te avisamos cuando a alguien a {{km}} km o menos le salga una repetida que te falta.',
+  emptyMessage:
+    'Te avisamos cuando a alguien a {{km}} km o menos le salga una repetida que te falta.',
   seeMatches: 'Ver con quién cambiar',
   capped: 'Ya recibiste la alerta cercana gratis de este mes. Con PRO no hay límite.',
   seePro: 'Ver PRO',
   off: 'Las alertas cercanas están apagadas.',
   turnOn: 'Activar',
   permission: {
-    undetermined: 'Permite las notificaciones para enterarte al momento de estampas, mensajes y ofertas.',
+    undetermined:
+      'Permite las notificaciones para enterarte al momento de estampas, mensajes y ofertas.',
     allow: 'Permitir',
-    denied: 'Las notificaciones están bloqueadas. Permítelas en los ajustes de esta app o de este sitio.',
+    denied:
+      'Las notificaciones están bloqueadas. Permítelas en los ajustes de esta app o de este sitio.',
     openSettings: 'Abrir ajustes',
-    unsupported: 'Este navegador no muestra notificaciones. En iPhone, agrega la app a tu pantalla de inicio.',
+    unsupported:
+      'Este navegador no muestra notificaciones. En iPhone, agrega la app a tu pantalla de inicio.',
   },
   settings: {
     nearby: 'Alertas cercanas',

@@ -15,7 +15,11 @@ import { nearTable } from '../zones/fragments';
 const PAGE_SIZE = 30;
 
 /** Who has a spare of the sticker now, within the caller's saved radius. */
-export async function holdersOf(caller: Caller, stickerId: string, offset: number): Promise<Holders> {
+export async function holdersOf(
+  caller: Caller,
+  stickerId: string,
+  offset: number,
+): Promise<Holders> {
   const [row] = await caller.db.select().from(stickers).where(eq(stickers.id, stickerId));
   const catalog = await catalogOf(caller, found(row).catalogId);
   const sticker = found(catalog?.stickers.find(({ id }) => id === stickerId));
@@ -31,7 +35,10 @@ export async function holdersOf(caller: Caller, stickerId: string, offset: numbe
       order by near.km, ${users.id} limit ${PAGE_SIZE + 1} offset ${offset}`,
   );
   const page = rows.slice(0, PAGE_SIZE);
-  const collectors = await collectorsById(caller, page.map(({ id }) => id));
+  const collectors = await collectorsById(
+    caller,
+    page.map(({ id }) => id),
+  );
   return {
     sticker,
     holders: page.map(({ id, km }) => ({ ...found(collectors.get(id)), distanceKm: km })),

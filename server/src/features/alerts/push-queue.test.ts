@@ -8,9 +8,14 @@ import { useServer } from '../../testing/use-server';
 import { notifier } from './notifier';
 
 let expo, browsers;
-beforeAll(async () => void ([expo, browsers] = await Promise.all([startExpoService(), startBrowserPushService()])));
+beforeAll(
+  async () =>
+    void ([expo, browsers] = await Promise.all([startExpoService(), startBrowserPushService()])),
+);
 afterAll(() => Promise.all([expo.close(), browsers.close()]));
-const server = useServer(() => ({ env: { EXPO_PUSH_URL: expo.url, WEB_PUSH_ORIGINS: browsers.url } }));
+const server = useServer(() => ({
+  env: { EXPO_PUSH_URL: expo.url, WEB_PUSH_ORIGINS: browsers.url },
+}));
 
 let sender;
 beforeEach(async () => {
@@ -30,8 +35,21 @@ async function browser() {
   return { ...person, ...subscribed };
 }
 function queue(people, buzz = true) {
-  const facts = { type: 'nearby', subjectId: stickerId('MEX 1'), more: 0, distanceKm: 2, preview: '', seq: 0, buzz } as const;
-  return server.transact((scope) => notifier.send(scope, people.map(({ id }) => ({ userId: id, fromUserId: sender.id, ...facts }))));
+  const facts = {
+    type: 'nearby',
+    subjectId: stickerId('MEX 1'),
+    more: 0,
+    distanceKm: 2,
+    preview: '',
+    seq: 0,
+    buzz,
+  } as const;
+  return server.transact((scope) =>
+    notifier.send(
+      scope,
+      people.map(({ id }) => ({ userId: id, fromUserId: sender.id, ...facts })),
+    ),
+  );
 }
 async function alert(...people) {
   await queue(people);
@@ -125,7 +143,9 @@ test('a browser gets a signed push that only it can read, until its subscription
   beto.failures.push(429);
   await alert(beto);
   await pass(MINUTE);
-  expect(beto.shown).toMatchObject([{ title: 'MEX 1 is nearby', path: `/alerts/${encodeURIComponent(stickerId('MEX 1'))}` }]);
+  expect(beto.shown).toMatchObject([
+    { title: 'MEX 1 is nearby', path: `/alerts/${encodeURIComponent(stickerId('MEX 1'))}` },
+  ]);
 
   beto.failures.push(410);
   await alert(beto);

@@ -1,6 +1,5 @@
 import type { Entitlement, PlanList } from '@sticker-trade/core/billing/billing';
-import type { Caller } from '../../platform/context';
-import type { Commit } from '../../platform/http/write';
+import type { Caller, Commit } from '../../platform/context';
 
 /** A way to sell PRO. Whichever sells it, the entitlement is read from our own tables. */
 export interface Billing {

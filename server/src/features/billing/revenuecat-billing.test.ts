@@ -26,14 +26,30 @@ beforeEach(async () => void (ana = await signUp(server)));
 
 const inDays = (days) => after(server.clock.now(), days * DAY);
 const subscribe = (person, changes = {}) =>
-  store.purchases.set(person.id, { purchase_date: inDays(0), expires_date: inDays(30), ...changes });
+  store.purchases.set(person.id, {
+    purchase_date: inDays(0),
+    expires_date: inDays(30),
+    ...changes,
+  });
 const amend = (changes) => Object.assign(store.purchases.get(ana.id), changes);
 const plan = async (person = ana) => (await person.ok.get('/me')).plan;
 const since = () =>
-  server.transact(async (scope) => (await scope.db.select({ at: proSince(scope, ana.id) }).from(users).limit(1))[0].at);
+  server.transact(
+    async (scope) =>
+      (
+        await scope.db
+          .select({ at: proSince(scope, ana.id) })
+          .from(users)
+          .limit(1)
+      )[0].at,
+  );
 
 async function webhook(type, fields: object = { app_user_id: ana.id }) {
-  await server.guest.ok.post('/billing/revenuecat', { api_version: '1.0', event: { id: type, type, ...fields } }, { Authorization: AUTH });
+  await server.guest.ok.post(
+    '/billing/revenuecat',
+    { api_version: '1.0', event: { id: type, type, ...fields } },
+    { Authorization: AUTH },
+  );
   await server.runJobs();
 }
 async function pass(ms) {
@@ -42,9 +58,18 @@ async function pass(ms) {
 }
 
 test('neither the app nor a webhook is believed until RevenueCat confirms', async () => {
-  expect(await ana.ok.get('/billing/plans')).toEqual({ seller: 'store', plans: [], storeKeys: { ios: 'appl_public', android: null }, instructions: null });
+  expect(await ana.ok.get('/billing/plans')).toEqual({
+    seller: 'store',
+    plans: [],
+    storeKeys: { ios: 'appl_public', android: null },
+    instructions: null,
+  });
   await ana.ok.post('/billing/purchase', { planId: 'pro-monthly' });
-  await webhook('INITIAL_PURCHASE', { app_user_id: ana.id, expiration_at_ms: +inDays(30), entitlement_ids: ['pro'] });
+  await webhook('INITIAL_PURCHASE', {
+    app_user_id: ana.id,
+    expiration_at_ms: +inDays(30),
+    entitlement_ids: ['pro'],
+  });
   subscribe(ana, { entitlement: 'another-app' });
   await ana.ok.post('/billing/restore');
   expect(await plan()).toBe('free');
@@ -60,7 +85,11 @@ test('neither the app nor a webhook is believed until RevenueCat confirms', asyn
 test('a webhook needs the secret, and one about strangers or a test asks RevenueCat nothing', async () => {
   subscribe(ana);
   const event = { type: 'RENEWAL', app_user_id: ana.id };
-  for (const headers of [{}, { Authorization: 'Bearer wrong' }, { Authorization: `Bearer ${ana.token}` }]) {
+  for (const headers of [
+    {},
+    { Authorization: 'Bearer wrong' },
+    { Authorization: `Bearer ${ana.token}` },
+  ]) {
     expect((await server.guest.post('/billing/revenuecat', { event }, headers)).status).toBe(401);
   }
   store.asked.length = 0;
@@ -68,13 +97,17 @@ test('a webhook needs the secret, and one about strangers or a test asks Revenue
   await webhook('RENEWAL', { app_user_id: '$RCAnonymousID:1' });
   expect(store.asked).toEqual([]);
 
-  await webhook('RENEWAL', { app_user_id: '$RCAnonymousID:1', aliases: ['$RCAnonymousID:1', ana.id] });
+  await webhook('RENEWAL', {
+    app_user_id: '$RCAnonymousID:1',
+    aliases: ['$RCAnonymousID:1', ana.id],
+  });
   expect(await plan()).toBe('pro');
 });
 
 test('events that repeat or come out of order leave what the store says now', async () => {
   subscribe(ana);
-  for (const type of ['EXPIRATION', 'INITIAL_PURCHASE', 'CANCELLATION', 'EXPIRATION']) await webhook(type);
+  for (const type of ['EXPIRATION', 'INITIAL_PURCHASE', 'CANCELLATION', 'EXPIRATION'])
+    await webhook(type);
   expect(await plan()).toBe('pro');
 
   amend({ refunded_at: inDays(0) });

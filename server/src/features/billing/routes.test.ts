@@ -14,18 +14,33 @@ const plan = async (person) => (await person.ok.get('/me')).plan;
 describe('a local server', () => {
   const server = useServer();
   const since = ({ id }) =>
-    server.transact(async (scope) => (await scope.db.select({ at: proSince(scope, id) }).from(users).limit(1))[0].at);
+    server.transact(
+      async (scope) =>
+        (
+          await scope.db
+            .select({ at: proSince(scope, id) })
+            .from(users)
+            .limit(1)
+        )[0].at,
+    );
 
   test('a test purchase gives PRO for its period, once per key, and a second adds to it', async () => {
     server.clock.set('2026-07-15T12:00:00Z');
     const ana = await signUp(server);
     const { seller, plans } = await ana.ok.get('/billing/plans');
-    expect([seller, plans[0]]).toEqual(['test', { id: 'pro-monthly', period: 'month', price: 49, currency: 'MXN' }]);
-    const buy = (key) => ana.ok.post('/billing/purchase', { planId: plans[0].id }, { 'Idempotency-Key': key });
+    expect([seller, plans[0]]).toEqual([
+      'test',
+      { id: 'pro-monthly', period: 'month', price: 49, currency: 'MXN' },
+    ]);
+    const buy = (key) =>
+      ana.ok.post('/billing/purchase', { planId: plans[0].id }, { 'Idempotency-Key': key });
 
     await buy('first');
     await buy('first');
-    expect(await ana.ok.post('/billing/restore')).toMatchObject({ plan: 'pro', proUntil: '2026-08-15T12:00:00.000Z' });
+    expect(await ana.ok.post('/billing/restore')).toMatchObject({
+      plan: 'pro',
+      proUntil: '2026-08-15T12:00:00.000Z',
+    });
     expect((await buy('second')).proUntil).toBe('2026-09-15T12:00:00.000Z');
     expect((await ana.post('/billing/purchase', { planId: 'gold' })).status).toBe(404);
 
@@ -52,7 +67,13 @@ describe('a local server', () => {
 
   test('the operator grants PRO through a day and revokes it', async () => {
     const ana = await signUp(server);
-    const granted = await server.command('pro', 'grant', ` ${ana.email.toUpperCase()}`, '--until', '2030-12-31');
+    const granted = await server.command(
+      'pro',
+      'grant',
+      ` ${ana.email.toUpperCase()}`,
+      '--until',
+      '2030-12-31',
+    );
     expect(granted.out).toBe(`${ana.email} is PRO until 2030-12-31T23:59:59.999Z.\n`);
     expect(await plan(ana)).toBe('pro');
 
@@ -73,7 +94,11 @@ describe('a local server', () => {
 
   test('one setting makes everyone PRO, and turning it off is a downgrade', async () => {
     const ana = await signUp(server);
-    const restartWith = (EVERYONE_PRO) => prepareBilling({ ...server.context, settings: Object.assign(server.context.settings, { EVERYONE_PRO }) });
+    const restartWith = (EVERYONE_PRO) =>
+      prepareBilling({
+        ...server.context,
+        settings: Object.assign(server.context.settings, { EVERYONE_PRO }),
+      });
     await restartWith(true);
     const start = server.clock.now();
     server.clock.advance(DAY);
@@ -82,19 +107,32 @@ describe('a local server', () => {
     expect(await since(ana)).toEqual(start);
 
     await restartWith(false);
-    expect(await ana.ok.get('/me')).toMatchObject({ plan: 'free', proUntil: server.clock.now().toISOString() });
+    expect(await ana.ok.get('/me')).toMatchObject({
+      plan: 'free',
+      proUntil: server.clock.now().toISOString(),
+    });
   });
 });
 
 describe('a public server with no store', () => {
-  const server = useServer({ env: { PUBLIC_URL: 'https://stickers.example.test', PRO_INSTRUCTIONS: 'Ask the treasurer.' } });
+  const server = useServer({
+    env: { PUBLIC_URL: 'https://stickers.example.test', PRO_INSTRUCTIONS: 'Ask the treasurer.' },
+  });
 
   test('no request makes anyone PRO, and the Paywall gets the operator’s words', async () => {
     const ana = await signUp(server);
-    expect(await ana.ok.get('/billing/plans')).toMatchObject({ seller: 'operator', plans: [], instructions: 'Ask the treasurer.' });
-    expect((await ana.post('/billing/purchase', { planId: 'pro-monthly' })).body.error.code).toBe('purchase-unavailable');
+    expect(await ana.ok.get('/billing/plans')).toMatchObject({
+      seller: 'operator',
+      plans: [],
+      instructions: 'Ask the treasurer.',
+    });
+    expect((await ana.post('/billing/purchase', { planId: 'pro-monthly' })).body.error.code).toBe(
+      'purchase-unavailable',
+    );
     const event = { type: 'INITIAL_PURCHASE', app_user_id: ana.id };
-    expect((await server.guest.post('/billing/revenuecat', { event }, { Authorization: '' })).status).toBe(404);
+    expect(
+      (await server.guest.post('/billing/revenuecat', { event }, { Authorization: '' })).status,
+    ).toBe(404);
     await ana.post('/billing/restore');
     await ana.patch('/me', { plan: 'pro', proUntil: '2099-01-01T00:00:00Z', verified: true });
     await server.runJobs();

@@ -44,13 +44,20 @@ export const billingRoutes = new Hono<Env>()
     body(purchaseSchema),
     async (c) => {
       const { planId } = c.req.valid('json');
-      return c.json(await writeAfter<Entitlement>(c, (caller, commit) => billingOf(c).purchase(caller, planId, commit)));
+      return c.json(
+        await writeAfter<Entitlement>(c, (caller, commit) =>
+          billingOf(c).purchase(caller, planId, commit),
+        ),
+      );
     },
   )
   .post(
     '/billing/restore',
     route({ summary: 'Restore purchases', access: 'signed-in', reply: entitlementSchema }),
-    async (c) => c.json(await writeAfter<Entitlement>(c, (caller, commit) => billingOf(c).restore(caller, commit))),
+    async (c) =>
+      c.json(
+        await writeAfter<Entitlement>(c, (caller, commit) => billingOf(c).restore(caller, commit)),
+      ),
   )
   .post(
     '/billing/revenuecat',
