@@ -5,6 +5,7 @@ const SERVER = 'server/src/**';
 /** These run once, not on each engine. The suffix says what they need. */
 const UNIT = `${SERVER}/*.unit.test.ts`;
 const OCR = `${SERVER}/*.ocr.test.ts`;
+const SYSTEM = `${SERVER}/*.system.test.ts`;
 const POSTGRES_ONLY = `${SERVER}/*.postgres.test.ts`;
 const EMBEDDED_ONLY = `${SERVER}/*.embedded.test.ts`;
 
@@ -14,7 +15,7 @@ function onEngine(name: string, otherEngine: string): TestProjectInlineConfigura
     test: {
       name,
       include: [`${SERVER}/*.test.ts`],
-      exclude: [UNIT, OCR, otherEngine],
+      exclude: [UNIT, OCR, SYSTEM, otherEngine],
       globalSetup: `server/src/testing/setup-${name}.ts`,
     },
   };
@@ -29,6 +30,14 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'unit', include: ['core/src/**/*.test.ts', UNIT] } },
       { extends: true, test: { name: 'ocr', include: [OCR] } },
+      {
+        extends: true,
+        test: {
+          name: 'system',
+          include: [SYSTEM],
+          globalSetup: 'server/src/testing/setup-postgres.ts',
+        },
+      },
       onEngine('embedded', POSTGRES_ONLY),
       onEngine('postgres', EMBEDDED_ONLY),
     ],

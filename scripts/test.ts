@@ -34,11 +34,17 @@ const CHECKS: Record<string, Check> = {
   format: { command: 'npx prettier --check .' },
 };
 
+/** It needs SeaweedFS and Linux's `unshare`, so it runs only when named. */
+const NAMED_ONLY: Record<string, Check> = {
+  system: { command: `${VITEST} --project system`, needs: ['postgresql'] },
+};
+const KNOWN = { ...CHECKS, ...NAMED_ONLY };
+
 const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(CHECKS);
 const queue = names.map((name) => {
-  const check = CHECKS[name];
+  const check = KNOWN[name];
   if (check) return { name, ...check };
-  console.error(`There is no check "${name}". Choose from: ${Object.keys(CHECKS).join(', ')}`);
+  console.error(`There is no check "${name}". Choose from: ${Object.keys(KNOWN).join(', ')}`);
   return process.exit(1);
 });
 

@@ -16,6 +16,7 @@ import { listRoutes } from './features/lists/routes';
 import { plannerRoutes } from './features/planner/routes';
 import { matchRoutes } from './features/matches/routes';
 import { zoneRoutes } from './features/zones/routes';
+import { demoRoutes } from './features/demo/routes';
 import { sampleRoutes } from './features/demo/sample-routes';
 import { marketplaceRoutes } from './features/marketplace/routes';
 import { photoRoutes } from './features/photos/routes';
@@ -44,7 +45,7 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   api.route('/', plannerRoutes);
   api.route('/', photoRoutes);
   api.route('/', scanRoutes(recognizer));
-  if (context.settings.demo) api.route('/', sampleRoutes);
+  if (context.settings.demo) api.route('/', demoRoutes).route('/', sampleRoutes);
   api.route('/', marketplaceRoutes);
   api.route('/', billingRoutes);
   api.route('/', alertRoutes);

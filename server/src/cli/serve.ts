@@ -1,7 +1,12 @@
 import { once } from 'node:events';
-import { networkInterfaces } from 'node:os';
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { networkInterfaces, tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Command } from 'commander';
+import { seedDemo } from '../features/demo/seed';
 import type { Context } from '../platform/context';
+import { embeddedFolder } from '../platform/db/open-database';
 import { listenHost, readSettings, type Settings } from '../platform/settings';
 import { prepare } from '../prepare';
 import { startServer } from '../server';
@@ -29,6 +34,11 @@ export function addServeCommands(program: Command, cli: Cli, run: RunCommand): v
     listenHost(settings);
     const database = settings.DATABASE_URL ? 'PostgreSQL at DATABASE_URL' : 'embedded database';
     cli.write(`Data: ${settings.DATA_DIR} (${database})\n`);
+    if (!settings.DATABASE_URL && !existsSync(embeddedFolder(settings))) {
+      cli.write(
+        'Making the database and loading the zones, once. This takes about ten seconds...\n',
+      );
+    }
     await withData(settings, async (context, control) => {
       await fill(context);
       const server = await startServer(context);
@@ -46,4 +56,23 @@ export function addServeCommands(program: Command, cli: Cli, run: RunCommand): v
     .description('serve the API, the sockets and the web app on one port')
     .option(...LAN)
     .action((options: { lan?: boolean }) => serve(readSettings(process.env, options), prepare));
+
+  program
+    .command('demo')
+    .description('serve sample collectors from a temporary folder, which goes when the demo stops')
+    .option(...LAN)
+    .action(async ({ lan }: { lan?: boolean }) => {
+      const DATA_DIR = await mkdtemp(join(tmpdir(), 'sticker-trade-demo-'));
+      try {
+        // No other setting is read, so the demo cannot reach real data or send real mail.
+        const settings = readSettings({ DATA_DIR, PORT: process.env.PORT }, { lan, demo: true });
+        await serve(settings, async (context) => {
+          await prepare(context);
+          cli.write('Adding sample collectors...\n');
+          await seedDemo(context);
+        });
+      } finally {
+        await rm(DATA_DIR, { recursive: true, force: true });
+      }
+    });
 }

@@ -1,5 +1,5 @@
 import type { TestProject } from 'vitest/node';
-import { postgresWithTemplate } from './templates';
+import { embeddedTemplate, postgresWithTemplate } from './templates';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -9,6 +9,8 @@ declare module 'vitest' {
 }
 
 export async function setup(project: TestProject): Promise<() => Promise<void>> {
+  // Some of these tests move data from one engine to the other.
+  await embeddedTemplate();
   const cluster = await postgresWithTemplate();
   project.provide('clusterUrl', cluster.url);
   return cluster.stop;

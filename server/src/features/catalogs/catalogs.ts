@@ -5,9 +5,9 @@ import type { Context } from '../../platform/context';
 import { catalogs, sections, stickers } from './schema';
 
 /** Adds each starter that is absent. One that is there is the operator's, and is left alone. */
-export async function seedCatalogs({ db }: Context): Promise<void> {
+export async function seedCatalogs({ db }: Context, starters = STARTER_CATALOGS): Promise<void> {
   await db.transaction(async (tx) => {
-    for (const starter of STARTER_CATALOGS) {
+    for (const starter of starters) {
       const { id, name, provisional } = starter;
       const added = await tx
         .insert(catalogs)
