@@ -2,23 +2,29 @@ import { useQuery } from '@tanstack/react-query';
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSessionStore } from '@/platform/session';
+import { useSession, useSessionStore } from '@/platform/session';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { meQuery } from './use-me';
 
 const OPEN_ROUTES = /^(s\/|sign-in$|\+not-found$)/;
 
+/** Leaves for a step that comes first, noting the address to return to. */
+function Detour({ through }: { through: string }): ReactNode {
+  const leftByChoice = useSessionStore((state) => state.leftByChoice);
+  const [wanted] = useState(useUnstableGlobalHref());
+  const params = leftByChoice || wanted === '/' ? {} : { next: wanted };
+  return <Redirect href={{ pathname: through, params }} />;
+}
+
 /** Wraps every route, so that a new one is private unless it is named above. */
 export function RouteGuard({ name, children }: { name: string; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const { session, leftByChoice } = useSessionStore();
+  const session = useSession();
   const me = useQuery({ ...meQuery, enabled: session !== null });
-  const [wanted] = useState(useUnstableGlobalHref());
-  const params = leftByChoice || wanted === '/' ? {} : { next: wanted };
 
   if (OPEN_ROUTES.test(name)) return children;
-  if (!session) return <Redirect href={{ pathname: '/sign-in', params }} />;
+  if (!session) return <Detour through="/sign-in" />;
   if (!me.data) {
     return (
       <Screen title={t('appName')} back={false}>
@@ -27,7 +33,7 @@ export function RouteGuard({ name, children }: { name: string; children: ReactNo
     );
   }
   if (me.data.zoneId === null && name !== 'profile-setup') {
-    return <Redirect href={{ pathname: '/profile-setup', params }} />;
+    return <Detour through="/profile-setup" />;
   }
   return <Fragment key={session.userId}>{children}</Fragment>;
 }
