@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -8,11 +9,14 @@ import {
 export function usePages<Page extends { next: string | null }>(
   queryKey: readonly unknown[],
   fetchPage: (cursor: string | undefined) => Promise<Page>,
+  /** Keeps the list on screen while one with another key loads, as under a search box. */
+  { keepPrevious = false } = {},
 ): UseInfiniteQueryResult<InfiniteData<Page>> {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next ?? undefined,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }

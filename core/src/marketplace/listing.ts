@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { collectorSchema } from '../accounts/profile';
 import { stickerSchema } from '../catalogs/catalog';
 import { SIZE_LIMITS } from '../limits/limits';
+import { cursorQuerySchema } from '../wire/cursor';
 import {
   countSchema,
   idSchema,
@@ -14,8 +15,6 @@ import {
 
 export const LISTING_STATUSES = ['active', 'sold', 'removed'] as const;
 export type ListingStatus = (typeof LISTING_STATUSES)[number];
-
-export const LISTINGS_PER_PAGE = 30;
 
 export const priceTextSchema = typedText(1, SIZE_LIMITS.priceLength);
 
@@ -52,7 +51,7 @@ export const listingSearchSchema = v.object({
   mine: flagSchema,
   radiusKm: v.optional(queryCountSchema),
   stickerId: v.optional(idSchema),
-  cursor: v.optional(v.pipe(v.string(), v.regex(/^\d{1,14}\.\w{1,40}$/, 'Not a cursor'))),
+  ...cursorQuerySchema.entries,
 });
 export type ListingSearch = v.InferOutput<typeof listingSearchSchema>;
 
@@ -65,7 +64,7 @@ export const listingSchema = v.object({
   currency: v.string(),
   status: v.picklist(LISTING_STATUSES),
   createdAt: instantSchema,
-  sticker: v.pick(stickerSchema, ['catalogId', 'number', 'playerName', 'team', 'foil']),
+  sticker: v.pick(stickerSchema, ['catalogId', 'number', 'playerName', 'team', 'sectionCode']),
   seller: collectorSchema,
   distanceKm: countSchema,
   /** Whether one of the caller's albums lacks this sticker. */
@@ -73,10 +72,10 @@ export const listingSchema = v.object({
 });
 export type Listing = v.InferOutput<typeof listingSchema>;
 
-/** Newest first. `nextCursor` is null on the last page. */
+/** Newest first. `next` is null on the last page. */
 export const listingPageSchema = v.object({
   listings: v.array(listingSchema),
   radiusKm: countSchema,
-  nextCursor: v.nullable(v.string()),
+  next: v.nullable(v.string()),
 });
 export type ListingPage = v.InferOutput<typeof listingPageSchema>;

@@ -10,7 +10,7 @@ export interface CatalogNames {
   catalogName: (catalog: { name: string }) => string;
   sectionName: (section: Section) => string;
   /** The player, or else the team. Empty when the catalog knows neither. */
-  stickerName: (sticker: Sticker) => string;
+  stickerName: (sticker: Pick<Sticker, 'playerName' | 'team' | 'sectionCode'>) => string;
   /** What a screen reader says: the code, the player and, given the copies, the state. */
   stickerLabel: (sticker: Sticker, copies?: number, reserved?: boolean) => string;
 }

@@ -1,5 +1,4 @@
 import type { Filter } from '@sticker-trade/core/inventory/filters';
-import { quotaMonth } from '@sticker-trade/core/plans/plans';
 import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import LibraryBig from 'lucide-react-native/icons/library-big';
@@ -10,11 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { meQuery, useMe } from '@/features/accounts/use-me';
-import { usePlanGate } from '@/features/accounts/use-plan-gate';
 import { useCatalogNames } from '@/features/catalogs/use-names';
-import { queryClient } from '@/platform/query-client';
-import { serverNow } from '@/platform/server-clock';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { IconButton } from '@/ui/icon-button';
@@ -76,7 +71,12 @@ function Album(open: OpenAlbum): ReactElement {
         query === undefined ? (
           <Row gap="lg">
             <AlbumProgress {...open} />
-            <ScanButton />
+            <Button
+              kind="band"
+              icon={ScanLine}
+              label={t('scan')}
+              onPress={() => router.push('/scan')}
+            />
           </Row>
         ) : (
           <Field
@@ -128,19 +128,6 @@ function Album(open: OpenAlbum): ReactElement {
       <Celebration />
     </Screen>
   );
-}
-
-function ScanButton(): ReactElement {
-  const { t } = useTranslation('album');
-  const gate = usePlanGate();
-  const { scansUsed } = useMe();
-  const scan = (): void => {
-    // A count saved in an earlier month says nothing of this month's quota.
-    const age = Date.now() - (queryClient.getQueryState(meQuery.queryKey)?.dataUpdatedAt ?? 0);
-    const current = quotaMonth(new Date(serverNow() - age)) === quotaMonth(new Date(serverNow()));
-    if (gate.pass('scansPerMonth', current ? scansUsed : 0)) router.push('/scan');
-  };
-  return <Button kind="band" icon={ScanLine} label={t('scan')} onPress={scan} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,17 +1,13 @@
-import { and, desc, eq, ne, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 import { found } from '@sticker-trade/core/errors/failures';
 import { stickerSearch } from '@sticker-trade/core/inventory/search';
-import {
-  LISTINGS_PER_PAGE,
-  type Listing,
-  type ListingPage,
-  type ListingSearch,
-} from '@sticker-trade/core/marketplace/listing';
+import type { Listing, ListingPage, ListingSearch } from '@sticker-trade/core/marketplace/listing';
 import { mediaUrl } from '@sticker-trade/core/photos/photo';
 import { clampRadius } from '@sticker-trade/core/plans/plans';
 import { distanceKm, type Point } from '@sticker-trade/core/zones/distance';
 import type { Caller } from '../../platform/context';
 import { arrayOf } from '../../platform/db/database';
+import { newestFirst, pageOf } from '../../platform/db/newest-first';
 import { collectorsById, isSocial } from '../accounts/fragments';
 import { users } from '../accounts/schema';
 import { planOf } from '../billing/fragments';
@@ -37,24 +33,25 @@ async function selectListings(
   caller: Caller,
   home: Point,
   where: SQL | undefined,
-  limit: number,
+  cursor?: string,
 ): Promise<Listing[]> {
-  const { catalogId, number, playerName, team, foil } = stickers;
+  const { catalogId, number, playerName, team, sectionCode } = stickers;
+  const page = newestFirst(listings.createdAt, listings.id, cursor);
   const rows = await caller.db
     .select({
       listing: listings,
       onSale: isOnSale(caller),
       missing: isMissing(caller),
-      sticker: { catalogId, number, playerName, team, foil },
+      sticker: { catalogId, number, playerName, team, sectionCode },
       zone: { lat: zones.lat, lng: zones.lng },
     })
     .from(listings)
     .innerJoin(stickers, eq(stickers.id, listings.stickerId))
     .innerJoin(users, eq(users.id, listings.sellerId))
     .innerJoin(zones, eq(zones.id, users.zoneId))
-    .where(and(where, isSocial, not(isBlocked(caller.userId, listings.sellerId))))
-    .orderBy(desc(listings.createdAt), desc(listings.id))
-    .limit(limit);
+    .where(and(where, page.where, isSocial, not(isBlocked(caller.userId, listings.sellerId))))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
   const sellerIds = rows.map(({ listing }) => listing.sellerId);
   const sellers = await collectorsById(caller, sellerIds);
   return rows.map(({ listing: { mediaId, ...listing }, onSale, missing, sticker, zone }) => ({
@@ -72,7 +69,7 @@ async function selectListings(
 /** Of any status and at any distance, since a chat goes on showing the one it began with. */
 export async function readListing(caller: Caller, id: string): Promise<Listing> {
   const home = found(await homeOf(caller, caller.userId));
-  const [listing] = await selectListings(caller, home, eq(listings.id, id), 1);
+  const [listing] = await selectListings(caller, home, eq(listings.id, id));
   return found(listing);
 }
 
@@ -89,12 +86,6 @@ async function isOnSaleNear(caller: Caller, home: Point, radiusKm: number): Prom
   return sql`${users.zoneId} = any(${arrayOf('text', zoneIds)}) and ${isOnSale(caller)}`;
 }
 
-function isAfter(cursor: string): SQL {
-  const [time, id] = cursor.split('.');
-  const createdAt = new Date(Number(time)).toISOString();
-  return sql`(${listings.createdAt}, ${listings.id}) < (${createdAt}, ${id})`;
-}
-
 export async function searchListings(caller: Caller, search: ListingSearch): Promise<ListingPage> {
   const { userId } = caller;
   const home = found(await homeOf(caller, userId));
@@ -107,13 +98,8 @@ export async function searchListings(caller: Caller, search: ListingSearch): Pro
     search.missing === 'true' ? isMissing(caller) : undefined,
     search.stickerId ? eq(listings.stickerId, search.stickerId) : undefined,
     search.text?.trim() ? await matchesText(caller, search.text) : undefined,
-    search.cursor ? isAfter(search.cursor) : undefined,
   );
-  const rows = await selectListings(caller, home, where, LISTINGS_PER_PAGE + 1);
-  const last = rows.length > LISTINGS_PER_PAGE ? rows[LISTINGS_PER_PAGE - 1] : undefined;
-  return {
-    listings: rows.slice(0, LISTINGS_PER_PAGE),
-    radiusKm,
-    nextCursor: last ? `${Date.parse(last.createdAt)}.${last.id}` : null,
-  };
+  const fetched = await selectListings(caller, home, where, search.cursor);
+  const { rows, next } = pageOf(fetched, ({ createdAt, id }) => [new Date(createdAt), id]);
+  return { listings: rows, radiusKm, next };
 }

@@ -80,19 +80,19 @@ test('search finds a code or a team in either language, and can keep to what is 
 });
 
 test('pages give every listing once, newest first, also among those made together', async () => {
-  const numbers = ['MEX', 'ARG'].flatMap((team) =>
-    Array.from({ length: 16 }, (_, n) => `${team} ${n + 1}`),
+  const numbers = ['MEX', 'BRA', 'ARG'].flatMap((team) =>
+    Array.from({ length: 17 }, (_, n) => `${team} ${n + 1}`),
   );
   const { seller, buyer } = await market(Object.fromEntries(numbers.map((number) => [number, 2])));
   const { id: mediaId } = await upload(seller);
   for (const number of numbers) {
-    if (number === 'ARG 16') server.clock.advance(SECOND);
+    if (number === 'ARG 17') server.clock.advance(SECOND);
     await publish(seller, number, { mediaId });
   }
   const first = await buyer.ok.get('/listings');
-  const second = await buyer.ok.get(`/listings?cursor=${first.nextCursor}`);
+  const second = await buyer.ok.get(`/listings?cursor=${first.next}`);
   const seen = [...first.listings, ...second.listings].map(({ sticker }) => sticker.number);
-  expect([seen[0], first.listings.length, second.nextCursor]).toEqual(['ARG 16', 30, null]);
+  expect([seen[0], first.listings.length, second.next]).toEqual(['ARG 17', 50, null]);
   expect(seen.sort()).toEqual(numbers.sort());
 });
 

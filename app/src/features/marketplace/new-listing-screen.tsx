@@ -1,0 +1,98 @@
+import type { Sticker } from '@sticker-trade/core/catalogs/catalog';
+import { sparesOf } from '@sticker-trade/core/inventory/copies';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AdultGate } from '@/features/accounts/adult-gate';
+import { openPaywall, usePlanGate } from '@/features/accounts/use-plan-gate';
+import { StickerPicker } from '@/features/catalogs/sticker-picker';
+import type { OpenAlbum } from '@/features/inventory/use-albums';
+import { useCollection } from '@/features/inventory/use-inventory';
+import { WithAlbum } from '@/features/inventory/with-album';
+import { deviceCurrency } from '@/platform/device-locale';
+import { QueryView } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { ListingForm, type Terms } from './listing-form';
+import { listingsApi, useListings, useListingStep } from './use-listings';
+
+const NONE: ReadonlySet<string> = new Set();
+
+export function NewListingScreen(): ReactElement {
+  const { t } = useTranslation('market');
+  if (!usePlanGate().allows('listings')) {
+    const action = { label: t('pro.action'), onPress: () => openPaywall('listings') };
+    return (
+      <Screen title={t('sell')}>
+        <EmptyState
+          gold
+          icon={Tag}
+          title={t('pro.title')}
+          message={t('pro.message')}
+          action={action}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <AdultGate title={t('sell')}>
+      <WithAlbum title={t('sell')}>{(open) => <ChooseSpare {...open} />}</WithAlbum>
+    </AdultGate>
+  );
+}
+
+function ChooseSpare({ album, catalog }: OpenAlbum): ReactElement {
+  const { t } = useTranslation('market');
+  const { stickerId } = useLocalSearchParams<{ stickerId?: string }>();
+  const collection = useCollection(album.id);
+  const spares = catalog.stickers.filter(({ id }) => sparesOf(collection.get(id) ?? 0) > 0);
+  const sticker = spares.find(({ id }) => id === stickerId);
+  if (sticker) return <NewListing key={sticker.id} sticker={sticker} />;
+  return (
+    <Screen title={t('sell')} scroll={false}>
+      <StickerPicker
+        catalog={catalog}
+        stickers={spares}
+        selected={NONE}
+        header={spares.length > 0 && <Text variant="strong">{t('form.choose')}</Text>}
+        empty={
+          <EmptyState icon={Tag} title={t('form.noSpares')} message={t('form.noSparesMessage')} />
+        }
+        onToggle={(id) => router.setParams({ stickerId: id })}
+      />
+    </Screen>
+  );
+}
+
+function NewListing({ sticker }: { sticker: Sticker }): ReactElement {
+  const { t } = useTranslation('market');
+  const stickerId = sticker.id;
+  const earlier = useListings({ mine: 'true', stickerId });
+  const latest = useListings({ mine: 'true' });
+  const publish = useListingStep(({ mediaId = '', ...terms }: Terms) =>
+    listingsApi.$post({ json: { ...terms, mediaId, stickerId } }),
+  );
+
+  if (!earlier.isFetchedAfterMount || !latest.data) {
+    return (
+      <Screen title={t('sell')}>
+        <QueryView query={{ ...latest, data: undefined }}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  const listed = publish.data ?? earlier.data?.pages[0]?.listings[0];
+  if (listed?.status === 'active') return <Redirect href={`/listings/${listed.id}`} />;
+  const currency = latest.data.pages[0]?.listings[0]?.currency ?? deviceCurrency() ?? 'MXN';
+  return (
+    <ListingForm
+      title={t('sell')}
+      submitLabel={t('form.publish')}
+      initial={{ stickerId, sticker, priceText: '', currency }}
+      saving={publish.isPending}
+      onSubmit={(terms) => publish.mutate(terms, { onSuccess: () => toast(t('form.published')) })}
+    />
+  );
+}
