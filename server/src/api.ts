@@ -2,6 +2,7 @@ import { Hono } from 'hono';
 import { authenticate } from './features/accounts/authenticate';
 import { phoneAppPages } from './features/accounts/phone-apps';
 import { accountRoutes } from './features/accounts/routes';
+import { optOutPages } from './features/alerts/opt-out-routes';
 import { alertRoutes } from './features/alerts/routes';
 import { billingRoutes } from './features/billing/routes';
 import { blockRoutes } from './features/blocks/routes';
@@ -60,5 +61,6 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
 export function createPages(): Hono<Env> {
   const pages = new Hono<Env>();
   pages.route('/', phoneAppPages);
+  pages.route('/', optOutPages);
   return pages;
 }

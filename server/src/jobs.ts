@@ -1,6 +1,7 @@
 import { sweepExpiredCodes } from './features/accounts/sweep';
 import { announceDuplicates } from './features/alerts/new-duplicates';
 import { pushHandlers } from './features/alerts/push-queue';
+import { mailUnread } from './features/alerts/unread-mail';
 import { confirmStoreCustomers } from './features/billing/revenuecat-billing';
 import { sweepEditAnswers } from './features/inventory/edit-answers';
 import { removePhotoFiles } from './features/photos/store';
@@ -21,6 +22,7 @@ export function createHandlers(context: Context): Handler[] {
     sweepExpiredCodes,
     confirmStoreCustomers,
     announceDuplicates,
+    mailUnread,
     ...pushHandlers,
   ];
 }

@@ -11,7 +11,7 @@ export const BUZZ_GAP_MS = 15 * MINUTE;
 /** How long a request or an offer stays unread before someone without push is mailed. */
 export const UNREAD_MAIL_DELAY_MS = 15 * MINUTE;
 
-export const CHAT_ALERT_TYPES = ['request', 'message', 'photo', 'offer'] as const;
+export const CHAT_ALERT_TYPES = ['request', 'message', 'photo', 'offer', 'accepted'] as const;
 export type ChatAlertType = (typeof CHAT_ALERT_TYPES)[number];
 
 export const alertDataSchema = v.variant('type', [

@@ -70,6 +70,7 @@ CREATE TABLE "alerts" (
 	"more" integer NOT NULL,
 	"distance_km" integer NOT NULL,
 	"preview" text NOT NULL,
+	"seq" integer NOT NULL,
 	"buzz" boolean NOT NULL,
 	"read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -90,6 +91,13 @@ CREATE TABLE "push_devices" (
 	"keys" jsonb,
 	CONSTRAINT "push_devices_signInId_unique" UNIQUE("sign_in_id"),
 	CONSTRAINT "push_devices_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "unread_mails" (
+	"user_id" text NOT NULL,
+	"chat_id" text NOT NULL,
+	"seq" integer NOT NULL,
+	CONSTRAINT "unread_mails_user_id_chat_id_pk" PRIMARY KEY("user_id","chat_id")
 );
 --> statement-breakpoint
 CREATE TABLE "running_backups" (
@@ -405,6 +413,7 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "new_duplicates" ADD CONSTRAINT "new_duplicates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_mails" ADD CONSTRAINT "unread_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_customers" ADD CONSTRAINT "store_customers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -1,4 +1,5 @@
 import type { Message, NewMessage } from '@sticker-trade/core/chats/message';
+import { notifyChat } from '../features/alerts/chat-alerts';
 import { lockChat, speakIn, type Sides } from '../features/chats/membership';
 import { insertMessage, sentEarlier, type MessageContent } from '../features/chats/messages';
 import { requireUpload } from '../features/photos/fragments';
@@ -8,11 +9,13 @@ import { spendRate } from '../platform/rates';
 /** Every message, offer card and listing card passes through here on its way to the partner. */
 export async function postMessage(
   caller: Caller,
-  { chatId }: Sides,
+  { chatId, theirs }: Sides,
   content: MessageContent,
 ): Promise<Message> {
   await spendRate(caller, 'messages', caller.userId);
-  return insertMessage(caller, chatId, content);
+  const message = await insertMessage(caller, chatId, content);
+  await notifyChat(caller, theirs, content);
+  return message;
 }
 
 export async function sendMessage(

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { refuse } from '@sticker-trade/core/errors/failures';
 import { after } from '@sticker-trade/core/limits/durations';
 import { isMeetTimeAllowed, RESERVATION_MS } from '@sticker-trade/core/offers/transitions';
+import { notifyChat } from '../features/alerts/chat-alerts';
 import { requirePlan } from '../features/billing/fragments';
 import { requireOpen, sidesOf, speakIn } from '../features/chats/membership';
 import { takeSeq } from '../features/chats/sequence';
@@ -36,7 +37,8 @@ export async function stepOffer(
 export async function acceptOffer(caller: Caller, offerId: string): Promise<void> {
   const offer = await lockOffer(caller, offerId);
   const status = requireStep(caller, offer, 'accept');
-  await speakIn(caller, await sidesOf(caller, offer.chatId));
+  const sides = await sidesOf(caller, offer.chatId);
+  await speakIn(caller, sides);
   let alreadyOwned = await checkStock(caller, offer);
 
   const [replaced] = offer.replacesId
@@ -50,6 +52,7 @@ export async function acceptOffer(caller: Caller, offerId: string): Promise<void
     await changeOffer(caller, replaced, { status: requireStep(caller, replaced, 'cancel') });
   }
   await changeOffer(caller, offer, { status, alreadyOwned });
+  await notifyChat(caller, sides.theirs, { type: 'accepted' });
 }
 
 export async function reserveOffer(caller: Caller, offerId: string, meetAt: Date): Promise<void> {

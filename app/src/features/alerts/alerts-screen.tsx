@@ -5,10 +5,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Camera from 'lucide-react-native/icons/camera';
 import Crown from 'lucide-react-native/icons/crown';
+import Handshake from 'lucide-react-native/icons/handshake';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AdultGate } from '@/features/accounts/adult-gate';
 import { useMe, useUpdateMe } from '@/features/accounts/use-me';
 import { openPaywall } from '@/features/accounts/use-plan-gate';
@@ -16,10 +18,14 @@ import { formatAgo } from '@/i18n/format';
 import { Tag } from '@/ui/badges';
 import { Banner } from '@/ui/banner';
 import { RowGroup } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { SPACE } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
 import { MoreButton } from './more-button';
 import { PermissionBanner } from './permission-banner';
 import { markAlertsRead, useAlertPages } from './use-alerts';
@@ -30,6 +36,7 @@ const ICONS = {
   message: MessageCircle,
   photo: Camera,
   offer: ArrowLeftRight,
+  accepted: Handshake,
 };
 
 function AlertRow({
@@ -39,13 +46,21 @@ function AlertRow({
 }): ReactElement {
   const { t } = useTranslation('alerts');
   return (
-    <ListRow
-      icon={ICONS[data.type]}
-      title={title}
-      subtitle={`${body}\n${formatAgo(createdAt)}`}
-      right={read ? undefined : <Tag label={t('unread')} tone="spare" />}
-      onPress={() => router.push(alertPath(data))}
-    />
+    <Touchable style={styles.row} onPress={() => router.push(alertPath(data))}>
+      <Icon icon={ICONS[data.type]} color={read ? 'quiet' : 'primary'} />
+      <Column grow gap="xs">
+        <Text variant={read ? 'body' : 'strong'}>{title}</Text>
+        <Text variant="small" color="quiet">
+          {body}
+        </Text>
+        <Row>
+          {!read && <Tag label={t('unread')} tone="spare" />}
+          <Text variant="caption" color="quiet">
+            {formatAgo(createdAt)}
+          </Text>
+        </Row>
+      </Column>
+    </Touchable>
   );
 }
 
@@ -111,3 +126,7 @@ export function AlertsScreen(): ReactElement {
     </AdultGate>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.lg },
+});

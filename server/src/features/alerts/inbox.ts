@@ -8,7 +8,7 @@ import { isSocial, lockUsers } from '../accounts/fragments';
 import { users } from '../accounts/schema';
 import { planOf } from '../billing/fragments';
 import { isBlocked } from '../blocks/fragments';
-import { readAlerts } from './read-alerts';
+import { isUnread, readAlerts } from './read-alerts';
 import { alertLogs, alerts } from './schema';
 
 const PAGE_SIZE = 50;
@@ -23,7 +23,7 @@ export async function listAlerts(caller: Caller, before?: number): Promise<Alert
     .select({ count: count() })
     .from(alerts)
     .innerJoin(users, eq(users.id, alerts.fromUserId))
-    .where(and(mine, isSocial, not(alerts.read)));
+    .where(and(mine, isSocial, isUnread));
   const [log] = await db
     .select()
     .from(alertLogs)

@@ -137,6 +137,7 @@ export async function alertNeighbours(
         more: earlier ? earlier.more + count : count - 1,
         distanceKm: km,
         preview: '',
+        seq: 0,
         buzz,
       });
     }

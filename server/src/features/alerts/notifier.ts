@@ -22,11 +22,11 @@ const localNotifier: Notifier = {
     const rows = await queryRows<{ id: number }>(
       db,
       sql`insert into ${alerts}
-          (user_id, from_user_id, type, subject_id, more, distance_km, preview, buzz, created_at)
+          (user_id, from_user_id, type, subject_id, more, distance_km, preview, seq, buzz, created_at)
         select *, ${now.toISOString()}::timestamptz from unnest(
           ${column('text', 'userId')}, ${column('text', 'fromUserId')}, ${column('text', 'type')},
           ${column('text', 'subjectId')}, ${column('int', 'more')}, ${column('int', 'distanceKm')},
-          ${column('text', 'preview')}, ${column('boolean', 'buzz')})
+          ${column('text', 'preview')}, ${column('int', 'seq')}, ${column('boolean', 'buzz')})
         returning id::float8`,
     );
     return rows.map(({ id }) => id);

@@ -1,4 +1,4 @@
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { PUSH_CHANNELS, type PushChannel } from '@sticker-trade/core/alerts/push-device';
 import { after, MINUTE, SECOND } from '@sticker-trade/core/limits/durations';
 import type { Scope } from '../../platform/context';
@@ -14,11 +14,13 @@ import {
   type ExpoAccount,
 } from './expo-push';
 import type { PushOutcome } from './push-service';
-import { readAlerts } from './read-alerts';
+import { isUnread, readAlerts } from './read-alerts';
 import { alerts, pushDevices } from './schema';
 import { browserPush } from './web-push';
 
 const MAX_RETRIES = 3;
+/** Long enough for a chat that is on screen to report the message read, which cancels its push. */
+const CHAT_PUSH_DELAY_MS = 3 * SECOND;
 const FIRST_RETRY_MS = 10 * SECOND;
 /** Expo's advice on when to ask for receipts. */
 const RECEIPTS_AFTER_MS = 15 * MINUTE;
@@ -45,17 +47,26 @@ function expoAccount({ settings }: Scope): ExpoAccount {
 /** Queues a push to every device of the people whom these alerts should buzz. */
 export async function queuePushes(scope: Scope, alertIds: number[]): Promise<void> {
   const targets = await scope.db
-    .select({ channel: pushDevices.channel, deviceId: pushDevices.id, alertId: alerts.id })
+    .select({
+      channel: pushDevices.channel,
+      deviceId: pushDevices.id,
+      alertId: alerts.id,
+      type: alerts.type,
+    })
     .from(alerts)
     .innerJoin(signIns, eq(signIns.userId, alerts.userId))
     .innerJoin(pushDevices, eq(pushDevices.signInId, signIns.id))
     .where(and(sql`${alerts.id} = any(${arrayOf('bigint', alertIds)})`, eq(alerts.buzz, true)));
+  const delayMs = targets.some(({ type }) => type !== 'nearby') ? CHAT_PUSH_DELAY_MS : 0;
   for (const channel of PUSH_CHANNELS) {
     const waiting = targets
       .filter((target) => target.channel === channel)
       .map(({ deviceId, alertId }) => ({ deviceId, alertId }));
     for (let batch = 0; waiting.length > 0; batch += 1) {
-      const runAt = after(scope.now, Math.floor(batch / EXPO_BATCHES_PER_SECOND) * SECOND);
+      const runAt = after(
+        scope.now,
+        delayMs + Math.floor(batch / EXPO_BATCHES_PER_SECOND) * SECOND,
+      );
       await enqueue(
         scope,
         SEND,
@@ -110,7 +121,7 @@ async function sendBatch(scope: Scope, batch: Batch): Promise<void> {
   const alertIds = batch.deliveries.map(({ alertId }) => alertId);
   const unread = await readAlerts(
     scope,
-    and(inArray(alerts.id, alertIds), not(alerts.read)),
+    and(inArray(alerts.id, alertIds), isUnread),
     alertIds.length,
   );
   const devices = await scope.db

@@ -5,10 +5,15 @@ import type { Context } from '../../platform/context';
 import { isSocial } from '../accounts/fragments';
 import { users } from '../accounts/schema';
 import { stickers } from '../catalogs/schema';
+import { chatMembers } from '../chats/schema';
 import { alerts } from './schema';
 import { TEXTS } from './texts';
 
 const readers = alias(users, 'readers');
+
+export const isUnread = sql<boolean>`(not ${alerts.read} and not exists (select from ${chatMembers}
+  where ${chatMembers.chatId} = ${alerts.subjectId} and ${chatMembers.userId} = ${alerts.userId}
+    and ${chatMembers.readSeq} >= ${alerts.seq}))`;
 
 /** Alerts in their readers' languages, newest first, less those from people who are now hidden. */
 export async function readAlerts(
@@ -19,6 +24,7 @@ export async function readAlerts(
   const rows = await db
     .select({
       alert: alerts,
+      unread: isUnread,
       name: users.displayName,
       language: readers.language,
       sticker: sql<string>`btrim(concat_ws(' ', ${stickers.number}, ${stickers.playerName}))`,
@@ -31,10 +37,10 @@ export async function readAlerts(
     .orderBy(desc(alerts.id))
     .limit(limit);
 
-  return rows.map(({ alert, name, language, sticker }) => {
-    const { id, type, subjectId, more, buzz, read } = alert;
+  return rows.map(({ alert, unread, name, language, sticker }) => {
+    const { id, type, subjectId, more, buzz } = alert;
     const texts = TEXTS[language];
-    const shared = { id, buzz, read, createdAt: alert.createdAt.toISOString() };
+    const shared = { id, buzz, read: !unread, createdAt: alert.createdAt.toISOString() };
     return type === 'nearby'
       ? {
           ...shared,

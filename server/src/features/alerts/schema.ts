@@ -34,6 +34,8 @@ export const alerts = pgTable(
     more: integer().notNull(),
     distanceKm: integer().notNull(),
     preview: text().notNull(),
+    /** The step of the chat that it tells of. Reading the chat that far reads the alert. */
+    seq: integer().notNull(),
     buzz: boolean().notNull(),
     read: boolean().notNull().default(false),
     createdAt: instant().notNull(),
@@ -76,3 +78,10 @@ export const pushDevices = pgTable('push_devices', {
   token: text().notNull().unique(),
   keys: jsonb().$type<WebPushKeys>(),
 });
+
+/** The step of a chat about which its reader was last mailed. */
+export const unreadMails = pgTable(
+  'unread_mails',
+  { userId: person(), chatId: text().notNull(), seq: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.chatId] })],
+);

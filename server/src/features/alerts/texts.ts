@@ -23,12 +23,14 @@ export const TEXTS: Record<Language, Texts> = {
       message: (name) => name,
       photo: (name) => name,
       offer: (name) => `${name} sent you an offer`,
+      accepted: (name) => `${name} accepted your offer`,
     },
     chatBody: {
       request: 'Open the chat to answer.',
       message: 'New message',
       photo: 'Sent you a photo.',
       offer: 'See what you give and what you get.',
+      accepted: 'Agree on where and when to meet.',
     },
     mail: (summary, chatUrl, optOutUrl) =>
       `${summary}.\n\nAnswer here:\n${chatUrl}\n\nTo stop these emails:\n${optOutUrl}\n`,
@@ -48,12 +50,14 @@ export const TEXTS: Record<Language, Texts> = {
       message: (name) => name,
       photo: (name) => name,
       offer: (name) => `${name} te mandó una oferta`,
+      accepted: (name) => `${name} aceptó tu oferta`,
     },
     chatBody: {
       request: 'Abre el chat para responder.',
       message: 'Mensaje nuevo',
       photo: 'Te mandó una foto.',
       offer: 'Mira qué das y qué recibes.',
+      accepted: 'Pónganse de acuerdo en dónde y cuándo verse.',
     },
     mail: (summary, chatUrl, optOutUrl) =>
       `${summary}.\n\nResponde aquí:\n${chatUrl}\n\nPara dejar de recibir estos correos:\n${optOutUrl}\n`,
