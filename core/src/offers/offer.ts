@@ -38,6 +38,7 @@ export const offerStickerSchema = v.pick(stickerSchema, [
   'number',
   'playerName',
   'team',
+  'sectionCode',
   'foil',
 ]);
 export type OfferSticker = v.InferOutput<typeof offerStickerSchema>;

@@ -61,6 +61,7 @@ export const offers = {
     counter: 'Counter-offer',
     with: 'With {{name}}',
     side: 'Side of the offer',
+    album: 'Album',
     even: 'Even swap',
     clear: 'Clear',
     showAll: 'All spares',

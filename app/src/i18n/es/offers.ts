@@ -64,6 +64,7 @@ export const offers: Translation<typeof english> = {
     counter: 'Contraoferta',
     with: 'Con {{name}}',
     side: 'Lado de la oferta',
+    album: 'Álbum',
     even: 'Parejo',
     clear: 'Limpiar',
     showAll: 'Todas',

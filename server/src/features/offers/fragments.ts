@@ -52,6 +52,7 @@ export const offerStickerColumns = {
   number: stickers.number,
   playerName: stickers.playerName,
   team: stickers.team,
+  sectionCode: stickers.sectionCode,
   foil: stickers.foil,
 };
 

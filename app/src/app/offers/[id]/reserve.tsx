@@ -1,0 +1,1 @@
+export { ReserveScreen as default } from '@/features/offers/reserve-screen';
