@@ -18,7 +18,8 @@ export function savedStates<State>(
     const stores = bySession.get(session) ?? new Map<string, StoreApi<State>>();
     const storage = createJSONStorage<State>(() => accountStorage(session.userId));
     const store =
-      stores.get(key) ?? createStore<State>()(persist(() => initial, { name: prefix + key, storage }));
+      stores.get(key) ??
+      createStore<State>()(persist(() => initial, { name: prefix + key, storage }));
     bySession.set(session, stores.set(key, store));
     return store;
   };

@@ -31,7 +31,8 @@ export function ChatFooter({ chat }: { chat: ChatDetail }): ReactElement {
     mutationFn: () => json(chatsApi.chats.$post({ json: { userId } })),
     onSuccess: refreshChats,
   });
-  const left = chat.stage === 'request-sent' ? REQUEST_LIMITS.messages - chat.unanswered.messages : Infinity;
+  const left =
+    chat.stage === 'request-sent' ? REQUEST_LIMITS.messages - chat.unanswered.messages : Infinity;
 
   if (deleted) return <Banner tone="neutral" message={t('notice.deleted')} />;
   if (chat.status === 'closed') {
@@ -48,7 +49,9 @@ export function ChatFooter({ chat }: { chat: ChatDetail }): ReactElement {
       <OfflineBanner />
       {chat.stage !== 'talking' && (
         <Text variant="caption" color="quiet" center>
-          {chat.stage === 'request-sent' ? t('notice.requestSent', { name, count: left }) : t('notice.request', { name })}
+          {chat.stage === 'request-sent'
+            ? t('notice.requestSent', { name, count: left })
+            : t('notice.request', { name })}
         </Text>
       )}
       <MessageBox chatId={chat.id} />
@@ -75,7 +78,12 @@ function MessageBox({ chatId }: { chatId: string }): ReactElement {
     <>
       <UploadList queue={photos} />
       <Row align="flex-end" gap="xs">
-        <IconButton icon={ImagePlus} color="primary" label={t('message.attach')} onPress={() => setChoosingPhoto(true)} />
+        <IconButton
+          icon={ImagePlus}
+          color="primary"
+          label={t('message.attach')}
+          onPress={() => setChoosingPhoto(true)}
+        />
         <Column grow>
           <Field
             hideLabel
@@ -87,9 +95,20 @@ function MessageBox({ chatId }: { chatId: string }): ReactElement {
             onChangeText={(text) => outbox.setState({ draft: text })}
           />
         </Column>
-        <IconButton icon={SendHorizontal} color="onPrimary" fill="primary" label={t('message.send')} disabled={!sendable} onPress={send} />
+        <IconButton
+          icon={SendHorizontal}
+          color="onPrimary"
+          fill="primary"
+          label={t('message.send')}
+          disabled={!sendable}
+          onPress={send}
+        />
       </Row>
-      <PhotoMenu visible={choosingPhoto} onDismiss={() => setChoosingPhoto(false)} onPick={photos.add} />
+      <PhotoMenu
+        visible={choosingPhoto}
+        onDismiss={() => setChoosingPhoto(false)}
+        onPick={photos.add}
+      />
     </>
   );
 }

@@ -11,7 +11,13 @@ import { makeStyles, SPACE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { partnerName } from './partner-name';
 
-const PROMPT_TONES = { answer: 'spare', rate: 'spare', reserved: 'gold', agreed: 'primary', waiting: 'neutral' } as const;
+const PROMPT_TONES = {
+  answer: 'spare',
+  rate: 'spare',
+  reserved: 'gold',
+  agreed: 'primary',
+  waiting: 'neutral',
+} as const;
 
 export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactElement {
   const styles = useStyles();
@@ -19,7 +25,8 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactEle
   const { lastMessage: last, stage, prompt, unread } = chat;
   const readOnly = chat.readOnly && stage !== 'request-received';
   const text = last && (last.type === 'text' ? last.body : t(`preview.${last.type}`));
-  const preview = last?.senderId === chat.partner.userId ? text : text && t('preview.mine', { text });
+  const preview =
+    last?.senderId === chat.partner.userId ? text : text && t('preview.mine', { text });
 
   return (
     <Touchable style={styles.row} onPress={() => router.push(`/chats/${chat.id}`)}>
@@ -35,7 +42,12 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactEle
           </Text>
         </Row>
         <Row>
-          <Text variant={unread > 0 ? 'label' : 'small'} color={unread > 0 ? 'ink' : 'quiet'} numberOfLines={1} style={styles.preview}>
+          <Text
+            variant={unread > 0 ? 'label' : 'small'}
+            color={unread > 0 ? 'ink' : 'quiet'}
+            numberOfLines={1}
+            style={styles.preview}
+          >
             {preview ?? t('preview.none')}
           </Text>
           {unread > 0 && (
@@ -46,7 +58,12 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactEle
         </Row>
         {(stage !== 'talking' || prompt !== null || readOnly) && (
           <Row gap="xs" wrap>
-            {stage !== 'talking' && <Tag label={t(`stage.${stage}`)} tone={stage === 'request-received' ? 'primary' : 'neutral'} />}
+            {stage !== 'talking' && (
+              <Tag
+                label={t(`stage.${stage}`)}
+                tone={stage === 'request-received' ? 'primary' : 'neutral'}
+              />
+            )}
             {readOnly && <Tag label={t('readOnly')} />}
             {prompt && <Tag label={t(`prompt.${prompt}`)} tone={PROMPT_TONES[prompt]} />}
           </Row>

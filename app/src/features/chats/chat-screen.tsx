@@ -52,7 +52,9 @@ function Conversation({ chatId }: { chatId: string }): ReactElement {
       title={chat ? partnerName(chat) : t('title')}
       back={back}
       scroll={false}
-      actions={[!!chat && { icon: EllipsisVertical, label: t('options'), onPress: () => setMenuOpen(true) }]}
+      actions={[
+        !!chat && { icon: EllipsisVertical, label: t('options'), onPress: () => setMenuOpen(true) },
+      ]}
       footer={chat && <ChatFooter chat={chat} />}
     >
       <QueryView query={detail}>
@@ -60,7 +62,9 @@ function Conversation({ chatId }: { chatId: string }): ReactElement {
           <>
             <PinnedOffer chat={loaded} />
             <QueryView query={query}>
-              {(timeline) => <MessageList chat={loaded} timeline={timeline} onBlocked={leaveChat} {...paging} />}
+              {(timeline) => (
+                <MessageList chat={loaded} timeline={timeline} onBlocked={leaveChat} {...paging} />
+              )}
             </QueryView>
             <ChatMenu chat={loaded} visible={menuOpen} onDismiss={() => setMenuOpen(false)} />
           </>
@@ -84,7 +88,11 @@ function ChatMenu({ chat, ...menu }: ChatMenuProps): ReactElement {
     onSuccess: refreshChats,
   });
   async function askToClose(): Promise<void> {
-    const question = { title: t('close.question'), message: t('close.effect'), confirmLabel: t('close.action') };
+    const question = {
+      title: t('close.question'),
+      message: t('close.effect'),
+      confirmLabel: t('close.action'),
+    };
     if (await confirm(question)) close.mutate();
   }
   return (
@@ -97,7 +105,11 @@ function ChatMenu({ chat, ...menu }: ChatMenuProps): ReactElement {
           icon: UserRound,
           onPress: () => router.push(`/collectors/${chat.partner.userId}`),
         },
-        chat.status === 'open' && { label: t('close.action'), icon: CircleX, onPress: () => void askToClose() },
+        chat.status === 'open' && {
+          label: t('close.action'),
+          icon: CircleX,
+          onPress: () => void askToClose(),
+        },
         ...safetyItems({ kind: 'chat', id: chat.id }, chat.partner),
       ]}
     />

@@ -35,9 +35,8 @@ function ChatList(): ReactElement {
   const max = PLAN_LIMITS.openChats[useMe().plan];
   const used = useInbox()?.slotsUsed;
   const online = useOnline();
-  const query = usePages(
-    CHAT_LIST_KEY,
-    (cursor): Promise<ChatPage> => json(chatsApi.chats.$get({ query: { cursor } })),
+  const query = usePages(CHAT_LIST_KEY, (cursor): Promise<ChatPage> =>
+    json(chatsApi.chats.$get({ query: { cursor } })),
   );
   const chats = query.data?.pages.flatMap((page) => page.chats) ?? [];
   const reachable = online && !query.isError;

@@ -1,5 +1,6 @@
 import type { ChatDetail } from '@sticker-trade/core/chats/chat';
 import type { Message } from '@sticker-trade/core/chats/message';
+import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafetyItems } from '@/features/blocks/safety-items';
 import { OfferLine } from '@/features/offers/offer-line';
 import { formatDate } from '@/i18n/format';
-import { copyText } from '@/platform/share-text';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -30,10 +30,17 @@ interface MessageListProps {
   onBlocked: () => void;
 }
 
-const dayOf = (message?: Message): string | undefined => message && new Date(message.sentAt).toDateString();
+const dayOf = (message?: Message): string | undefined =>
+  message && new Date(message.sentAt).toDateString();
 
 /** Inverted, so that it opens at the latest message and earlier pages shift nothing. */
-export function MessageList({ chat, timeline, loadEarlier, loadingEarlier, onBlocked }: MessageListProps): ReactElement {
+export function MessageList({
+  chat,
+  timeline,
+  loadEarlier,
+  loadingEarlier,
+  onBlocked,
+}: MessageListProps): ReactElement {
   const { t } = useTranslation('chats');
   const [chosen, setChosen] = useState<Message>();
   const safetyItems = useSafetyItems(onBlocked);
@@ -114,9 +121,12 @@ export function MessageList({ chat, timeline, loadEarlier, loadingEarlier, onBlo
             chosen.body !== '' && {
               label: t('message.copy'),
               icon: Copy,
-              onPress: () => void copyText(chosen.body).then(() => toast(t('message.copied'))),
+              onPress: () =>
+                void setStringAsync(chosen.body).then(() => toast(t('message.copied'))),
             },
-            ...(isTheirs(chosen) ? safetyItems({ kind: 'message', id: chosen.id }, chat.partner) : []),
+            ...(isTheirs(chosen)
+              ? safetyItems({ kind: 'message', id: chosen.id }, chat.partner)
+              : []),
           ]}
         />
       )}

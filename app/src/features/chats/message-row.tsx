@@ -26,7 +26,12 @@ interface MessageRowProps {
   onOptions: (message: Message) => void;
 }
 
-export const MessageRow = memo(function MessageRow({ message, senderName, hidePhotos, onOptions }: MessageRowProps): ReactElement {
+export const MessageRow = memo(function MessageRow({
+  message,
+  senderName,
+  hidePhotos,
+  onOptions,
+}: MessageRowProps): ReactElement {
   const { t } = useTranslation('chats');
   const { type, body, mediaId, listing } = message;
   const mine = senderName === null;
@@ -46,11 +51,20 @@ export const MessageRow = memo(function MessageRow({ message, senderName, hidePh
         {mediaId && <ChatPhoto url={mediaUrl(mediaId)} hidden={hidePhotos && !mine} />}
         {listing && <ListingSummary listing={listing} />}
         {!mediaId && !listing && (
-          <Text color="quiet">{t(type === 'photo' ? 'message.removedPhoto' : 'message.removedListing')}</Text>
+          <Text color="quiet">
+            {t(type === 'photo' ? 'message.removedPhoto' : 'message.removedListing')}
+          </Text>
         )}
         {body ? <Text>{body}</Text> : null}
       </Bubble>
-      {!mine && <IconButton icon={Ellipsis} color="quiet" label={t('message.options')} onPress={() => onOptions(message)} />}
+      {!mine && (
+        <IconButton
+          icon={Ellipsis}
+          color="quiet"
+          label={t('message.options')}
+          onPress={() => onOptions(message)}
+        />
+      )}
     </Row>
   );
 });
@@ -83,7 +97,10 @@ function ChatPhoto({ url, hidden }: { url: string; hidden: boolean }): ReactElem
 function ListingSummary({ listing }: { listing: ListingCard }): ReactElement {
   const { t } = useTranslation('chats');
   return (
-    <Touchable style={useStyles().listing} onPress={() => router.push(`/listings/${listing.listingId}`)}>
+    <Touchable
+      style={useStyles().listing}
+      onPress={() => router.push(`/listings/${listing.listingId}`)}
+    >
       <StickerTile number={listing.number} copies={1} width={48} />
       <Column gap="none" grow>
         <Text variant="caption" color="quiet">
@@ -96,7 +113,26 @@ function ListingSummary({ listing }: { listing: ListingCard }): ReactElement {
 }
 
 const useStyles = makeStyles((colors) => ({
-  photo: { width: 220, maxWidth: '100%', height: 200, marginTop: SPACE.xs, borderRadius: RADIUS.tile },
-  veil: { alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, padding: SPACE.lg, backgroundColor: colors.well },
-  listing: { width: 220, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.md, marginTop: SPACE.xs },
+  photo: {
+    width: 220,
+    maxWidth: '100%',
+    height: 200,
+    marginTop: SPACE.xs,
+    borderRadius: RADIUS.tile,
+  },
+  veil: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.lg,
+    backgroundColor: colors.well,
+  },
+  listing: {
+    width: 220,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    marginTop: SPACE.xs,
+  },
 }));

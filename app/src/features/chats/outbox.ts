@@ -33,7 +33,9 @@ export function useOutbox(chatId: string): Outbox {
 
 /** The server takes a `clientId` once, so a message may be sent any number of times. */
 export async function deliverMessage(id: string, content: NewMessage): Promise<void> {
-  const message = await json(chatsApi.chats[':id'].messages.$post({ param: { id }, json: content }));
+  const message = await json(
+    chatsApi.chats[':id'].messages.$post({ param: { id }, json: content }),
+  );
   applyEvents(id, [{ type: 'message', seq: message.seq, message }]);
 }
 
@@ -71,7 +73,8 @@ export async function drain(outbox: Outbox, chatId: string): Promise<void> {
     forget(outbox, clientId);
   } catch (error) {
     const failure = { reason: failureMessage(error), offline: error instanceof NetworkFailure };
-    const waits = (item: Unsent): boolean => item.clientId === clientId || (failure.offline && !item.failure);
+    const waits = (item: Unsent): boolean =>
+      item.clientId === clientId || (failure.offline && !item.failure);
     edit(outbox, (item) => (waits(item) ? { ...item, failure } : item));
     if (refusalOf(error, 'plan-limit')) reportFailure(error);
     if (!failure.offline) void refreshChats();

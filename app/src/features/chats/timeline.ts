@@ -12,7 +12,9 @@ export interface Timeline {
 
 function withOffers(known: Timeline['offers'], offers: readonly TradeOffer[]): Timeline['offers'] {
   const newer = offers.filter(({ id, seq }) => seq >= (known[id]?.seq ?? 0));
-  return newer.length === 0 ? known : { ...known, ...Object.fromEntries(newer.map((offer) => [offer.id, offer])) };
+  return newer.length === 0
+    ? known
+    : { ...known, ...Object.fromEntries(newer.map((offer) => [offer.id, offer])) };
 }
 
 export function timelineOf(latest: HistoryPage): Timeline {

@@ -13,7 +13,13 @@ import { backToDraft, drain, retry, useOutbox } from './outbox';
 const RETRY_MS = 15 * SECOND;
 
 /** Sends the outbox, and shows what is in it until each message appears among `arrived`. */
-export function UnsentMessages({ chatId, arrived }: { chatId: string; arrived: readonly Message[] }): ReactElement {
+export function UnsentMessages({
+  chatId,
+  arrived,
+}: {
+  chatId: string;
+  arrived: readonly Message[];
+}): ReactElement {
   const { t } = useTranslation(['chats', 'common']);
   const outbox = useOutbox(chatId);
   const unsent = useStore(outbox, (state) => state.unsent);
@@ -28,7 +34,9 @@ export function UnsentMessages({ chatId, arrived }: { chatId: string; arrived: r
     return () => clearInterval(timer);
   }, [outbox, online]);
 
-  const shown = unsent.filter(({ clientId }) => !arrived.some((message) => message.clientId === clientId));
+  const shown = unsent.filter(
+    ({ clientId }) => !arrived.some((message) => message.clientId === clientId),
+  );
   return (
     <Column gap="xs">
       {shown.map((item) => (
@@ -42,8 +50,18 @@ export function UnsentMessages({ chatId, arrived }: { chatId: string; arrived: r
                 {t('message.notSent', { reason: item.failure.reason })}
               </Text>
               <Row gap="none">
-                <Button compact kind="text" label={t('message.edit')} onPress={() => backToDraft(outbox, item)} />
-                <Button compact kind="text" label={t('common:retry')} onPress={() => retry(outbox, (other) => other === item)} />
+                <Button
+                  compact
+                  kind="text"
+                  label={t('message.edit')}
+                  onPress={() => backToDraft(outbox, item)}
+                />
+                <Button
+                  compact
+                  kind="text"
+                  label={t('common:retry')}
+                  onPress={() => retry(outbox, (other) => other === item)}
+                />
               </Row>
             </Row>
           )}

@@ -21,7 +21,9 @@ function change(chatId: string, edit: (timeline: Timeline) => Timeline): void {
 }
 
 function fetchHistory(id: string, before?: number): Promise<HistoryPage> {
-  return json(chatsApi.chats[':id'].messages.$get({ param: { id }, query: { before: before?.toString() } }));
+  return json(
+    chatsApi.chats[':id'].messages.$get({ param: { id }, query: { before: before?.toString() } }),
+  );
 }
 
 export function applyEvents(chatId: string, events: readonly ChatEvent[]): void {

@@ -21,7 +21,12 @@ interface ChecklistRowProps {
   onToggle: (mark: Mark) => void;
 }
 
-export function ChecklistRow({ sticker, mark, leftOut, onToggle }: ChecklistRowProps): ReactElement {
+export function ChecklistRow({
+  sticker,
+  mark,
+  leftOut,
+  onToggle,
+}: ChecklistRowProps): ReactElement {
   const { t } = useTranslation('offers');
   const name = useCatalogNames().stickerName(sticker);
   const { number, foil } = sticker;
@@ -52,5 +57,12 @@ export function ChecklistRow({ sticker, mark, leftOut, onToggle }: ChecklistRowP
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs, borderBottomWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: SPACE.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
 }));

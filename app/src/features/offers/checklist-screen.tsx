@@ -46,13 +46,16 @@ function Checklist({ offer }: { offer: TradeOffer }): ReactElement {
     status === 'completed' ? router.replace(`/offers/${id}/rate`) : backToChat(offer),
   );
 
-  const having = (mark: Mark): Set<string> => new Set(offer.stickers.map(({ id }) => id).filter((id) => marks[id] === mark));
+  const having = (mark: Mark): Set<string> =>
+    new Set(offer.stickers.map(({ id }) => id).filter((id) => marks[id] === mark));
   const absent = having('absent');
   const handed = having('handed');
   const corrected = correctedSwap(sides.give, sides.get, { absent, handed });
   const kept = new Set([...corrected.give, ...corrected.receive]);
   const progress = t('checklist.progress', { done: handed.size, total: kept.size });
-  const rows = SIDES.flatMap((side): (Side | OfferSticker)[] => (sides[side].length > 0 ? [side, ...sides[side]] : []));
+  const rows = SIDES.flatMap((side): (Side | OfferSticker)[] =>
+    sides[side].length > 0 ? [side, ...sides[side]] : [],
+  );
 
   function toggle(id: string, mark: Mark): void {
     haptics.tap();
@@ -60,18 +63,37 @@ function Checklist({ offer }: { offer: TradeOffer }): ReactElement {
   }
 
   async function proposeCorrection(): Promise<void> {
-    const correction = await proposal.mutateAsync({ ...corrected, replacesId: offer.id }).catch(() => undefined);
+    const correction = await proposal
+      .mutateAsync({ ...corrected, replacesId: offer.id })
+      .catch(() => undefined);
     if (correction) savedMarks(session, correction.id).setState(marks);
   }
 
   function mainAction(): ReactElement | null {
     if (kept.size === 0) return <Banner tone="neutral" message={t('checklist.nothingLeft')} />;
     if (absent.size > 0) {
-      const label = t('checklist.propose', { give: corrected.give.length, get: corrected.receive.length });
-      return <Button label={label} loading={proposal.isPending} onPress={() => void proposeCorrection()} />;
+      const label = t('checklist.propose', {
+        give: corrected.give.length,
+        get: corrected.receive.length,
+      });
+      return (
+        <Button
+          label={label}
+          loading={proposal.isPending}
+          onPress={() => void proposeCorrection()}
+        />
+      );
     }
-    const complete = (): void => void confirmCompletion().then((done) => done && step.mutate('complete'));
-    return <Button label={t('action.complete')} disabled={marked} loading={step.isPending} onPress={complete} />;
+    const complete = (): void =>
+      void confirmCompletion().then((done) => done && step.mutate('complete'));
+    return (
+      <Button
+        label={t('action.complete')}
+        disabled={marked}
+        loading={step.isPending}
+        onPress={complete}
+      />
+    );
   }
 
   return (
@@ -79,7 +101,15 @@ function Checklist({ offer }: { offer: TradeOffer }): ReactElement {
       title={t('checklist.title')}
       subtitle={progress}
       scroll={false}
-      band={<ProgressBar label={progress} value={handed.size} max={kept.size} color="onBand" track="bandControl" />}
+      band={
+        <ProgressBar
+          label={progress}
+          value={handed.size}
+          max={kept.size}
+          color="onBand"
+          track="bandControl"
+        />
+      }
       footer={
         <>
           <OfferFailure error={absent.size > 0 ? proposal.error : step.error} />
@@ -99,11 +129,21 @@ function Checklist({ offer }: { offer: TradeOffer }): ReactElement {
         }
         renderItem={({ item }) =>
           typeof item === 'string' ? (
-            <Text variant="heading" role="heading" aria-level={2} style={{ padding: SPACE.lg, paddingBottom: SPACE.sm }}>
+            <Text
+              variant="heading"
+              role="heading"
+              aria-level={2}
+              style={{ padding: SPACE.lg, paddingBottom: SPACE.sm }}
+            >
               {`${t(item)} ${sides[item].length}`}
             </Text>
           ) : (
-            <ChecklistRow sticker={item} mark={marks[item.id]} leftOut={!kept.has(item.id)} onToggle={(mark) => toggle(item.id, mark)} />
+            <ChecklistRow
+              sticker={item}
+              mark={marks[item.id]}
+              leftOut={!kept.has(item.id)}
+              onToggle={(mark) => toggle(item.id, mark)}
+            />
           )
         }
       />

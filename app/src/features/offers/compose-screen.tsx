@@ -17,12 +17,18 @@ import { offersApi } from './use-agreed-offers';
 /** Starts from the offer being countered or changed, else from the address, else from an even swap. */
 export function ComposeScreen(): ReactElement {
   const { t } = useTranslation('offers');
-  const { id, offerId, give, receive } = useLocalSearchParams<{ id: string; offerId?: string; give?: string; receive?: string }>();
+  const { id, offerId, give, receive } = useLocalSearchParams<{
+    id: string;
+    offerId?: string;
+    give?: string;
+    receive?: string;
+  }>();
   const myId = useMe().id;
   const inventory = useInventory();
   const chat = useChat(id);
   const base = chat.data?.offers.find((offer) => offer.id === offerId);
-  const replacesId = base && AGREED_STATUSES.includes(base.status) ? base.id : (base?.replacesId ?? undefined);
+  const replacesId =
+    base && AGREED_STATUSES.includes(base.status) ? base.id : (base?.replacesId ?? undefined);
 
   const spares = useQuery({
     queryKey: ['spares', id, offerId],
@@ -43,6 +49,14 @@ export function ComposeScreen(): ReactElement {
     );
   }
   const ids = (list = ''): string[] => list.split(',').filter(Boolean);
-  const asked = (give ?? receive) === undefined ? undefined : { give: ids(give), receive: ids(receive) };
-  return <Composer chat={chat.data} spares={spares.data} start={base ? swapFor(base, myId) : asked} replacesId={replacesId} />;
+  const asked =
+    (give ?? receive) === undefined ? undefined : { give: ids(give), receive: ids(receive) };
+  return (
+    <Composer
+      chat={chat.data}
+      spares={spares.data}
+      start={base ? swapFor(base, myId) : asked}
+      replacesId={replacesId}
+    />
+  );
 }

@@ -48,7 +48,9 @@ export function Composer({ chat, spares, start, replacesId }: ComposerProps): Re
 
   const choices = { give: spares.mine, get: spares.theirs };
   const chosen = (of: Side): string[] =>
-    choices[of].filter(({ id, state }) => selection[of].has(id) && state !== 'reserved').map(({ id }) => id);
+    choices[of]
+      .filter(({ id, state }) => selection[of].has(id) && state !== 'reserved')
+      .map(({ id }) => id);
   const swap = { give: chosen('give'), get: chosen('get') };
   const dropped = selection.give.size + selection.get.size - swap.give.length - swap.get.length;
   const shown = choices[side].filter(
@@ -87,9 +89,21 @@ export function Composer({ chat, spares, start, replacesId }: ComposerProps): Re
           onChange={setSide}
         />
         <Row gap="xs" wrap style={{ rowGap: 0 }}>
-          <Chip icon={Scale} label={t('compose.even')} onPress={() => setSelection(selectionOf(suggestion(spares)))} />
-          <Chip icon={Eraser} label={t('compose.clear')} onPress={() => setSelection({ ...selection, [side]: new Set() })} />
-          <Chip label={t('compose.showAll')} selected={showAll} onPress={() => setShowAll(!showAll)} />
+          <Chip
+            icon={Scale}
+            label={t('compose.even')}
+            onPress={() => setSelection(selectionOf(suggestion(spares)))}
+          />
+          <Chip
+            icon={Eraser}
+            label={t('compose.clear')}
+            onPress={() => setSelection({ ...selection, [side]: new Set() })}
+          />
+          <Chip
+            label={t('compose.showAll')}
+            selected={showAll}
+            onPress={() => setShowAll(!showAll)}
+          />
         </Row>
         {dropped > 0 && <Banner tone="spare" message={t('compose.dropped', { count: dropped })} />}
       </Column>

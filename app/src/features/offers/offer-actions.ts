@@ -1,6 +1,10 @@
 import type { ChatDetail } from '@sticker-trade/core/chats/chat';
 import type { TradeOffer } from '@sticker-trade/core/offers/offer';
-import { AGREED_STATUSES, statusAfter, type OfferAction } from '@sticker-trade/core/offers/transitions';
+import {
+  AGREED_STATUSES,
+  statusAfter,
+  type OfferAction,
+} from '@sticker-trade/core/offers/transitions';
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -31,13 +35,18 @@ interface OfferActions {
 }
 
 /** The steps that the transition table leaves open to me, most likely first. */
-export function useOfferActions(chat: ChatDetail, offer: TradeOffer, take: (step: OfferStep) => void): OfferActions {
+export function useOfferActions(
+  chat: ChatDetail,
+  offer: TradeOffer,
+  take: (step: OfferStep) => void,
+): OfferActions {
   const { t } = useTranslation('offers');
   const myId = useMe().id;
   const gate = usePlanGate();
   const may = (action: OfferAction): boolean => statusAfter(offer, action, myId) !== null;
   const open = (screen: string) => (): void => router.push(`/offers/${offer.id}/${screen}`);
-  const compose = (): void => router.push({ pathname: `/chats/${chat.id}/compose`, params: { offerId: offer.id } });
+  const compose = (): void =>
+    router.push({ pathname: `/chats/${chat.id}/compose`, params: { offerId: offer.id } });
   const agreed = AGREED_STATUSES.includes(offer.status);
 
   async function cancel(): Promise<void> {
@@ -58,7 +67,10 @@ export function useOfferActions(chat: ChatDetail, offer: TradeOffer, take: (step
         label: t('action.complete'),
         onPress: () => void confirmCompletion().then((done) => done && take('complete')),
       },
-    offer.status === 'completed' && { label: t('action.rate', { name: chat.partner.displayName }), onPress: open('rate') },
+    offer.status === 'completed' && {
+      label: t('action.rate', { name: chat.partner.displayName }),
+      onPress: open('rate'),
+    },
   ];
   const second = [
     may('counter') && { label: t('action.counter'), onPress: compose },
@@ -73,10 +85,29 @@ export function useOfferActions(chat: ChatDetail, offer: TradeOffer, take: (step
         icon: Lock,
         onPress: () => gate.pass('reservations') && open('reserve')(),
       },
-    may('release') && { label: t('action.release'), icon: LockOpen, onPress: () => take('release') },
-    agreed && chat.status === 'open' && { label: t('action.change'), icon: ArrowLeftRight, onPress: compose },
-    may('decline') && { label: t('action.decline'), icon: CircleX, danger: true, onPress: () => take('decline') },
-    agreed && { label: t('action.cancel'), icon: CircleX, danger: true, onPress: () => void cancel() },
+    may('release') && {
+      label: t('action.release'),
+      icon: LockOpen,
+      onPress: () => take('release'),
+    },
+    agreed &&
+      chat.status === 'open' && {
+        label: t('action.change'),
+        icon: ArrowLeftRight,
+        onPress: compose,
+      },
+    may('decline') && {
+      label: t('action.decline'),
+      icon: CircleX,
+      danger: true,
+      onPress: () => take('decline'),
+    },
+    agreed && {
+      label: t('action.cancel'),
+      icon: CircleX,
+      danger: true,
+      onPress: () => void cancel(),
+    },
   ];
   return {
     main: main.find(Boolean) ?? false,

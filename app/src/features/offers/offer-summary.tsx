@@ -26,9 +26,20 @@ export function StatusTag({ status }: { status: OfferStatus }): ReactElement {
   return <Tag label={useTranslation('offers').t(`status.${status}`)} tone={STATUS_TONES[status]} />;
 }
 
-function Tiles({ stickers, width }: { stickers: readonly OfferSticker[]; width: number }): ReactElement[] {
+function Tiles({
+  stickers,
+  width,
+}: {
+  stickers: readonly OfferSticker[];
+  width: number;
+}): ReactElement[] {
   return stickers.map(({ id, number, playerName, foil }) => (
-    <StickerTile key={id} {...{ number, foil, width }} copies={1} label={`${number} ${playerName}`.trim()} />
+    <StickerTile
+      key={id}
+      {...{ number, foil, width }}
+      copies={1}
+      label={`${number} ${playerName}`.trim()}
+    />
   ));
 }
 
@@ -57,7 +68,10 @@ export function OfferSummary({ offer }: { offer: TradeOffer }): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Touchable aria-label={t('details', { give: give.length, get: get.length })} onPress={() => setOpen(true)}>
+      <Touchable
+        aria-label={t('details', { give: give.length, get: get.length })}
+        onPress={() => setOpen(true)}
+      >
         <Row gap="xs">
           <SidePreview side="give" stickers={give} />
           <Icon icon={ArrowLeftRight} color="quiet" />
@@ -69,7 +83,13 @@ export function OfferSummary({ offer }: { offer: TradeOffer }): ReactElement {
   );
 }
 
-export function OfferSheet({ offer, onDismiss }: { offer: TradeOffer; onDismiss: () => void }): ReactElement {
+export function OfferSheet({
+  offer,
+  onDismiss,
+}: {
+  offer: TradeOffer;
+  onDismiss: () => void;
+}): ReactElement {
   const { t } = useTranslation('offers');
   const sides = useSides(offer);
   return (

@@ -40,13 +40,15 @@ export function PinnedOffer({ chat }: { chat: ChatDetail }): ReactElement | null
   const seq = Math.max(0, ...offers.map((offer) => offer.seq));
   const place = turn.seq === seq ? turn.place % offers.length : 0;
   const offer = offers[place];
-  const requestFull = chat.stage === 'request-sent' && chat.unanswered.offers >= REQUEST_LIMITS.offers;
+  const requestFull =
+    chat.stage === 'request-sent' && chat.unanswered.offers >= REQUEST_LIMITS.offers;
   const mayOffer = chat.status === 'open' && !chat.readOnly && !requestFull;
-  const makeOffer = mayOffer && !offers.some(({ status }) => status === 'proposed') && {
-    label: t('action.make'),
-    icon: ArrowLeftRight,
-    onPress: () => router.push(`/chats/${chat.id}/compose`),
-  };
+  const makeOffer = mayOffer &&
+    !offers.some(({ status }) => status === 'proposed') && {
+      label: t('action.make'),
+      icon: ArrowLeftRight,
+      onPress: () => router.push(`/chats/${chat.id}/compose`),
+    };
   if (typing || (!offer && !makeOffer)) return null;
 
   const position = { place: place + 1, total: offers.length };
@@ -105,12 +107,30 @@ function OfferCard({ chat, offer: stored, pager, makeOffer }: OfferCardProps): R
       <OfferFailure error={step.error} />
       <Row wrap>
         {main && <Button {...main} compact loading={step.isPending} style={{ flexGrow: 2 }} />}
-        {second && <Button {...second} compact kind="secondary" disabled={step.isPending} style={{ flexGrow: 1 }} />}
+        {second && (
+          <Button
+            {...second}
+            compact
+            kind="secondary"
+            disabled={step.isPending}
+            style={{ flexGrow: 1 }}
+          />
+        )}
         {(more.length > 0 || makeOffer) && (
-          <IconButton icon={Ellipsis} fill="well" label={t('options')} onPress={() => setMenuOpen(true)} />
+          <IconButton
+            icon={Ellipsis}
+            fill="well"
+            label={t('options')}
+            onPress={() => setMenuOpen(true)}
+          />
         )}
       </Row>
-      <Menu visible={menuOpen} title={t('offer')} items={[makeOffer, ...more]} onDismiss={() => setMenuOpen(false)} />
+      <Menu
+        visible={menuOpen}
+        title={t('offer')}
+        items={[makeOffer, ...more]}
+        onDismiss={() => setMenuOpen(false)}
+      />
     </>
   );
 }
@@ -124,12 +144,21 @@ function useNotes(offer: TradeOffer, name: string, now: number): string[] {
     status === 'proposed' && offer.fromUserId === myId && t('note.waiting', { name }),
     status === 'proposed' && offer.replacesId !== null && t('note.correction'),
     meetAt !== null && t('note.meet', { time: formatDateTime(meetAt) }),
-    reservedUntil !== null && t('note.countdown', { hours: Math.floor(minutes / 60), minutes: minutes % 60 }),
-    completedBy.length === 1 && t(completedBy.includes(myId) ? 'note.youMarked' : 'note.theyMarked', { name }),
+    reservedUntil !== null &&
+      t('note.countdown', { hours: Math.floor(minutes / 60), minutes: minutes % 60 }),
+    completedBy.length === 1 &&
+      t(completedBy.includes(myId) ? 'note.youMarked' : 'note.theyMarked', { name }),
   ].filter((note) => note !== false);
 }
 
 const useStyles = makeStyles((colors) => ({
-  pin: { flexGrow: 0, flexShrink: 0, maxHeight: '65%', borderBottomWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
+  pin: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '65%',
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
   content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 }));

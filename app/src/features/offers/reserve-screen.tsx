@@ -47,7 +47,13 @@ function Reserve({ offer }: { offer: TradeOffer }): ReactElement {
       footer={
         <>
           <OfferFailure error={reservation.error} />
-          <Button kind="gold" icon={Lock} label={t('reserve.action')} loading={reservation.isPending} onPress={() => reservation.mutate(meetAt)} />
+          <Button
+            kind="gold"
+            icon={Lock}
+            label={t('reserve.action')}
+            loading={reservation.isPending}
+            onPress={() => reservation.mutate(meetAt)}
+          />
         </>
       }
     >
@@ -59,7 +65,13 @@ function Reserve({ offer }: { offer: TradeOffer }): ReactElement {
         </Text>
       </Card>
       <Section title={t('reserve.meetTime')}>
-        <Stepper label={t('reserve.meetTime')} value={slot} min={min} max={slotIn(RESERVATION_MS) - 1} onChange={setChosen}>
+        <Stepper
+          label={t('reserve.meetTime')}
+          value={slot}
+          min={min}
+          max={slotIn(RESERVATION_MS) - 1}
+          onChange={setChosen}
+        >
           <Column gap="none" grow aria-live="polite">
             <Text variant="display" center>
               {formatTime(meetAt)}
@@ -71,7 +83,11 @@ function Reserve({ offer }: { offer: TradeOffer }): ReactElement {
         </Stepper>
         <Row wrap justify="center" style={{ rowGap: 0 }}>
           {SHORTCUT_HOURS.map((count) => (
-            <Chip key={count} label={t('reserve.inHours', { count })} onPress={() => setChosen(slotIn(count * HOUR))} />
+            <Chip
+              key={count}
+              label={t('reserve.inHours', { count })}
+              onPress={() => setChosen(slotIn(count * HOUR))}
+            />
           ))}
         </Row>
       </Section>

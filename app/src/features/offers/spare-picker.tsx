@@ -17,7 +17,12 @@ interface SparePickerProps {
 }
 
 /** One person's spares to tick, an album at a time. */
-export function SparePicker({ spares, selected, emptyTitle, onToggle }: SparePickerProps): ReactElement {
+export function SparePicker({
+  spares,
+  selected,
+  emptyTitle,
+  onToggle,
+}: SparePickerProps): ReactElement {
   const { t } = useTranslation('offers');
   const { catalogName } = useCatalogNames();
   const [picked, setPicked] = useState<string>();
@@ -25,7 +30,8 @@ export function SparePicker({ spares, selected, emptyTitle, onToggle }: SparePic
   const catalogId = catalogIds.find((id) => id === picked) ?? catalogIds[0];
   const query = useCatalog(catalogId);
   const summaries = useCatalogs().data;
-  if (!catalogId) return <EmptyState icon={Layers} title={emptyTitle} message={t('compose.noneHint')} />;
+  if (!catalogId)
+    return <EmptyState icon={Layers} title={emptyTitle} message={t('compose.noneHint')} />;
 
   const byId = new Map(spares.map((spare) => [spare.id, spare]));
   function noteOf({ id }: { id: string }): string | undefined {

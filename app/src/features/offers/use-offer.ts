@@ -1,5 +1,10 @@
 import type { NewOffer, TradeOffer } from '@sticker-trade/core/offers/offer';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { refreshMe } from '@/features/accounts/use-me';
 import { refreshChats } from '@/features/chats/chats-api';
@@ -50,7 +55,10 @@ export function useOfferStep(
   id: string,
   onDone?: (offer: TradeOffer) => void,
 ): UseMutationResult<TradeOffer, Error, OfferStep> {
-  return useOfferWrite((step: OfferStep) => json(offersApi.offers[':id'][step].$post({ param: { id } })), onDone);
+  return useOfferWrite(
+    (step: OfferStep) => json(offersApi.offers[':id'][step].$post({ param: { id } })),
+    onDone,
+  );
 }
 
 export function useProposal(id: string): UseMutationResult<TradeOffer, Error, NewOffer> {
@@ -62,7 +70,13 @@ export function useProposal(id: string): UseMutationResult<TradeOffer, Error, Ne
 
 export function useReservation(id: string): UseMutationResult<TradeOffer, Error, Date> {
   return useOfferWrite(
-    (meetAt: Date) => json(offersApi.offers[':id'].reserve.$post({ param: { id }, json: { meetAt: meetAt.toISOString() } })),
+    (meetAt: Date) =>
+      json(
+        offersApi.offers[':id'].reserve.$post({
+          param: { id },
+          json: { meetAt: meetAt.toISOString() },
+        }),
+      ),
     backToChat,
   );
 }

@@ -36,7 +36,13 @@ function Rate({ offer }: { offer: TradeOffer }): ReactElement {
   const [stars, setStars] = useState(0);
   const [comment, setComment] = useState('');
   const rating = useMutation({
-    mutationFn: () => json(ratingsApi.offers[':id'].rating.$post({ param: { id: offer.id }, json: { stars, comment } })),
+    mutationFn: () =>
+      json(
+        ratingsApi.offers[':id'].rating.$post({
+          param: { id: offer.id },
+          json: { stars, comment },
+        }),
+      ),
     onSuccess: async () => {
       await refreshChats();
       backToChat(offer);
@@ -49,7 +55,14 @@ function Rate({ offer }: { offer: TradeOffer }): ReactElement {
   return (
     <Screen
       title={t('rate.title')}
-      footer={<Button label={t('rate.send')} disabled={stars === 0 || length > max} loading={rating.isPending} onPress={() => rating.mutate()} />}
+      footer={
+        <Button
+          label={t('rate.send')}
+          disabled={stars === 0 || length > max}
+          loading={rating.isPending}
+          onPress={() => rating.mutate()}
+        />
+      }
     >
       <OfflineBanner />
       <Column gap="xs" align="center">
