@@ -5,6 +5,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertSettings } from '@/features/alerts/alert-settings';
+import { TapSettings } from '@/features/inventory/tap-settings';
 import { OfflineBanner } from '@/ui/banner';
 import { RowGroup, Section } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
       <ProfileSettings />
       <AppearanceSettings />
       <AlertSettings />
+      <TapSettings />
       <Section title={t('settings.account')}>
         <RowGroup>
           <ListRow

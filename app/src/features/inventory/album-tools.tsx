@@ -2,13 +2,11 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import Lock from 'lucide-react-native/icons/lock';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePlanGate } from '@/features/accounts/use-plan-gate';
 import { ProBadge } from '@/ui/badges';
 import { Icon } from '@/ui/icon';
@@ -17,9 +15,8 @@ import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE } from '@/ui/theme';
-import { RadioRow, SwitchRow } from '@/ui/toggle-rows';
 import { Touchable } from '@/ui/touchable';
-import { TAP_MODES, useAlbumPreferences } from './album-preferences';
+import { TapRows } from './tap-settings';
 
 const SHORTCUTS = [
   { name: 'packets', icon: PackageOpen, href: '/packets' },
@@ -51,10 +48,8 @@ export function Shortcuts(): ReactElement {
 }
 
 export function AlbumOptions({ onClose }: { onClose: () => void }): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation('album');
   const gate = usePlanGate();
-  const { locked, tapMode } = useAlbumPreferences();
   return (
     <Sheet visible title={t('tools.options')} onDismiss={onClose} padded={false}>
       {PRO_TOOLS.map(({ name, icon, href }) => (
@@ -70,27 +65,7 @@ export function AlbumOptions({ onClose }: { onClose: () => void }): ReactElement
         />
       ))}
       <Divider />
-      <SwitchRow
-        icon={Lock}
-        title={t('tap.lock')}
-        subtitle={t('tap.lockHint')}
-        value={locked}
-        onChange={(value) => void useAlbumPreferences.setState({ locked: value })}
-      />
-      <Divider />
-      <Text variant="label" color="quiet" style={styles.legend}>
-        {t('tap.title')}
-      </Text>
-      <View role="radiogroup" aria-label={t('tap.title')}>
-        {TAP_MODES.map((mode) => (
-          <RadioRow
-            key={mode}
-            title={t(`tap.${mode}`)}
-            value={mode === tapMode}
-            onChange={() => void useAlbumPreferences.setState({ tapMode: mode })}
-          />
-        ))}
-      </View>
+      <TapRows />
     </Sheet>
   );
 }
@@ -108,5 +83,4 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.card,
   },
-  legend: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg },
 }));

@@ -18,24 +18,20 @@ interface WithAlbumProps {
 export function WithAlbum({ title, children }: WithAlbumProps): ReactElement {
   const { t } = useTranslation('album');
   const { query } = useCurrentAlbum();
+  // Staying under a `QueryView` makes each return to the screen pull what has changed.
+  if (query.data) return <QueryView query={query}>{(open) => open && children(open)}</QueryView>;
   return (
-    <>
-      {query.data ? (
-        children(query.data)
-      ) : (
-        <Screen title={title}>
-          <QueryView query={query}>
-            {() => (
-              <EmptyState
-                icon={BookOpen}
-                title={t('noAlbum.title')}
-                message={t('noAlbum.message')}
-                action={{ label: t('noAlbum.action'), onPress: () => router.push('/albums') }}
-              />
-            )}
-          </QueryView>
-        </Screen>
-      )}
-    </>
+    <Screen title={title}>
+      <QueryView query={query}>
+        {() => (
+          <EmptyState
+            icon={BookOpen}
+            title={t('noAlbum.title')}
+            message={t('noAlbum.message')}
+            action={{ label: t('noAlbum.action'), onPress: () => router.push('/albums') }}
+          />
+        )}
+      </QueryView>
+    </Screen>
   );
 }
