@@ -26,7 +26,10 @@ test('Acceptance 2: Tap cycle', async ({ server, open }) => {
   await expect(button(page, 'MEX 2, duplicate +1')).toBeVisible();
 });
 
-test('taps made offline, in two tabs, survive a reload and reach the server', async ({ server, open }) => {
+test('taps made offline, in two tabs, survive a reload and reach the server', async ({
+  server,
+  open,
+}) => {
   const ana = await signUp(server);
   const album = await startAlbum(ana, { 'FWC 4': 1 });
   const first = await open(ana, '/', { serviceWorkers: 'allow' });
@@ -54,7 +57,10 @@ test('taps made offline, in two tabs, survive a reload and reach the server', as
   await expect(button(first, 'FWC 4, duplicate +4')).toBeVisible();
 });
 
-test('the grid is searched, filtered, jumped through and worked by keyboard', async ({ server, open }) => {
+test('the grid is searched, filtered, jumped through and worked by keyboard', async ({
+  server,
+  open,
+}) => {
   const ana = await signUp(server);
   const album = await startAlbum(ana, { 'PAN 1': 4 });
   const page = await open(ana);
@@ -113,7 +119,10 @@ test('the keypad says new or duplicate after three presses', async ({ server, op
   await expectAccessible(page);
 });
 
-test('Stats show a PRO collector the packets ahead and what is scarce', async ({ server, open }) => {
+test('Stats show a PRO collector the packets ahead and what is scarce', async ({
+  server,
+  open,
+}) => {
   const ana = await signUp(server, { pro: true });
   await startAlbum(ana, { 'MEX 1': 2 });
   await startAlbum(await signUp(server, { zoneId: ana.zoneId }), { 'MEX 2': 2 });

@@ -23,6 +23,7 @@ import { marketplaceRoutes } from './features/marketplace/routes';
 import { photoRoutes } from './features/photos/routes';
 import { createRecognizer } from './features/scans/recognizer/recognizer';
 import { scanRoutes } from './features/scans/routes';
+import { statsRoutes } from './features/stats/routes';
 import type { Context } from './platform/context';
 import { withReference } from './platform/http/reference';
 import type { Env } from './platform/http/request';
@@ -44,6 +45,7 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   api.route('/', inventoryRoutes);
   api.route('/', listRoutes);
   api.route('/', plannerRoutes);
+  api.route('/', statsRoutes);
   api.route('/', photoRoutes);
   api.route('/', scanRoutes(recognizer));
   if (context.settings.demo) api.route('/', demoRoutes).route('/', sampleRoutes);

@@ -31,7 +31,10 @@ test('the queue outlives an expired sign-in, and waits for its own account', asy
 
 test('two tabs that never hear of each other both keep their taps', async () => {
   const [left, right] = [signIn('ana'), signIn('ana')];
-  await Promise.all([left.change('album', copies({ a: 1 })), right.change('album', copies({ b: 3 }))]);
+  await Promise.all([
+    left.change('album', copies({ a: 1 })),
+    right.change('album', copies({ b: 3 })),
+  ]);
   const restarted = signIn('ana');
   await restarted.reload();
   expect(restarted.collection('album')).toEqual(copies({ a: 1, b: 3 }));

@@ -64,7 +64,10 @@ export function MonthColumns({ months }: { months: Stats['tradesByMonth'] }): Re
             <View
               style={[
                 styles.column,
-                trades > 0 && [styles.filled, { height: Math.max(4, (TALLEST_COLUMN * trades) / most) }],
+                trades > 0 && [
+                  styles.filled,
+                  { height: Math.max(4, (TALLEST_COLUMN * trades) / most) },
+                ],
               ]}
             />
             <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.5}>

@@ -27,7 +27,9 @@ export function ScarcityCard({
   if (collectors === 0) {
     return (
       <Card>
-        <Text color="quiet">{adult ? t('scarce.nobody', { radiusKm }) : t('scarce.adultsOnly')}</Text>
+        <Text color="quiet">
+          {adult ? t('scarce.nobody', { radiusKm }) : t('scarce.adultsOnly')}
+        </Text>
       </Card>
     );
   }
@@ -40,7 +42,9 @@ export function ScarcityCard({
         options={SIDES.map((value) => ({ value, label: t(`scarce.${value}`) }))}
       />
       <Text variant="small" color="quiet">
-        {lists[side].length > 0 ? t('scarce.among', { count: collectors, radiusKm }) : t('scarce.none')}
+        {lists[side].length > 0
+          ? t('scarce.among', { count: collectors, radiusKm })
+          : t('scarce.none')}
       </Text>
       <GrowingList key={side} items={lists[side]}>
         {({ stickerId, holders, seekers }) => {

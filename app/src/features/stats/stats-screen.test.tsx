@@ -29,5 +29,8 @@ test('every chart says its figures in words too', async () => {
 test('a free collector is offered PRO', async () => {
   renderScreen(<StatsScreen />, { replies: albumReplies() });
   fireEvent.press(await screen.findByText('See PRO', ...patiently));
-  expect(router.navigate).toHaveBeenCalledWith({ pathname: '/paywall', params: { limit: 'stats' } });
+  expect(router.navigate).toHaveBeenCalledWith({
+    pathname: '/paywall',
+    params: { limit: 'stats' },
+  });
 });

@@ -77,13 +77,17 @@ function Charts({ catalog, stats }: { catalog: Catalog; stats: Stats }): ReactEl
   const { sectionName } = useCatalogNames();
   const { packets, topPartners } = stats;
   // The teams nearest to done come first, and the finished ones last.
-  const share = ({ owned, total }: Stats['sections'][number]): number => (owned === total ? -1 : owned / total);
+  const share = ({ owned, total }: Stats['sections'][number]): number =>
+    owned === total ? -1 : owned / total;
   const sections = [...stats.sections].sort((a, b) => share(b) - share(a));
   return (
     <>
       <OfflineBanner />
       <Row align="stretch" gap="md" wrap>
-        <Figure value={packets.expected} label={t('packets.expected', { count: packets.expected })} />
+        <Figure
+          value={packets.expected}
+          label={t('packets.expected', { count: packets.expected })}
+        />
         <Figure value={packets.saved} label={t('packets.saved', { count: packets.saved })} good />
       </Row>
       <Text variant="small" color="quiet">
@@ -97,7 +101,9 @@ function Charts({ catalog, stats }: { catalog: Catalog; stats: Stats }): ReactEl
               <Bar
                 key={code}
                 left={<SectionMark code={code} />}
-                label={sectionName(catalog.sections.find((each) => each.code === code) ?? { code, name: code })}
+                label={sectionName(
+                  catalog.sections.find((each) => each.code === code) ?? { code, name: code },
+                )}
                 figure={`${owned}/${total}`}
                 value={owned}
                 max={total}
@@ -140,7 +146,15 @@ function Charts({ catalog, stats }: { catalog: Catalog; stats: Stats }): ReactEl
   );
 }
 
-function Figure({ value, label, good }: { value: number; label: string; good?: true }): ReactElement {
+function Figure({
+  value,
+  label,
+  good,
+}: {
+  value: number;
+  label: string;
+  good?: true;
+}): ReactElement {
   return (
     <Card style={{ flexGrow: 1, flexBasis: 140, gap: 0 }}>
       <Text variant="display" color={good ? 'primary' : 'ink'}>

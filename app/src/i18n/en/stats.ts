@@ -2,7 +2,8 @@ export const stats = {
   title: 'Stats',
   locked: {
     title: 'Stats come with PRO',
-    message: 'See how many packets are left, what trading has saved you, and which stickers are scarce nearby.',
+    message:
+      'See how many packets are left, what trading has saved you, and which stickers are scarce nearby.',
     action: 'See PRO',
   },
   packets: {
@@ -10,8 +11,10 @@ export const stats = {
     expected_other: 'packets to finish with no trades',
     saved_one: 'packet saved by trading',
     saved_other: 'packets saved by trading',
-    method_one: 'Averages for packets of {{size}}, with every sticker equally common. Trades brought you {{count}} new sticker.',
-    method_other: 'Averages for packets of {{size}}, with every sticker equally common. Trades brought you {{count}} new stickers.',
+    method_one:
+      'Averages for packets of {{size}}, with every sticker equally common. Trades brought you {{count}} new sticker.',
+    method_other:
+      'Averages for packets of {{size}}, with every sticker equally common. Trades brought you {{count}} new stickers.',
   },
   sections: 'Completion by section',
   months: 'Trades per month, last 12',

@@ -5,7 +5,8 @@ export const stats: Translation<typeof english> = {
   title: 'Estadísticas',
   locked: {
     title: 'Las estadísticas vienen con PRO',
-    message: 'Mira cuántos sobres te faltan, cuánto has ahorrado al cambiar y qué estampas escasean cerca de ti.',
+    message:
+      'Mira cuántos sobres te faltan, cuánto has ahorrado al cambiar y qué estampas escasean cerca de ti.',
     action: 'Ver PRO',
   },
   packets: {
@@ -13,8 +14,10 @@ export const stats: Translation<typeof english> = {
     expected_other: 'sobres para llenarlo sin cambiar',
     saved_one: 'sobre ahorrado al cambiar',
     saved_other: 'sobres ahorrados al cambiar',
-    method_one: 'Promedios con sobres de {{size}}, si todas salen igual de seguido. Tus intercambios te dieron {{count}} estampa nueva.',
-    method_other: 'Promedios con sobres de {{size}}, si todas salen igual de seguido. Tus intercambios te dieron {{count}} estampas nuevas.',
+    method_one:
+      'Promedios con sobres de {{size}}, si todas salen igual de seguido. Tus intercambios te dieron {{count}} estampa nueva.',
+    method_other:
+      'Promedios con sobres de {{size}}, si todas salen igual de seguido. Tus intercambios te dieron {{count}} estampas nuevas.',
   },
   sections: 'Avance por sección',
   months: 'Intercambios por mes, últimos 12',
@@ -31,6 +34,7 @@ export const stats: Translation<typeof english> = {
     counts: 'Ofrecen {{holders}} · buscan {{seekers}}',
     none: 'No tienes ninguna de estas.',
     nobody: 'Todavía nadie llena este álbum a {{radiusKm}} km o menos.',
-    adultsOnly: 'Esto consulta a otros coleccionistas, así que necesita la declaración de edad en Ajustes.',
+    adultsOnly:
+      'Esto consulta a otros coleccionistas, así que necesita la declaración de edad en Ajustes.',
   },
 };

@@ -2,23 +2,16 @@ import { expect, test } from 'vitest';
 import { NATIONAL_TEAMS } from '@sticker-trade/core/catalogs/starters';
 import { startAlbum, stickerId } from '../../testing/albums';
 import { signUp } from '../../testing/people';
+import { signUpTrader, trade } from '../../testing/trades';
 import { useServer } from '../../testing/use-server';
 import { newTown } from '../../testing/zones';
 
 const server = useServer();
 const statsOf = (person, album) => person.ok.get(`/albums/${album.id}/stats`);
 
-async function collector(zoneId, copies, profile = {}) {
-  const person = await signUp(server, { zoneId, ...profile });
-  return { ...person, album: await startAlbum(person, copies) };
-}
-
-async function give(from, to, number) {
-  const chat = await from.ok.post('/chats', { userId: to.id });
-  const offer = await from.ok.post(`/chats/${chat.id}/offers`, { give: [stickerId(number)], receive: [] });
-  await to.ok.post(`/offers/${offer.id}/accept`);
-  for (const person of [from, to]) await person.ok.post(`/offers/${offer.id}/complete`);
-}
+const collector = (zoneId, copies, profile = {}) =>
+  signUpTrader(server, { zoneId, copies, ...profile });
+const give = (from, to, number) => trade(from, to, { give: [number], receive: [] });
 
 test('statistics are for PRO, and for the album’s owner', async () => {
   const [free, pro] = [await signUp(server), await signUp(server, { pro: true })];
@@ -65,6 +58,10 @@ test('scarcity counts the visible collectors in range, scarcest first', async ()
     { stickerId: stickerId('MEX 1'), holders: 1, seekers: 1 },
   ]);
   expect(scarcity.missing).toHaveLength(978);
-  expect(scarcity.missing.at(-1)).toEqual({ stickerId: stickerId('FWC 19'), holders: 2, seekers: 0 });
+  expect(scarcity.missing.at(-1)).toEqual({
+    stickerId: stickerId('FWC 19'),
+    holders: 2,
+    seekers: 0,
+  });
   expect((await statsOf(child, child.album)).scarcity.collectors).toBe(0);
 });

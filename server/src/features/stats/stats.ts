@@ -67,11 +67,18 @@ async function topPartners(caller: Caller): Promise<Stats['topPartners']> {
     .select({ userId: partner, trades: sql<number>`count(*)::int` })
     .from(offers)
     .where(
-      and(involves(caller.userId), eq(offers.status, 'completed'), not(isBlocked(caller.userId, partner))),
+      and(
+        involves(caller.userId),
+        eq(offers.status, 'completed'),
+        not(isBlocked(caller.userId, partner)),
+      ),
     )
     .groupBy(sql`1`)
     .orderBy(sql`2 desc, max(${offers.completedAt}) desc, 1`)
     .limit(TOP_PARTNERS);
-  const collectors = await collectorsById(caller, top.map(({ userId }) => userId));
+  const collectors = await collectorsById(
+    caller,
+    top.map(({ userId }) => userId),
+  );
   return top.map(({ userId, trades }) => ({ collector: found(collectors.get(userId)), trades }));
 }
