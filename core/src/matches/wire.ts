@@ -20,7 +20,10 @@ const flagSchema = v.pipe(
 );
 
 /** A match's place in the order: four whole numbers and the collector's id. */
-const cursorSchema = v.pipe(idSchema, v.regex(/^(-?\d{1,9}\.){4}./, 'Expected a nextCursor'));
+const cursorSchema = v.pipe(
+  idSchema,
+  v.regex(/^(-?\d{1,9}\.){4}./, 'Expected the next of an earlier page'),
+);
 
 /** A parameter with nothing after its `=` is one left out. */
 function given<Schema extends v.GenericSchema<string, unknown>>(schema: Schema) {
@@ -61,7 +64,7 @@ export const matchPageSchema = v.object({
   matches: v.array(matchSchema),
   /** The radius that was really used. */
   radiusKm: countSchema,
-  nextCursor: v.nullable(v.string()),
+  next: v.nullable(v.string()),
 });
 export type MatchPage = v.InferOutput<typeof matchPageSchema>;
 

@@ -21,6 +21,30 @@ function Figure({ value, label }: { value: string; label: string }): ReactElemen
   );
 }
 
+type Figures = Pick<Me, 'ratingAvg' | 'ratingCount' | 'completedTrades' | 'partnerCount'>;
+
+export function StandingFigures({ person }: { person: Figures }): ReactElement {
+  const { t } = useTranslation(['accounts', 'common']);
+  return (
+    <Row wrap>
+      <Figure
+        value={
+          person.ratingCount > 0 ? `${formatNumber(person.ratingAvg, 1)}★` : t('common:unrated')
+        }
+        label={t('profile.ratings', { count: person.ratingCount })}
+      />
+      <Figure
+        value={formatNumber(person.completedTrades)}
+        label={t('profile.trades', { count: person.completedTrades })}
+      />
+      <Figure
+        value={formatNumber(person.partnerCount)}
+        label={t('profile.partners', { count: person.partnerCount })}
+      />
+    </Row>
+  );
+}
+
 /** The reputation that other collectors see, and the way to the badge. */
 export function Standing({ me }: { me: Me }): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
@@ -28,20 +52,7 @@ export function Standing({ me }: { me: Me }): ReactElement {
   const progress = t('profile.badgeProgress', { done, total: TRADES_FOR_BADGE });
   return (
     <Card>
-      <Row wrap>
-        <Figure
-          value={me.ratingCount > 0 ? `${formatNumber(me.ratingAvg, 1)}★` : t('common:unrated')}
-          label={t('profile.ratings', { count: me.ratingCount })}
-        />
-        <Figure
-          value={formatNumber(me.completedTrades)}
-          label={t('profile.trades', { count: me.completedTrades })}
-        />
-        <Figure
-          value={formatNumber(me.partnerCount)}
-          label={t('profile.partners', { count: me.partnerCount })}
-        />
-      </Row>
+      <StandingFigures person={me} />
       {!me.verified && (
         <>
           <Divider />

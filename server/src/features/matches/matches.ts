@@ -60,6 +60,6 @@ export async function listMatches(caller: Caller, query: MatchQuery): Promise<Ma
       return collector ? [{ ...collector, distanceKm, theyHave, theyNeed, score }] : [];
     }),
     radiusKm: searcher.radiusKm,
-    nextCursor: ranked.length > limit ? (page.at(-1)?.cursor ?? null) : null,
+    next: ranked.length > limit ? (page.at(-1)?.cursor ?? null) : null,
   };
 }

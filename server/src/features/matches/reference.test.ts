@@ -90,7 +90,7 @@ test('every page of matches, in both orders, equals a brute-force reference', as
             `/matches?radiusKm=${radiusKm}&sort=${sort}&limit=2&cursor=${cursor}`,
           );
           served.push(...page.matches.map((m) => [m.userId, m.distanceKm, m.theyHave, m.theyNeed]));
-          cursor = page.nextCursor;
+          cursor = page.next;
         }
         expect(served).toEqual(bruteForce(mine, people, radiusKm, sort));
         compared += served.length;
