@@ -66,6 +66,8 @@ function build(catalog: Catalog): Lexicon {
     if (!letters || !digits) continue;
     const numbers = prefixes.get(letters) ?? [];
     numbers.push({ spelling: spell(digits), value: sticker });
+    if (digits.length === 1)
+      codes.push({ spelling: spell(`${letters}0${digits}`), value: sticker });
     prefixes.set(letters, numbers);
   }
   return {

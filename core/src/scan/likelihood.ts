@@ -8,13 +8,17 @@ const FLOOR = 0.0001;
 /** What a reader reports, what may have been printed, and how readily the one passes for the other. */
 const LOOK_ALIKES = [
   ['VY', 0.5],
-  ['OQ 0O O0 0Q 1I I1 LI L1 G6 6G 5S S5 B8 8B 2Z Z2', 0.3],
-  ['DO OD D0 Q0 QO CG GC UV VU YV JI TI T1 A4 0D', 0.04],
+  ['OQ 0O O0 0Q LI G6 6G 5S S5 B8 8B 2Z Z2', 0.3],
+  ['DO OD D0 Q0 QO CG GC UV VU YV 1I JI TI 0D', 0.04],
+  // Many words end in these letters: a PANINI cut short must not pass for PAN 1.
+  ['I1 L1 T1 A4', 0.008],
+  // A blurred I is thin enough to be read as a gap.
+  ['_I', 0.015],
 ] as const;
 
 const MIXES = LOOK_ALIKES.flatMap(([pairs, weight]) =>
   pairs.split(' ').map((pair) => ({
-    read: ALPHABET.indexOf(pair.charAt(0)),
+    read: ALPHABET.indexOf(pair.charAt(0).replace('_', ' ')),
     printed: ALPHABET.indexOf(pair.charAt(1)),
     weight,
   })),

@@ -40,8 +40,9 @@ export function findPlainNumbers(lines: TextLine[], lexicon: Lexicon): Clue[] {
     );
     if (!sticker || inSentence || outdone) return [];
     const print = printAround(box, lines);
-    const smaller = print.filter((line) => box.height > STANDS_OUT * line.box.height);
-    if (smaller.length < print.length / 2) return [];
+    const usual = print.length > 0 ? print : printAround(box, lines, 3 * REACH);
+    const smaller = usual.filter((line) => box.height > STANDS_OUT * line.box.height);
+    if (smaller.length < usual.length / 2) return [];
     const upright = print.filter((line) => Math.cos(line.box.angle - box.angle) > 0.8);
     const isClear = (SAME_UPSIDE_DOWN.test(digits) ? upright : print).length > 0;
     return [{ sticker, box, confidence: Math.min(confidence, isClear ? 0.95 : DOUBTFUL) }];

@@ -1,16 +1,23 @@
 import {
   boxFrom,
+  cornersOf,
+  mapQuad,
+  pointFrom,
   offsetFrom,
   turned,
   type Box,
   type Point,
 } from '@sticker-trade/core/scan/geometry';
 import type { Models } from './models';
-import { resize, type Pixels } from '../../../platform/pixels';
+import { resize, warp, type Pixels } from '../../../platform/pixels';
 import { levelsOf, planesOf } from './levels';
 
 /** The detector's sides must be multiples of this. */
 const TILE = 32;
+/** Its memory grows with the picture, by about 250 bytes a pixel. */
+const MOST_PIXELS = 2_400_000;
+/** The range of levels that it was trained on. */
+const GAIN = 2.2;
 const IN_TEXT = 0.25;
 const LEAST_SCORE = 0.45;
 /** The detector marks a line's shrunken core. This grows it back, as in its training. */
@@ -65,21 +72,45 @@ function enclose(points: Point[], pixelSize: number): Box {
   return box.width < box.height ? turned(box, 1) : box;
 }
 
-/** Boxes around the lines of a photo seen at `scale`. Which way each one reads is not yet known. */
-export async function detectLines(models: Models, photo: Pixels, scale: number): Promise<Box[]> {
-  const tiled = (side: number): number => TILE * Math.max(1, Math.round((side * scale) / TILE));
-  const view = await resize(photo, tiled(photo.width), tiled(photo.height));
+/** The upright view of a photo turned by `angle`, in the photo's own pixels. */
+function frameOf({ width, height }: Pixels, angle: number): Box {
+  const [cos, sin] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
+  const [x, y] = [width / 2, height / 2];
+  return { x, y, angle, width: width * cos + height * sin, height: width * sin + height * cos };
+}
+
+/**
+ * Boxes around the lines of a photo, seen at `scale` with print that runs at `angle` made level.
+ * Which way each box reads is not yet known.
+ */
+export async function detectLines(
+  models: Models,
+  photo: Pixels,
+  scale: number,
+  angle: number,
+): Promise<Box[]> {
+  const frame = frameOf(photo, angle);
+  const zoom = Math.min(scale, Math.sqrt(MOST_PIXELS / (frame.width * frame.height)));
+  const tiled = (side: number): number => TILE * Math.max(1, Math.round((side * zoom) / TILE));
+  const [width, height] = [tiled(frame.width), tiled(frame.height)];
+  const resized = await resize(photo, tiled(photo.width), tiled(photo.height));
+  const corners = mapQuad(cornersOf(frame), ({ x, y }) => ({
+    x: (x * resized.width) / photo.width,
+    y: (y * resized.height) / photo.height,
+  }));
+  const view = angle === 0 ? resized : warp(resized, corners, width, height);
   const { dark, light } = levelsOf(view);
-  const planes = planesOf(view, dark, light).map((level) => 2.2 * level + 0.2);
-  const map = await models.detect(planes, view.width, view.height);
-  const [scaleX, scaleY] = [photo.width / view.width, photo.height / view.height];
+  const map = await models.detect(planesOf(view, dark, light, GAIN), width, height);
+
+  const toPhoto = ({ x, y }: Point): Point =>
+    pointFrom(frame, (x / width - 0.5) * frame.width, (y / height - 0.5) * frame.height);
+  const pixelSize = Math.sqrt((frame.width * frame.height) / (width * height));
   const boxes: Box[] = [];
   for (let at = 0; at < map.length; at++) {
     if ((map[at] ?? 0) < IN_TEXT) continue;
-    const { points, score } = takeBlob(map, view.width, at);
-    if (score < LEAST_SCORE || points.length < 16) continue;
-    const inPhoto = points.map(({ x, y }) => ({ x: x * scaleX, y: y * scaleY }));
-    boxes.push(enclose(inPhoto, Math.sqrt(scaleX * scaleY)));
+    const { points, score } = takeBlob(map, width, at);
+    if (score >= LEAST_SCORE && points.length >= 16)
+      boxes.push(enclose(points.map(toPhoto), pixelSize));
   }
   return boxes;
 }

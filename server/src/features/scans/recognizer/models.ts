@@ -14,12 +14,12 @@ export interface Models {
 }
 
 async function load(path: string): Promise<Model> {
-  // One thread, since the pool has a worker for each core. An arena would keep the largest page's
-  // memory for good.
+  // One thread, since the pool has a worker for each core. A memory plan would be kept for every
+  // size of picture ever seen.
   const session = await ort.InferenceSession.create(path, {
     intraOpNumThreads: 1,
     interOpNumThreads: 1,
-    enableCpuMemArena: false,
+
     enableMemPattern: false,
   });
   return async (planes, width, height) => {

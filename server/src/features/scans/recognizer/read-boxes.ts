@@ -8,8 +8,7 @@ import type { LineReader, ReadLine } from './read-line';
 
 /** A line read this surely was the right way up. */
 export const LEGIBLE = 0.9;
-/** Boxes longer than this for their height are small print, and shorter than `STUBBY` a digit or two. */
-const LONGEST = 17;
+/** A box shorter than this for its height holds a digit or two. */
 const STUBBY = 1.7;
 
 function isGuide(line: ReadLine): boolean {
@@ -72,7 +71,8 @@ async function seekNumber(read: LineReader, letters: Box): Promise<ReadLine[]> {
   const under = await read(boxFrom(letters, 0, 0.98 * height, 0.85 * width, height));
   if (under.confidence >= SURE && /^\d+$/.test(printKey(under.text))) return [under];
   const whole = await read(boxFrom(letters, 0.55 * height, 0, width + 1.1 * height, height));
-  return [await lookAgain(read, whole)];
+  const isCode = whole.confidence >= LEGIBLE && /\d$/.test(whole.text);
+  return isCode ? [await lookAgain(read, whole)] : [];
 }
 
 async function followUp(read: LineReader, line: ReadLine, lexicon: Lexicon): Promise<ReadLine[]> {
@@ -94,9 +94,7 @@ export async function readBoxes(
   lexicon: Lexicon,
 ): Promise<ReadLine[]> {
   const lines: ReadLine[] = [];
-  const longestFirst = boxes
-    .filter((box) => box.width < LONGEST * box.height)
-    .sort((a, b) => b.width / b.height - a.width / a.height);
+  const longestFirst = [...boxes].sort((a, b) => b.width / b.height - a.width / a.height);
   for (const box of longestFirst) {
     const line = await readUpright(read, directionsOf(box, [...known, ...lines]), lexicon);
     if (line?.text) lines.push(...(await followUp(read, line, lexicon)));
