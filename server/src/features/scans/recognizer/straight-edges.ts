@@ -80,6 +80,6 @@ export function bestPair(
 
 /** A side moved out to a second edge just beyond it: the paper around a sticker's printed frame. */
 function outermost(side: (at: number) => Side, found: Side, at: number, outwards: number): Side {
-  const beyond = [3, 4].map((step) => side(at + outwards * step));
+  const beyond = [4, 3, 2].map((step) => side(at + outwards * step));
   return beyond.find((next) => next.strength > Math.max(0.6, 0.8 * found.strength)) ?? found;
 }
