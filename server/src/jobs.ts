@@ -1,6 +1,7 @@
 import { sweepExpiredCodes } from './features/accounts/sweep';
 import { announceDuplicates } from './features/alerts/new-duplicates';
 import { pushHandlers } from './features/alerts/push-queue';
+import { sweepOldAlerts } from './features/alerts/sweep';
 import { mailUnread } from './features/alerts/unread-mail';
 import { confirmStoreCustomers } from './features/billing/revenuecat-billing';
 import { sweepEditAnswers } from './features/inventory/edit-answers';
@@ -23,6 +24,7 @@ export function createHandlers(context: Context): Handler[] {
     confirmStoreCustomers,
     announceDuplicates,
     mailUnread,
+    sweepOldAlerts,
     ...pushHandlers,
   ];
 }

@@ -22,11 +22,11 @@ import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
+import { ShowMore } from '@/ui/show-more';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { MoreButton } from './more-button';
 import { PermissionBanner } from './permission-banner';
 import { markAlertsRead, useAlertPages } from './use-alerts';
 
@@ -113,7 +113,7 @@ function Inbox(): ReactElement {
           )
         }
       </QueryView>
-      <MoreButton query={query} />
+      <ShowMore query={query} />
     </Screen>
   );
 }

@@ -12,10 +12,10 @@ import { ListRow } from '@/ui/list-row';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Rating } from '@/ui/stars';
+import { ShowMore } from '@/ui/show-more';
 import { EmptyState } from '@/ui/states';
 import { StickerTile } from '@/ui/sticker-tile';
 import { Text } from '@/ui/text';
-import { MoreButton } from './more-button';
 import { useHolderPages } from './use-alerts';
 
 function HolderRow({ holder }: { holder: Holders['holders'][number] }): ReactElement {
@@ -72,7 +72,7 @@ function HolderList(): ReactElement {
           )
         }
       </QueryView>
-      <MoreButton query={query} />
+      <ShowMore query={query} />
     </Screen>
   );
 }

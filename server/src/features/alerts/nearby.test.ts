@@ -122,6 +122,15 @@ test('a sticker alerts once a UTC day, and the phone buzzes once in 15 minutes',
   ]);
 });
 
+test('an alert is kept for 60 days', async () => {
+  const [ana, beto] = [await collector(0), await collector(1)];
+  await addSpares(ana, 'MEX 1');
+  await pass(60 * DAY);
+  expect(await titles(beto)).toHaveLength(1);
+  await pass(DAY);
+  expect(await titles(beto)).toEqual([]);
+});
+
 test('announcements that run together spend a free alert once', async () => {
   const [ana, caro, beto] = [await collector(0), await collector(0), await collector(1)];
   await ana.album.set({ 'MEX 1': 2 });
