@@ -1,6 +1,6 @@
 import type { CopiesChange } from '@sticker-trade/core/inventory/copies';
 import { CHANGE_KINDS, previewOf, type ChangeKind } from '@sticker-trade/core/lists/preview';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogNames } from '@/features/catalogs/use-names';
@@ -9,7 +9,7 @@ import { useCollection, useInventory } from '@/features/inventory/use-inventory'
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/card';
-import { Screen } from '@/ui/screen';
+import { goBack, Screen } from '@/ui/screen';
 import { AlbumUpdated } from './album-updated';
 import { ChangeGroup } from './change-group';
 import { ImportOptions } from './import-options';
@@ -23,7 +23,9 @@ export function ImportPreview({
   list,
   onBack,
 }: OpenAlbum & { list: string; onBack: () => void }): ReactElement {
-  const { t } = useTranslation('lists');
+  const { t } = useTranslation(['lists', 'common']);
+ // Someone who came by a share link is on their way to a chat.
+ const { token } = useLocalSearchParams();
   const { catalogName } = useCatalogNames();
   const { apply } = useInventory();
   const collection = useCollection(album.id);
@@ -37,7 +39,7 @@ export function ImportPreview({
   const [applied, setApplied] = useState<CopiesChange[]>();
 
   if (applied) {
-    const next = (
+    const next = token ? <Button label={t('common:continue')} onPress={goBack} /> : (
       <Button label={t('import.seeMatches')} onPress={() => router.dismissTo('/matches')} />
     );
     return (

@@ -15,7 +15,8 @@ interface SwapSidesProps {
   /** Without it, every sticker shows as ticked. */
   selected?: ReadonlySet<string>;
   onToggle?: (stickerId: string) => void;
-  /** In place of "You get" and "You give". */
+  noteOf?: (sticker: Sticker) => string | undefined;
+/** In place of "You get" and "You give". */
   labels?: Record<keyof Sides, string>;
   header?: ReactNode;
 }
@@ -25,8 +26,7 @@ export function SwapSides({
   catalog,
   sides,
   selected,
-  onToggle,
-  labels,
+  onToggle, noteOf, labels,
   header,
 }: SwapSidesProps): ReactElement {
   const { t } = useTranslation('lists');
@@ -41,7 +41,7 @@ export function SwapSides({
       catalog={catalog}
       stickers={sides[side]}
       selected={selected ?? new Set(sides[side].map(({ id }) => id))}
-      onToggle={onToggle}
+      onToggle={onToggle} noteOf={noteOf}
       header={
         <>
           {header}

@@ -18,6 +18,7 @@ import { QrSheet } from './qr-sheet';
 import { ReadOnlyNotice } from './read-only-notice';
 import { SwapSides, type Sides } from './swap-sides';
 import { useReading } from './use-reading';
+import { useSpokenFor } from './use-spoken-for';
 
 interface SwapTableProps extends OpenAlbum {
   collection: Collection;
@@ -46,10 +47,12 @@ export function SwapTable({
       ),
     [catalog, mine, read.reading],
   );
-  const even = useMemo(() => {
-    const { give, receive } = evenSwapOf(possible.give, possible.receive);
+  const spokenFor = useSpokenFor(mine);
+const even = useMemo(() => {
+ const free = possible.give.filter(({ id }) => !spokenFor.has(id));
+ const { give, receive } = evenSwapOf(free, possible.receive);
     return new Set([...give, ...receive]);
-  }, [possible]);
+  }, [possible, spokenFor]);
   const [chosen, setChosen] = useState<ReadonlySet<string>>();
   const [handedOver, setHandedOver] = useState<ReadonlySet<string>>();
   const [applied, setApplied] = useState<CopiesChange[]>();
@@ -123,7 +126,7 @@ export function SwapTable({
           <SwapSides
             {...{ catalog, selected }}
             sides={handedOver ? only(chosen ?? even) : possible}
-            onToggle={toggle}
+            onToggle={toggle} noteOf={({ id }) => (spokenFor.has(id) ? t('swap.promised') : undefined)}
             header={
               <>
                 {album.readOnly && <ReadOnlyNotice />}

@@ -132,7 +132,7 @@ export const lists = {
     noEvenSwap: 'There is no one-for-one swap. Tap any sticker that changes hands anyway.',
     tickOff: 'Tick off one by one',
     tickHint: 'Tap each sticker as it changes hands. Only those ticked are applied.',
-    emptySide: 'No stickers here.',
+    promised: 'Promised', emptySide: 'No stickers here.',
     apply: 'Apply to my album',
     codeBefore: 'Show my code from before the swap',
     leaveTitle: 'Discard what you ticked?',
@@ -153,7 +153,7 @@ export const lists = {
     openApp: 'Open the app',
   },
   join: {
-    title: 'Start a trade',
+    title: 'Start a trade', heading: 'Trade with {{name}}',
     message: 'Offers are made from your album, so fill it in before you send one.',
     fill: 'Fill my album from my list',
   },

@@ -8,11 +8,9 @@ export const planner = {
   upTo_one: 'Meet {{count}} person',
   upTo_other: 'Meet up to {{count}} people',
   note: 'Every swap is one for one. No spare is used twice, and what is promised or reserved stays out.',
-  balance: 'You get {{count}}, you give {{count}}',
-  receive: 'You get',
-  give: 'You give',
-  show: 'See the stickers',
-  hide: 'Hide the stickers',
+  
+  receive: 'You get {{count}}', give: 'You give {{count}}',
+  show: 'Stickers', hide: 'Hide',
   offer: 'Make this offer',
   empty: {
     title: 'No swaps to plan yet',

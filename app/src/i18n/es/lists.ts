@@ -139,7 +139,7 @@ export const lists: Translation<typeof english> = {
       'No hay cambio de una por una. Toca las estampas que de todos modos cambien de mano.',
     tickOff: 'Palomear una por una',
     tickHint: 'Toca cada estampa cuando cambie de mano. Solo se aplican las palomeadas.',
-    emptySide: 'Aquí no hay estampas.',
+    promised: 'Prometida', emptySide: 'Aquí no hay estampas.',
     apply: 'Aplicar a mi álbum',
     codeBefore: 'Mostrar mi código de antes',
     leaveTitle: '¿Descartar lo que marcaste?',
@@ -160,7 +160,7 @@ export const lists: Translation<typeof english> = {
     openApp: 'Abrir la app',
   },
   join: {
-    title: 'Empezar un cambio',
+    title: 'Empezar un cambio', heading: 'Cambia con {{name}}',
     message: 'Las ofertas salen de tu álbum, así que llénalo antes de enviar una.',
     fill: 'Llenar mi álbum con mi lista',
   },

@@ -11,11 +11,9 @@ export const planner: Translation<typeof english> = {
   upTo_one: 'Ver a {{count}} persona',
   upTo_other: 'Ver hasta a {{count}} personas',
   note: 'Cada cambio es de una por una. Ninguna repetida se usa dos veces, y lo prometido o apartado queda fuera.',
-  balance: 'Recibes {{count}}, das {{count}}',
-  receive: 'Recibes',
-  give: 'Das',
-  show: 'Ver las estampas',
-  hide: 'Ocultar las estampas',
+  
+  receive: 'Recibes {{count}}', give: 'Das {{count}}',
+  show: 'Estampas', hide: 'Ocultar',
   offer: 'Hacer esta oferta',
   empty: {
     title: 'Todavía no hay cambios que planear',
