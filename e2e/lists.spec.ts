@@ -7,26 +7,42 @@ import { pointCameraAt } from './support/fake-camera';
 import { expect, test } from './support/test';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const text = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true });
+const text = (page: Page, words: string | RegExp) =>
+  page.getByText(words).filter({ visible: true });
 const qrOf = (page: Page) => page.getByRole('img', { name: 'My QR code' }).screenshot();
 
 /** Owned or repeated in no pattern, so that the QR code is as dense as a real album's. */
 function busyAlbum(seed: number, overrides: Record<string, number>) {
   const copies = () => 1 + ((seed = (seed * 48_271) % 2_147_483_647) % 4);
-  return { ...Object.fromEntries(NATIONAL_TEAMS.stickers.map(({ number }) => [number, copies()])), ...overrides };
+  return {
+    ...Object.fromEntries(NATIONAL_TEAMS.stickers.map(({ number }) => [number, copies()])),
+    ...overrides,
+  };
 }
 
-async function choose(page: Page, name: string, file: { name: string; mimeType: string; buffer: Buffer }) {
+async function choose(
+  page: Page,
+  name: string,
+  file: { name: string; mimeType: string; buffer: Buffer },
+) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, name).click();
   await (await chooser).setFiles(file);
 }
 
-test('a pasted list fills the album, can be undone, and leads to matches', async ({ server, open }) => {
-  const beto = await signUpTrader(server, { displayName: 'Beto', copies: { 'MEX 3': 2, 'MEX 8': 2 } });
+test('a pasted list fills the album, can be undone, and leads to matches', async ({
+  server,
+  open,
+}) => {
+  const beto = await signUpTrader(server, {
+    displayName: 'Beto',
+    copies: { 'MEX 3': 2, 'MEX 8': 2 },
+  });
   const ana = await signUpTrader(server, { zoneId: beto.zoneId });
   const page = await open(ana, '/lists/import');
-  await page.getByLabel('Your list').fill('Me faltan\nMéxico 3, 8 y 21\nARG 9\n\nRepetidas\nargentina 17 x2, 9');
+  await page
+    .getByLabel('Your list')
+    .fill('Me faltan\nMéxico 3, 8 y 21\nARG 9\n\nRepetidas\nargentina 17 x2, 9');
   await expectAccessible(page);
   await button(page, 'Preview').click();
 
@@ -44,7 +60,10 @@ test('a pasted list fills the album, can be undone, and leads to matches', async
   await expect.poll(async () => (await ana.album.copies())['ARG 17']).toBe(3);
 });
 
-test('a screenshot of my QR code and my CSV file both read back as my album', async ({ server, open }) => {
+test('a screenshot of my QR code and my CSV file both read back as my album', async ({
+  server,
+  open,
+}) => {
   const ana = await signUpTrader(server, { copies: busyAlbum(1, { '00': 0 }) });
   const page = await open(ana, '/lists/share', { deviceScaleFactor: 2 });
   const download = page.waitForEvent('download');
@@ -56,21 +75,35 @@ test('a screenshot of my QR code and my CSV file both read back as my album', as
   const screenshot = await page.screenshot();
 
   await page.goto('/lists/import');
-  await choose(page, 'QR code in a screenshot', { name: 'a.png', mimeType: 'image/png', buffer: screenshot });
+  await choose(page, 'QR code in a screenshot', {
+    name: 'a.png',
+    mimeType: 'image/png',
+    buffer: screenshot,
+  });
   await expect(text(page, 'Your album already says the same.')).toBeVisible();
   await button(page, 'Change the list').click();
-  await choose(page, 'Open a text or CSV file', { name: 'a.csv', mimeType: 'text/csv', buffer: csv });
+  await choose(page, 'Open a text or CSV file', {
+    name: 'a.csv',
+    mimeType: 'text/csv',
+    buffer: csv,
+  });
   await expect(text(page, /read as spares/)).toBeVisible();
   await expect(text(page, 'Your album already says the same.')).toBeVisible();
 });
 
 test('two people swap by QR code with the network off', async ({ server, open }) => {
-  const ana = await signUpTrader(server, { copies: busyAlbum(1, { 'MEX 2': 3, 'MEX 3': 2, 'ARG 4': 0, 'ARG 5': 0 }) });
-  const beto = await signUpTrader(server, { copies: busyAlbum(2, { 'MEX 2': 0, 'MEX 3': 0, 'ARG 4': 2, 'ARG 5': 2 }) });
+  const ana = await signUpTrader(server, {
+    copies: busyAlbum(1, { 'MEX 2': 3, 'MEX 3': 2, 'ARG 4': 0, 'ARG 5': 0 }),
+  });
+  const beto = await signUpTrader(server, {
+    copies: busyAlbum(2, { 'MEX 2': 0, 'MEX 3': 0, 'ARG 4': 2, 'ARG 5': 2 }),
+  });
   const phones = await Promise.all(
     [ana, beto].map(async (person) => {
       const page = await open(person, '/swap', { serviceWorkers: 'allow', deviceScaleFactor: 2 });
-      await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
+      await page.waitForFunction(() => navigator.serviceWorker.controller, null, {
+        timeout: 60_000,
+      });
       const code = await qrOf(page);
       await page.context().setOffline(true);
       return { page, code };
@@ -96,8 +129,14 @@ test('two people swap by QR code with the network off', async ({ server, open })
   expect(await ana.ok.get('/me')).toMatchObject({ completedTrades: 0 });
 });
 
-test("a share link's visitor sees the swap, joins and chats, until it is turned off", async ({ server, open }) => {
-  const ana = await signUpTrader(server, { displayName: 'Ana', copies: { 'MEX 2': 2, 'MEX 3': 2 } });
+test("a share link's visitor sees the swap, joins and chats, until it is turned off", async ({
+  server,
+  open,
+}) => {
+  const ana = await signUpTrader(server, {
+    displayName: 'Ana',
+    copies: { 'MEX 2': 2, 'MEX 3': 2 },
+  });
   const hers = await open(ana, '/lists/share');
   await button(hers, 'Create a link').click();
   const address = await text(hers, /\/s\/\w+/).innerText();

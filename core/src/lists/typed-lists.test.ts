@@ -45,6 +45,11 @@ const CODED = [
   ['Repetidas\n*MEX:* 1 *2, 3 *4\n*ARG* 5', 'MEX1+2 MEX3+4 ARG5+1'],
   ['Faltan\n1. MEX 3\n2) ARG 4\n- BRA #5\n• FWC 00-2', '-00 -FWC1 -FWC2 -MEX3 -BRA5 -ARG4'],
   ['Repetidas MEX 1\nRepetidas MEX 1', 'MEX1+1'],
+  ['FIFA World Cup 2026\nMissing 6\nARG 1', '-ARG1'],
+  ['México 2026\nMe faltan 2\nARG 1, 2\n13/6/26', '-ARG1 -ARG2'],
+  ['Total faltantes: 1\nARG 1\nTotal repetidas: 1\nARG 2', '-ARG1 ARG2+1'],
+  ['Hola, me faltan las siguientes\nMEX 1\nRepes MEX 5+2 6 7 8 9', '-MEX1 MEX5+2 MEX6+1 MEX7+1 MEX8+1 MEX9+1'],
+  ['❌ FALTANTES (2)\n⭐ Especiales: 3\n🇧🇷 Brasil (1)\nBRA 4\n\n🔁 REPETIDAS — 3 figurinhas\n🇫🇷 FRA - 10 (x3)', '-FWC3 -BRA4 FRA10+3'],
   ['Tengo MEX 1, 2\nRepetidas MEX 2', '=MEX1 MEX2+1'],
   ['Faltan MEX 1, 18-22, 9-4\nRepetidas ARG 1, 2 x500', '-MEX1 ARG1+1 ?18-22 ?9-4 ?2x500'],
   ['Faltantes y repetidas\nMEX 1', '?MEX1'],
@@ -60,6 +65,7 @@ const PLAIN = [
   ['Me faltan: 45\nRepetidas: 7', '-45 7+1'],
   ['Needs\nBarcelona: 12, 13\nMEX 3\n14\n601\nTel 33 1234 5678', '-12 -13 -14 ?MEX3 ?601'],
   ['Faltan 119 407 600', '-119 -407 -600'],
+  ['Need the following\n12. Goalkeeper\n45 Real Madrid', '-12 -45'],
   ['sticker,copies\n007,2\n8,0', '-8 7+1'],
 ];
 

@@ -27,7 +27,8 @@ export function ProfileSetupScreen(): ReactElement {
   const [adult, setAdult] = useState(false);
   const [tried, setTried] = useState(false);
 
-  if (me.zoneId !== null) return <Redirect href={next?.match(/^\/(s\/|lists\/join)/) ? next : '/albums'} />;
+  if (me.zoneId !== null)
+    return <Redirect href={next?.match(/^\/(s\/|lists\/join)/) ? next : '/albums'} />;
 
   const submit = (): void => {
     setTried(true);

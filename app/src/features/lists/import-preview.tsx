@@ -10,6 +10,7 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/card';
 import { goBack, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { AlbumUpdated } from './album-updated';
 import { ChangeGroup } from './change-group';
 import { ImportOptions } from './import-options';
@@ -24,8 +25,8 @@ export function ImportPreview({
   onBack,
 }: OpenAlbum & { list: string; onBack: () => void }): ReactElement {
   const { t } = useTranslation(['lists', 'common']);
- // Someone who came by a share link is on their way to a chat.
- const { token } = useLocalSearchParams();
+  // Someone who came by a share link is on their way to a chat.
+  const { token } = useLocalSearchParams();
   const { catalogName } = useCatalogNames();
   const { apply } = useInventory();
   const collection = useCollection(album.id);
@@ -39,7 +40,9 @@ export function ImportPreview({
   const [applied, setApplied] = useState<CopiesChange[]>();
 
   if (applied) {
-    const next = token ? <Button label={t('common:continue')} onPress={goBack} /> : (
+    const next = token ? (
+      <Button label={t('common:continue')} onPress={goBack} />
+    ) : (
       <Button label={t('import.seeMatches')} onPress={() => router.dismissTo('/matches')} />
     );
     return (
@@ -53,7 +56,8 @@ export function ImportPreview({
   }
 
   const kinds = CHANGE_KINDS.filter((kind) => preview[kind].length > 0);
-  const changes = kinds.flatMap((kind) => (leftOut[kind] ? [] : preview[kind]));
+  const included = kinds.filter((kind) => !leftOut[kind]);
+  const changes = included.flatMap((kind) => preview[kind]);
   const saysSomething = reading.amounts.size > 0 || reading.rest !== null;
   const save = async (): Promise<void> => {
     const saved = await apply(
@@ -67,6 +71,15 @@ export function ImportPreview({
       title={t('import.preview')}
       subtitle={catalogName(catalog)}
       back={onBack}
+      band={
+        changes.length > 0 && (
+          <Text variant="heading" color="onBand" aria-live="polite">
+            {included
+              .map((kind) => t(`changes.${kind}`, { count: preview[kind].length }))
+              .join(', ')}
+          </Text>
+        )
+      }
       footer={
         changes.length > 0 ? (
           <Button

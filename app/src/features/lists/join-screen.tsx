@@ -35,12 +35,26 @@ function Join({ token, shared }: { token: string; shared: SharedList }): ReactEl
       title={t('join.title')}
       footer={
         <>
-          <Button kind={hasList ? 'primary' : 'outline'} label={t(hasList ? 'join.fill' : 'import.title')} loading={startAlbum.isPending} onPress={fill} />
-          <Button kind={hasList ? 'outline' : 'primary'} label={chat} loading={startChat.isPending} onPress={() => startChat.mutate({ userId: shared.userId, shareToken: token })} />
+          <Button
+            kind={hasList ? 'primary' : 'outline'}
+            label={t(hasList ? 'join.fill' : 'import.title')}
+            loading={startAlbum.isPending}
+            onPress={fill}
+          />
+          <Button
+            kind={hasList ? 'outline' : 'primary'}
+            label={chat}
+            loading={startChat.isPending}
+            onPress={() => startChat.mutate({ userId: shared.userId, shareToken: token })}
+          />
         </>
       }
     >
-      <EmptyState icon={Handshake} title={t('join.heading', { name: shared.displayName })} message={t('join.message')} />
+      <EmptyState
+        icon={Handshake}
+        title={t('join.heading', { name: shared.displayName })}
+        message={t('join.message')}
+      />
     </Screen>
   );
 }

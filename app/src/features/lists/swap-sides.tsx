@@ -16,7 +16,7 @@ interface SwapSidesProps {
   selected?: ReadonlySet<string>;
   onToggle?: (stickerId: string) => void;
   noteOf?: (sticker: Sticker) => string | undefined;
-/** In place of "You get" and "You give". */
+  /** In place of "You get" and "You give". */
   labels?: Record<keyof Sides, string>;
   header?: ReactNode;
 }
@@ -26,7 +26,9 @@ export function SwapSides({
   catalog,
   sides,
   selected,
-  onToggle, noteOf, labels,
+  onToggle,
+  noteOf,
+  labels,
   header,
 }: SwapSidesProps): ReactElement {
   const { t } = useTranslation('lists');
@@ -41,7 +43,8 @@ export function SwapSides({
       catalog={catalog}
       stickers={sides[side]}
       selected={selected ?? new Set(sides[side].map(({ id }) => id))}
-      onToggle={onToggle} noteOf={noteOf}
+      onToggle={onToggle}
+      noteOf={noteOf}
       header={
         <>
           {header}

@@ -48,9 +48,9 @@ export function SwapTable({
     [catalog, mine, read.reading],
   );
   const spokenFor = useSpokenFor(mine);
-const even = useMemo(() => {
- const free = possible.give.filter(({ id }) => !spokenFor.has(id));
- const { give, receive } = evenSwapOf(free, possible.receive);
+  const even = useMemo(() => {
+    const free = possible.give.filter(({ id }) => !spokenFor.has(id));
+    const { give, receive } = evenSwapOf(free, possible.receive);
     return new Set([...give, ...receive]);
   }, [possible, spokenFor]);
   const [chosen, setChosen] = useState<ReadonlySet<string>>();
@@ -126,7 +126,11 @@ const even = useMemo(() => {
           <SwapSides
             {...{ catalog, selected }}
             sides={handedOver ? only(chosen ?? even) : possible}
-            onToggle={toggle} noteOf={({ id }) => (spokenFor.has(id) ? t('swap.promised') : undefined)}
+            onToggle={toggle}
+            labels={
+              handedOver ? undefined : { receive: t('swap.theyHave'), give: t('swap.theyNeed') }
+            }
+            noteOf={({ id }) => (spokenFor.has(id) ? t('swap.promised') : undefined)}
             header={
               <>
                 {album.readOnly && <ReadOnlyNotice />}

@@ -12,7 +12,10 @@ export function useSpokenFor(copies: Collection): ReadonlySet<string> {
   const held = useReservedStickers();
   return useMemo(() => {
     const promised = new Map<string, number>();
-    for (const id of offers.flatMap((offer) => swapFor(offer, myId).give)) promised.set(id, (promised.get(id) ?? 0) + 1);
-    return new Set([...promised.keys()].filter((id) => freeSpares({ copies, promised, held }, id) === 0));
+    for (const id of offers.flatMap((offer) => swapFor(offer, myId).give))
+      promised.set(id, (promised.get(id) ?? 0) + 1);
+    return new Set(
+      [...promised.keys()].filter((id) => freeSpares({ copies, promised, held }, id) === 0),
+    );
   }, [copies, offers, held, myId]);
 }

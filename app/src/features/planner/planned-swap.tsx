@@ -17,12 +17,19 @@ import { Touchable } from '@/ui/touchable';
 
 const SIDES = ['receive', 'give'] as const;
 
-export function PlannedSwap({ swap, catalog }: { swap: TradePlan['swaps'][number]; catalog: Catalog }): ReactElement {
+export function PlannedSwap({
+  swap,
+  catalog,
+}: {
+  swap: TradePlan['swaps'][number];
+  catalog: Catalog;
+}): ReactElement {
   const { t } = useTranslation(['planner', 'common']);
   const startChat = useStartChat();
   const [open, setOpen] = useState(false);
   const { userId, displayName } = swap;
-  const linesOf = (ids: ReadonlySet<string>): string => stickerLines(catalog.stickers.filter(({ id }) => ids.has(id))).join('\n');
+  const linesOf = (ids: ReadonlySet<string>): string =>
+    stickerLines(catalog.stickers.filter(({ id }) => ids.has(id))).join('\n');
   return (
     <Card role="group" aria-label={displayName}>
       <Touchable onPress={() => router.push(`/collectors/${userId}`)} style={{ minHeight: TARGET }}>
@@ -38,7 +45,11 @@ export function PlannedSwap({ swap, catalog }: { swap: TradePlan['swaps'][number
               {swap.verified && <VerifiedBadge />}
             </Row>
           </Column>
-          <Text variant="title" color="primary" aria-label={t('stickers', { count: swap.receive.length })}>
+          <Text
+            variant="title"
+            color="primary"
+            aria-label={t('stickers', { count: swap.receive.length })}
+          >
             {`+${swap.receive.length}`}
           </Text>
         </Row>
@@ -53,8 +64,20 @@ export function PlannedSwap({ swap, catalog }: { swap: TradePlan['swaps'][number
           </Column>
         ))}
       <Row wrap>
-        <Button kind="text" compact label={t(open ? 'hide' : 'show')} aria-expanded={open} onPress={() => setOpen(!open)} />
-        <Button compact label={t('offer')} style={{ flexGrow: 1 }} loading={startChat.isPending} onPress={() => startChat.mutate({ userId, swap })} />
+        <Button
+          kind="text"
+          compact
+          label={t(open ? 'hide' : 'show')}
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+        />
+        <Button
+          compact
+          label={t('offer')}
+          style={{ flexGrow: 1 }}
+          loading={startChat.isPending}
+          onPress={() => startChat.mutate({ userId, swap })}
+        />
       </Row>
     </Card>
   );

@@ -60,12 +60,26 @@ function Planner({ album, catalog }: OpenAlbum): ReactElement {
       <QueryView query={query} needsNetwork>
         {({ radiusKm }) =>
           swaps.length === 0 ? (
-            <EmptyState icon={Route} title={t('empty.title')} message={t('empty.message', { km: radiusKm })} action={{ label: t('empty.action'), onPress: () => router.push('/lists/share') }} />
+            <EmptyState
+              icon={Route}
+              title={t('empty.title')}
+              message={t('empty.message', { km: radiusKm })}
+              action={{ label: t('empty.action'), onPress: () => router.push('/lists/share') }}
+            />
           ) : (
             <>
               <Card>
-                <Stepper label={t('partners')} value={partners} min={1} max={most} onChange={setWanted} onBeyondMax={plan === 'free' ? () => openPaywall('plannerPartners') : undefined}>
-                  <Text variant="strong" center>{t('upTo', { count: partners })}</Text>
+                <Stepper
+                  label={t('partners')}
+                  value={partners}
+                  min={1}
+                  max={most}
+                  onChange={setWanted}
+                  onBeyondMax={plan === 'free' ? () => openPaywall('plannerPartners') : undefined}
+                >
+                  <Text variant="strong" center>
+                    {t('upTo', { count: partners })}
+                  </Text>
                 </Stepper>
               </Card>
               {swaps.map((swap) => (
@@ -86,7 +100,9 @@ export function PlannerScreen(): ReactElement {
   const { t } = useTranslation('planner');
   return (
     <AdultGate title={t('title')}>
-      <WithAlbum title={t('title')}>{(open) => <Planner key={open.album.id} {...open} />}</WithAlbum>
+      <WithAlbum title={t('title')}>
+        {(open) => <Planner key={open.album.id} {...open} />}
+      </WithAlbum>
     </AdultGate>
   );
 }

@@ -5,12 +5,14 @@ export const planner = {
   stickers_one: '{{count}} new sticker',
   stickers_other: '{{count}} new stickers',
   partners: 'People to meet',
-  upTo_one: 'Meet {{count}} person',
-  upTo_other: 'Meet up to {{count}} people',
+  upTo_one: '{{count}} person',
+  upTo_other: 'Up to {{count}} people',
   note: 'Every swap is one for one. No spare is used twice, and what is promised or reserved stays out.',
-  
-  receive: 'You get {{count}}', give: 'You give {{count}}',
-  show: 'Stickers', hide: 'Hide',
+
+  receive: 'You get {{count}}',
+  give: 'You give {{count}}',
+  show: 'Stickers',
+  hide: 'Hide',
   offer: 'Make this offer',
   empty: {
     title: 'No swaps to plan yet',

@@ -20,24 +20,26 @@ const NOISE = [
   String.raw`\b(?:somos|we are|mundial|copa|cup|fifa) 26\b`,
   String.raw`\b20\d\d[/-](?:20)?\d\d\b`,
   String.raw`\b(?:grupo|group) [a-l]\b`,
-  // Page labels and a numbered list's own numbers
+  // Page labels
   String.raw`\b(?:p[aá]g(?:ina|e)?s?|pgs?|pp)\.? ?\d{1,3}(?: ?[-–/] ?\d{1,3})?`,
-  String.raw`^\d{1,3}[.)] (?=[^\d\s])`,
+
   // Tallies
   String.raw`\b${MONEY} ?%|\b\d{1,3}[.,]\d ?%`,
   String.raw`[([] ?\d{1,4} ?(?:/|de|of) ?\d{1,4} ?[)\]]|\b\d{1,4}/\d{1,4}(?= ?:)`,
-  String.raw`\btotal(?: de)?(?: [a-z]{1,12})? ?:? ?\d{1,4}\b`,
+  String.raw`\b(?=\d)(?<=\btotal(?: de)?(?: [a-z]{1,12})? ?:? ?)\d{1,4}\b`,
   String.raw`\b\d{1,4} (?:en total|in total|no total|estampas|cromos|figuritas|figurinhas|l[aá]minas|stickers|sobres|packets|packs|pacotes)\b`,
   // Prices and rates
-  String.raw`(?:r?\$|£|s/\.?) ?${MONEY}|\b${MONEY} ?(?:[€$](?! ?\d)|(?:pesos?|mxn|usd|euros?|reais|real|soles|d[oó]lares|dollars?|cents?|c/u|cada|each)\b)|€ ?${MONEY}`,
+  String.raw`(?:r?\$|£|\bs/\.?) ?${MONEY}|\b${MONEY} ?(?:[€$](?! ?\d)|(?:pesos?|mxn|usd|euros?|reais|soles|d[oó]lares|dollars?|cents?|c/u|cada|each)\b)|€ ?${MONEY}`,
   String.raw`\b(?:cambio|troco|swap|trade) \d ?(?:x|por|for) ?\d\b`,
   // Times and dates
   String.raw`\b${TIME}|\b\d{1,2}(?:\.\d\d)? ?(?:[ap]\.? ?m\b|h(?:rs?|s|oras|\d\d)?\b)|(?:^| )(?:a las|às|at) \d{1,2}\b(?![:.h]\d)`,
   String.raw`\b\d{1,2}[/.-]\d{1,2}[/.-]20\d\d\b|\b\d{1,2}(?:st|nd|rd|th)? (?:de |of )?(?:${MONTH})\b|\b(?:${MONTH}) \d{1,2}\b`,
   // Phone numbers
   String.raw`\b(?:tel[eé]fono|telefone|tel|celular|cel|phone|call|whats(?:app)?|wpp|wsp|zap)\b[ .:]{0,3}[+(]?\d[\d ()-]{5,20}`,
-  String.raw`\+\d{1,3}[ (-]{0,2}\d[\d ()-]{7,16}|\d{7,}`,
+  String.raw`\+\d{1,3}[ (-]{0,2}(?:\d )?\d{2,}[ )-]{0,2}\d{3,}[\d -]{0,12}|\d{7,}`,
 ];
+/** A list's own numbering and a short date. In an album of plain numbers, both may be stickers. */
+const BESIDE_TEAMS = String.raw`^\d{1,3}[.)] (?=[^\d\s])|\b\d{1,2}/\d{1,2}/2[5-9]\b`;
 /** Four digits make a phone number or a year, unless the album's own numbers go that high. */
 const FOUR_DIGITS = String.raw`(?:\(\d{2,3}\) ?|\b\d{2,3}[ -])?\b\d{3,5}[ -]\d{4}\b|\b(?:19|20)\d\d\b`;
 
@@ -64,9 +66,15 @@ export function hasLink(line: string): boolean {
 }
 
 /** Blanks the noise in a tidy line. What remains keeps its place. */
-export function noiseRemover({ catalog, highest }: CatalogIndex): (line: string) => string {
+export function noiseRemover({ catalog, highest, plain }: CatalogIndex): (line: string) => string {
   const progress = String.raw`(?<![/,] ?)\b\d{1,4} ?(?:/|de|of) ?(?:${catalog.totalStickers}|980|994)\b(?! ?[/,])`;
-  const patterns = [QUOTED_NUMBER, ...NOISE, progress, ...(highest < 1000 ? [FOUR_DIGITS] : [])];
+  const patterns = [
+    QUOTED_NUMBER,
+    ...NOISE,
+    progress,
+    ...(plain ? [] : [BESIDE_TEAMS]),
+    ...(highest < 1000 ? [FOUR_DIGITS] : []),
+  ];
   const noise = new RegExp(patterns.join('|'), 'gi');
   const blank = (text: string): string => ' '.repeat(text.length);
   return (line) =>

@@ -45,14 +45,14 @@ function openBlock(reader: Reader, { list }: Heading): Block {
 }
 
 /** The number in "Faltam 6" or "12 repetidas:", which says how long the list is. */
-function isLoneNumber(reader: Reader, { phrases }: Line, at: number): boolean {
+function isLoneNumber({ phrases }: Line, at: number): boolean {
   const [before, item, after] = [phrases[at - 1], phrases[at], phrases[at + 1]];
   if (item?.kind !== 'item' || typeof item.first !== 'string' || item.first === '00') return false;
   if (item.last !== undefined || item.count !== undefined) return false;
   if (after?.kind === 'item' && !item.beforeColon) return false;
   if (!before) return after?.kind === 'heading';
-  const isAboutTeam = isTeam(phrases[0]) || (reader.teamIsTitle && !reader.index.plain);
-  return before.kind === 'heading' && (item.beforeColon || !isAboutTeam);
+
+  return before.kind === 'heading' && (item.beforeColon || !isTeam(phrases[0]));
 }
 
 /** In an album of plain numbers, a title such as "Barcelona:" changes nothing. A code does. */
@@ -101,7 +101,7 @@ function readLine(reader: Reader, line: Line): void {
     headings.length === 1 &&
     !last.beforeColon &&
     items.length > 0 &&
-    !isLoneNumber(reader, line, 0)
+    !isLoneNumber(line, 0)
       ? last
       : undefined;
   const ownBlock = closing && openBlock(reader, closing);
@@ -120,9 +120,10 @@ function readLine(reader: Reader, line: Line): void {
       // A country in a sentence, with no numbers, is only talk.
       if (line.hasWords && items.length === 0 && at > 0) return;
       reader.prefix = prefixAfter(phrase, reader);
-      reader.teamIsTitle = items.length === 0;
-    } else if (isLoneNumber(reader, line, at)) {
-      const [sticker] = index.plain ? stickersOf(phrase, '', index) : [];
+      reader.teamIsTitle = items.length === 0 && !line.hasWords;
+    } else if (isLoneNumber(line, at)) {
+      const [sticker] =
+        index.plain || reader.teamIsTitle ? stickersOf(phrase, reader.prefix, index) : [];
       const after = phrases[at + 1];
       const isTally =
         !before ||

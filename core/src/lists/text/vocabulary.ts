@@ -49,9 +49,9 @@ const PHRASES: [Keyword, string][] = [
   [{ kind: 'all' }, 'todas, todos, all'],
   [
     { kind: 'filler' },
-    `el, la, los, las, de, del, me, nos, mi, mis, que, yo, estas, estos, son, solo, también, aún, todavía, número, números, num, no, n, nro, lista, estampa, estampas, cromo, cromos, figurita, figuritas, figus, lámina, láminas, escudo,
-     the, of, from, i, we, my, these, are, only, just, also, still, number, numbers, list, sticker, stickers,
-     o, os, as, do, da, eu, minhas, essas, só, também, ainda, figurinha, figurinhas`,
+    `hola, el, la, los, las, de, del, me, nos, mi, mis, que, yo, estas, estos, son, solo, también, aún, todavía, número, números, num, no, n, nro, lista, siguientes, estampa, estampas, cromo, cromos, figurita, figuritas, figus, lámina, láminas, escudo,
+     hi, hey, hello, the, of, from, i, we, my, these, are, only, just, also, still, number, numbers, list, following, sticker, stickers,
+     oi, olá, o, os, as, do, da, eu, minhas, essas, só, também, ainda, seguintes, figurinha, figurinhas`,
   ],
 ];
 
