@@ -1,25 +1,28 @@
 import type { Sticker } from '@sticker-trade/core/catalogs/catalog';
 import { sparesOf } from '@sticker-trade/core/inventory/copies';
+import { groupBySection } from '@sticker-trade/core/inventory/sections';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdultGate } from '@/features/accounts/adult-gate';
 import { openPaywall, usePlanGate } from '@/features/accounts/use-plan-gate';
-import { StickerPicker } from '@/features/catalogs/sticker-picker';
+import { SectionMark } from '@/features/catalogs/section-mark';
+import { StickerGrid } from '@/features/catalogs/sticker-grid';
+import { captionOf, useCatalogNames } from '@/features/catalogs/use-names';
 import type { OpenAlbum } from '@/features/inventory/use-albums';
 import { useCollection } from '@/features/inventory/use-inventory';
 import { WithAlbum } from '@/features/inventory/with-album';
 import { deviceCurrency } from '@/platform/device-locale';
+import { Row } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
+import { StickerTile } from '@/ui/sticker-tile';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { ListingForm, type Terms } from './listing-form';
 import { listingsApi, useListings, useListingStep } from './use-listings';
-
-const NONE: ReadonlySet<string> = new Set();
 
 export function NewListingScreen(): ReactElement {
   const { t } = useTranslation('market');
@@ -47,21 +50,37 @@ export function NewListingScreen(): ReactElement {
 function ChooseSpare({ album, catalog }: OpenAlbum): ReactElement {
   const { t } = useTranslation('market');
   const { stickerId } = useLocalSearchParams<{ stickerId?: string }>();
+  const { sectionName, stickerLabel } = useCatalogNames();
   const collection = useCollection(album.id);
   const spares = catalog.stickers.filter(({ id }) => sparesOf(collection.get(id) ?? 0) > 0);
   const sticker = spares.find(({ id }) => id === stickerId);
   if (sticker) return <NewListing key={sticker.id} sticker={sticker} />;
   return (
-    <Screen title={t('sell')} scroll={false}>
-      <StickerPicker
-        catalog={catalog}
-        stickers={spares}
-        selected={NONE}
-        header={spares.length > 0 && <Text variant="strong">{t('form.choose')}</Text>}
+    <Screen title={t('sell')} subtitle={t('form.choose')} scroll={false}>
+      <StickerGrid
+        groups={groupBySection(catalog, spares)}
         empty={
           <EmptyState icon={Tag} title={t('form.noSpares')} message={t('form.noSparesMessage')} />
         }
-        onToggle={(id) => router.setParams({ stickerId: id })}
+        renderHeading={({ section }) => (
+          <Row>
+            <SectionMark code={section.code} />
+            <Text variant="heading" role="heading" aria-level={2} numberOfLines={1}>
+              {sectionName(section)}
+            </Text>
+          </Row>
+        )}
+        renderTile={(spare, width) => (
+          <StickerTile
+            number={spare.number}
+            copies={collection.get(spare.id) ?? 0}
+            foil={spare.foil}
+            caption={captionOf(spare)}
+            label={stickerLabel(spare, collection.get(spare.id))}
+            width={width}
+            onPress={() => router.setParams({ stickerId: spare.id })}
+          />
+        )}
       />
     </Screen>
   );

@@ -10,7 +10,7 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Menu } from '@/ui/menu';
 import { Sheet } from '@/ui/sheet';
-import { toast } from '@/ui/toast';
+import { hideToast, toast } from '@/ui/toast';
 
 interface PhotoMenuProps {
   visible: boolean;
@@ -28,7 +28,9 @@ export function PhotoMenu({ visible, onDismiss, onPick }: PhotoMenuProps): React
     const refused = source === 'camera' && !(await mayUseCamera());
     setDenied(refused);
     const uri = refused ? undefined : await pickPhoto(source);
-    if (uri) onPick(await shrinkPhoto(uri));
+    if (!uri) return;
+    toast(t('preparing'));
+    onPick(await shrinkPhoto(uri).finally(hideToast));
   }
   const from = (source: PhotoSource) => (): void =>
     void choose(source).catch(() => toast(t('unreadable')));

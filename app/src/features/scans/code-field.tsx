@@ -1,7 +1,7 @@
 import type { Catalog } from '@sticker-trade/core/catalogs/catalog';
 import { numberKey } from '@sticker-trade/core/catalogs/sticker-number';
 import { stickerSearch } from '@sticker-trade/core/inventory/search';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogNames } from '@/features/catalogs/use-names';
 import { RowGroup } from '@/ui/card';
@@ -16,10 +16,18 @@ interface CodeFieldProps {
   label: string;
   autoFocus?: boolean;
   onPick: (stickerId: string) => void;
+  /** Shown until something is typed. */
+  children?: ReactNode;
 }
 
 /** Finds one sticker by its code or its player. Enter takes the match when there is only one. */
-export function CodeField({ catalog, label, autoFocus, onPick }: CodeFieldProps): ReactElement {
+export function CodeField({
+  catalog,
+  label,
+  autoFocus,
+  onPick,
+  children,
+}: CodeFieldProps): ReactElement {
   const { t } = useTranslation('scan');
   const { stickerName } = useCatalogNames();
   const search = useMemo(() => stickerSearch(catalog), [catalog]);
@@ -45,6 +53,7 @@ export function CodeField({ catalog, label, autoFocus, onPick }: CodeFieldProps)
         onChangeText={setText}
         onSubmitEditing={() => first && !second && onPick(first.id)}
       />
+      {!typed && children}
       {typed && first && !tooMany && (
         <RowGroup>
           {matches.map((sticker) => (

@@ -150,7 +150,6 @@ export function ScanReview({ album, catalog, scan, queue }: ScanReviewProps): Re
         <Sheet
           visible
           title={byId.get(editing.stickerId)?.number ?? ''}
-          footer={<Button label={t('common:done')} onPress={() => setEditingId(undefined)} />}
           onDismiss={() => setEditingId(undefined)}
         >
           <Row justify="space-between" wrap>
@@ -170,7 +169,9 @@ export function ScanReview({ album, catalog, scan, queue }: ScanReviewProps): Re
               setReview(withTyped(review, stickerId, editing));
               setEditingId(undefined);
             }}
-          />
+          >
+            <Button label={t('common:done')} onPress={() => setEditingId(undefined)} />
+          </CodeField>
         </Sheet>
       )}
     </Screen>

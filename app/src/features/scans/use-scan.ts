@@ -1,5 +1,6 @@
 import type { Catalog } from '@sticker-trade/core/catalogs/catalog';
 import type { CopiesChange } from '@sticker-trade/core/inventory/copies';
+import { matchLines } from '@sticker-trade/core/scan/match';
 import type { Reading } from '@sticker-trade/core/scan/reading';
 import type { Choice, Scan } from '@sticker-trade/core/scan/scan';
 import type { ScanRoutes } from '@sticker-trade/server/features/scans/routes';
@@ -45,7 +46,7 @@ export function useShownScan(albumId: string): UseQueryResult<ShownScan | null> 
 
 async function readOnDevice(photo: LocalPhoto, catalog: Catalog): Promise<Reading | undefined> {
   const text = await readText(photo);
-  return text && (await import('@sticker-trade/core/scan/match')).matchLines(text, catalog);
+  return text && matchLines(text, catalog);
 }
 
 function report({ id, results, emptySlots }: Scan): Promise<unknown> {

@@ -69,7 +69,7 @@ export function Book({ stage, places, place, step, onTurn, renderPage }: BookPro
         }}
       >
         {renderPage(at, size, open, turn.justSwiped)}
-        <Animated.View style={[styles.shade, { opacity: Animated.multiply(lifted, 0.5) }]} />
+        <Animated.View style={[styles.shade, { opacity: Animated.multiply(lifted, 0.3) }]} />
       </Animated.View>
     );
   }
@@ -102,13 +102,15 @@ const useStyles = makeStyles((colors) => ({
     left: -COVER - 4,
     right: -COVER - 4,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.tile,
+    borderWidth: 2,
+    borderColor: colors.tile,
+    backgroundColor: colors.band,
     boxShadow: `0 6px 16px -4px ${colors.scrim}`,
   },
   sheets: {
     position: 'absolute',
-    top: 1,
-    bottom: 1,
+    top: -2,
+    bottom: -2,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.outline,

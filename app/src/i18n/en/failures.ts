@@ -36,7 +36,7 @@ export const failures = {
   'already-rated': 'You have already rated this trade.',
 
   // Photos and scans
-  'scan-closed': 'That scan has ended. Start a new one.',
+  'scan-closed': 'That scan was already confirmed, or has ended. Check your album.',
   'image-unsupported': "That file isn't a JPEG, PNG or WebP photo.",
   'image-damaged': 'That photo is damaged or incomplete. Take it again.',
   'scan-failed': "We couldn't read that photo. It didn't use up a scan.",

@@ -6,6 +6,7 @@ export const photos = {
   cameraDenied:
     "The camera is turned off for this app. Choose a photo from your gallery, or allow the camera in your phone's settings.",
   unreadable: "We couldn't open that as a photo. Try a JPEG, PNG or WebP.",
+  preparing: 'Preparing your photo…',
   sending: 'Sending photo',
   sendingShare: 'Sending photo… {{percent}}%',
   notSent: 'Photo not sent',

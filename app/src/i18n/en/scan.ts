@@ -3,7 +3,7 @@ export const scan = {
   left: '{{left}} of {{max}} scans left this month',
   unlimited: 'Unlimited scans',
   start: 'Scan a photo',
-  noNames: 'This album has no player names yet, so photograph the backs, where the number is.',
+  noNames: 'This album has no player names yet, so photograph the backs.',
   guide: {
     pile: 'One sticker or a whole pile',
     backsUp: 'Lay them out backs up, without overlapping.',

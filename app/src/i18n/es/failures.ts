@@ -38,7 +38,7 @@ export const failures: Translation<typeof english> = {
   'already-rated': 'Ya calificaste este cambio.',
 
   // Photos and scans
-  'scan-closed': 'Ese escaneo ya terminó. Empieza uno nuevo.',
+  'scan-closed': 'Ese escaneo ya se confirmó o ya terminó. Revisa tu álbum.',
   'image-unsupported': 'Ese archivo no es una foto JPEG, PNG o WebP.',
   'image-damaged': 'Esa foto está dañada o incompleta. Tómala de nuevo.',
   'scan-failed': 'No pudimos leer esa foto. No se te descontó ningún escaneo.',

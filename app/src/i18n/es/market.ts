@@ -5,7 +5,7 @@ export const market: Translation<typeof english> = {
   title: 'Mercado',
   within: 'Hasta a {{km}} km de tu zona',
   noMoney: 'Esta app no maneja dinero. El pago lo acuerdan directamente, fuera de la app.',
-  search: 'Código, equipo o jugador',
+  search: 'Código o equipo',
   onlyMissing: 'Solo las que me faltan',
   mine: 'Mis anuncios',
   sell: 'Vender una repetida',
@@ -17,7 +17,7 @@ export const market: Translation<typeof english> = {
   empty: {
     title: 'Aún no hay nada en venta cerca',
     message: 'Quizá alguien cerca tenga para cambiar lo que te falta.',
-    action: 'Ver coincidencias',
+    action: 'Ver cambios',
     filtered: 'Ningún anuncio coincide',
     clear: 'Ver todos los anuncios',
     mine: 'No tienes anuncios',

@@ -6,8 +6,7 @@ export const scan: Translation<typeof english> = {
   left: 'Te quedan {{left}} de {{max}} escaneos este mes',
   unlimited: 'Escaneos ilimitados',
   start: 'Escanear una foto',
-  noNames:
-    'Este álbum aún no tiene nombres de jugadores, así que fotografía el reverso, donde está el número.',
+  noNames: 'Este álbum aún no tiene nombres de jugadores, así que fotografía los reversos.',
   guide: {
     pile: 'Una estampa o un montón',
     backsUp: 'Ponlas boca abajo, sin encimarlas.',

@@ -8,7 +8,6 @@ export interface EncodedPhoto extends Size {
 }
 
 /** Checked before any decoder runs, so that libvips' SVG, TIFF and HEIF loaders never see an upload. */
-// eslint-disable-next-line no-control-regex
 const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG\r\n\x1a\n|RIFF.{4}WEBP)/s;
 
 export async function toJpeg(image: Sharp): Promise<EncodedPhoto> {

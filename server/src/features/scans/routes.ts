@@ -34,7 +34,6 @@ const refundOversized: MiddlewareHandler<Env, '/scan/:id/photo'> = async (c, nex
   await transact(callerOf(c), (caller) => refundScan(caller, c.req.param('id')));
 };
 
-// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the routes are the type
 export function scanRoutes(recognizer: StickerRecognizer) {
   return new Hono<Env>()
     .post(
