@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { NATIONAL_TEAMS } from '../catalogs/starters';
 import { bitsAfter, hasBit } from './bits';
 import { changesTo, copiesAfterTap, undoOf } from './copies';
 import { FILTERS, passesFilter } from './filters';
-import { progressOf } from './progress';
+import { finishedBy, progressOf } from './progress';
 
 it('taps go missing, owned, duplicate, missing, and a count of 2 or more opens the editor', () => {
   expect([0, 1, 2, 3, 100].map((copies) => copiesAfterTap(copies))).toEqual([1, 2, 0, null, null]);
@@ -48,4 +49,19 @@ it('the bit strings equal the counts after any batches of changes', () => {
     }),
     { seed: 2026 },
   );
+});
+
+it('only the sticker that finishes a team, or the album, is celebrated', () => {
+  const { stickers } = NATIONAL_TEAMS;
+  const holding = (count) => new Map(stickers.slice(0, count).map(({ id }) => [id, 1]));
+  const finished = (count, before) =>
+    finishedBy(NATIONAL_TEAMS, holding(count), [
+      { stickerId: stickers[0].id, before, after: before + 1 },
+    ]);
+  expect([finished(8, 0), finished(9, 0)?.code, finished(9, 1), finished(980, 0)]).toEqual([
+    undefined,
+    'FWC',
+    undefined,
+    'album',
+  ]);
 });

@@ -18,6 +18,8 @@ const PIECES = Array.from({ length: 22 }, (_, index) => index);
 
 const useFinished = create<ReturnType<typeof finishedBy>>(() => undefined);
 
+const endCelebration = (): void => useFinished.setState(undefined, true);
+
 /** Celebrates when the changes, already in the collection, finished a team or the album. */
 export function celebrate(
   catalog: Catalog,
@@ -35,6 +37,12 @@ export function Celebration(): ReactElement | null {
   const { t } = useTranslation('album');
   const { sectionName } = useCatalogNames();
   const finished = useFinished();
+  useEffect(() => {
+    if (!finished) return undefined;
+    const timer = setTimeout(endCelebration, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [finished]);
+  useEffect(() => endCelebration, []);
   if (!useIsFocused() || !finished) return null;
   const text =
     finished === 'album' ? t('complete') : t('team.complete', { name: sectionName(finished) });
@@ -47,8 +55,6 @@ function Burst({ text }: { text: string }): ReactElement {
   const [flight] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    const end = (): void => useFinished.setState(undefined, true);
-    const timer = setTimeout(end, SHOWN_MS);
     const animation = Animated.timing(flight, {
       toValue: 1,
       duration: SHOWN_MS * 0.7,
@@ -57,10 +63,7 @@ function Burst({ text }: { text: string }): ReactElement {
     });
     void AccessibilityInfo.isReduceMotionEnabled().then((still) => still || animation.start());
     AccessibilityInfo.announceForAccessibility(text);
-    return () => {
-      clearTimeout(timer);
-      animation.stop();
-    };
+    return () => animation.stop();
   }, [flight, text]);
 
   const to = (end: number): Animated.AnimatedNode => Animated.multiply(flight, end);
