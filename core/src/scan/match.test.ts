@@ -108,6 +108,12 @@ describe('backs', () => {
     expect(read(back, CHAMPIONS_LEAGUE)).toMatchObject({ sure: ['128'], unsure: [] });
   });
 
+  test("a shirt number scores below 0.6, and another album's slot label is no back", () => {
+    const shirt = [line('10', 800, 700, 60), line('TADEO BRIZUEL', 800, 900)];
+    expect(read(shirt, CHAMPIONS_LEAGUE, () => 0.5)).toMatchObject({ sure: [], unsure: ['10'] });
+    expect(read([line('BRA', 800, 640, 60), ...shirt], CHAMPIONS_LEAGUE).results).toEqual([]);
+  });
+
   test('a plain number with nothing to show which way is up scores below 0.6', () => {
     expect(read([line('66', 800, 700, 60)], CHAMPIONS_LEAGUE).unsure).toEqual(['66']);
   });

@@ -4,7 +4,7 @@ import { boxOf, contains, distance } from './geometry';
 import type { Lexicon } from './lexicon';
 import { findNames } from './names';
 import { inAlbumOrder, type PlacedSlot } from './pages';
-import { liesUnder, type PhotoText } from './photo-text';
+import { type PhotoText } from './photo-text';
 import { findPlainNumbers, printAround } from './plain-numbers';
 import { SURE } from './reading';
 import { DOUBTFUL, looseBack, looseFront, type Clue, type Sighting } from './sighting';
@@ -29,9 +29,7 @@ function doubted<T extends Clue>(clue: T): T {
 export function survey(photo: PhotoText, lexicon: Lexicon): Survey {
   const names = findNames(photo.lines, lexicon);
   const { codes, labels, prefixes } = findCodes(photo.lines, lexicon);
-  const plain = findPlainNumbers(photo.lines, lexicon).filter(
-    (number) => !prefixes.some((prefix) => liesUnder(prefix.box, number.box)),
-  );
+  const plain = findPlainNumbers(photo, lexicon);
   const numbers = [...codes, ...plain];
   const ordered = inAlbumOrder(numbers);
 
@@ -53,9 +51,10 @@ export function survey(photo: PhotoText, lexicon: Lexicon): Survey {
     .filter((name) => !empty.has(name.sticker) && !slots.some(({ box }) => contains(box, name.box)))
     .map(looseFront)
     .map((front) => (!onPage && isOnFront(photo, front) ? front : doubted(front)));
+  const known = [...fronts, ...codes.map(looseBack)].map(({ corners }) => boxOf(corners));
   const mayBeBack = (number: Clue): boolean =>
     plain.includes(number)
-      ? !onPage && !fronts.some((front) => contains(boxOf(front.corners), number.box))
+      ? !onPage && !known.some((sticker) => contains(sticker, number.box))
       : !onPage || number.confidence >= CLEAR;
   const backs = numbers
     .filter((number) => !empty.has(number.sticker) && mayBeBack(number))
