@@ -136,3 +136,12 @@ test('offline, it says so and offers no camera', async () => {
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Scan a photo' })).toBeNull();
 });
+
+test('a signal too weak to reach the server counts as offline, until Retry gets through', async () => {
+  const answers = [{ scan: null }, new TypeError('Network request failed')];
+  open({ 'GET /albums/album/scan': () => answers.at(-1) });
+  await screen.findByText("You're offline", {}, { timeout: 10_000 });
+  answers.pop();
+  await press('Retry');
+  expect(await screen.findByRole('button', { name: 'Scan a photo' })).toBeOnTheScreen();
+});

@@ -22,14 +22,16 @@ interface ScanStartProps extends OpenAlbum {
   queue: UploadQueue;
   /** The last scan, which found nothing. */
   missed: ShownScan | null | undefined;
+  /** Given when the device has a connection but the server gave no answer. */
+  reconnect?: () => void;
 }
 
-export function ScanStart({ catalog, queue, missed }: ScanStartProps): ReactElement {
+export function ScanStart({ catalog, queue, missed, reconnect }: ScanStartProps): ReactElement {
   const { t } = useTranslation('scan');
   const { stickerLabel } = useCatalogNames();
   const { stickerId } = useLocalSearchParams<{ stickerId?: string }>();
   const retaking = catalog.stickers.find(({ id }) => id === stickerId);
-  const online = useOnline();
+  const online = useOnline() && !reconnect;
   const { text, mayScan } = useQuota();
   const [choosing, setChoosing] = useState(false);
   const [upload] = queue.uploads;
@@ -64,7 +66,7 @@ export function ScanStart({ catalog, queue, missed }: ScanStartProps): ReactElem
             />
           )}
           {retaking && <Banner message={t('retaking', { sticker: stickerLabel(retaking) })} />}
-          {online ? <ScanGuide catalog={catalog} /> : <OfflineState />}
+          {online ? <ScanGuide catalog={catalog} /> : <OfflineState onRetry={reconnect} />}
         </>
       )}
       <PhotoMenu visible={choosing} onDismiss={() => setChoosing(false)} onPick={queue.add} />

@@ -4,10 +4,12 @@ import type { Collection } from '@sticker-trade/core/inventory/copies';
 import { progressOf } from '@sticker-trade/core/inventory/progress';
 import type { Size } from '@sticker-trade/core/photos/photo';
 import type { BookPage, Gap } from '@sticker-trade/core/virtual-album/book';
+import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCatalogNames } from '@/features/catalogs/use-names';
+import { Icon } from '@/ui/icon';
 import { Text, type TextProps } from '@/ui/text';
 import { DISPLAY_FONT } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -94,6 +96,11 @@ export function AlbumPage({
         </Print>
         <Print points={7 * unit} color="quiet">{`${owned}/${total}`}</Print>
       </View>
+      {gap && !team && (
+        <View style={[cell(gap), styles.centred]}>
+          <Icon icon={Shield} size={height / 2} color="primary" />
+        </View>
+      )}
       {gap && team && (
         <View style={[cell(gap), styles.centred]}>
           {gap.span > 1 ? (

@@ -20,6 +20,14 @@ describe('the demo', () => {
     return `/offers/${messages.findLast(({ offerId }) => offerId).offerId}`;
   }
 
+  test('draws backs for any album, and fronts and pages for the sample album alone', async () => {
+    const carla = await enter('scanner');
+    expect((await carla.ok.get('/demo/samples/sample-cup')).samples).toContain('fronts');
+    expect((await carla.get('/demo/samples/liga-mx/fronts')).status).toBe(404);
+    const { uri } = await carla.ok.get('/demo/samples/liga-mx/backs');
+    expect(uri).toMatch(/^data:image\/jpeg;base64,\/9j\//);
+  });
+
   test("has Ana and Beto as each other's best swap, among people marked as samples", async () => {
     const [ana, beto] = [await enter('ana'), await enter('beto')];
     const { matches } = await ana.ok.get('/matches');
