@@ -1,6 +1,7 @@
-import { SECOND } from '@sticker-trade/core/limits/durations';
+import { MINUTE, SECOND } from '@sticker-trade/core/limits/durations';
 import { startAlbum } from '../server/src/testing/albums';
 import { signUp } from '../server/src/testing/people';
+import { agree, requestChat, signUpTrader } from '../server/src/testing/trades';
 import { newTown } from '../server/src/testing/zones';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/test';
@@ -36,6 +37,43 @@ test('an alert leads to who has the sticker, and the cap to a purchase that come
   await expectAccessible(page);
   await page.getByText('≤ 2 km · 0 trades').click();
   await expect(page).toHaveURL(`/collectors/${beto.id}`);
+});
+
+test('reserving, filters, stats and the Virtual Album each open the Paywall by name', async ({
+  server,
+  open,
+}) => {
+  const ana = await signUpTrader(server, { copies: { 'MEX 1': 2 } });
+  const beto = await signUpTrader(server, { zoneId: ana.zoneId });
+  const { chatId } = await agree(ana, beto, { give: ['MEX 1'] });
+  const page = await open(ana, `/chats/${chatId}`);
+  await page.getByRole('button', { name: 'Offer options' }).click();
+  await page.getByRole('button', { name: /^Reserve/ }).click();
+  await expect(page.getByTestId('paywall')).toContainText('Reserving a meet-up is part of PRO');
+
+  for (const [path, name, limit] of [
+    ['/matches', /^Filters/, 'Match filters are part of PRO'],
+    ['/profile', /^Stats/, 'Stats are part of PRO'],
+    ['/virtual-album', /^See PRO/, 'The Virtual Album is part of PRO'],
+  ] as const) {
+    await page.goto(path);
+    await page.getByRole('button', { name }).click();
+    await expect(page.getByTestId('paywall')).toContainText(limit);
+  }
+});
+
+test("a mail's link turns these mails off with no sign-in", async ({ server, open }) => {
+  const ana = await signUp(server);
+  const beto = await signUp(server, { zoneId: ana.zoneId });
+  await ana.ok.post(`/chats/${await requestChat(ana, beto)}/messages`, { body: 'Hello' });
+  server.clock.advance(15 * MINUTE);
+  await expect.poll(() => server.mailbox.to(beto.email)).toHaveLength(1);
+
+  const page = await open(null, /\/mail\/stop\/\S+/.exec(server.mailbox.to(beto.email)[0].text)[0]);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Stop these emails' }).click();
+  await expect(page.getByText('Done.')).toBeVisible();
+  expect((await beto.ok.get('/me')).mailEnabled).toBe(false);
 });
 
 test('Settings saves the alert radius and both switches', async ({ server, open }) => {

@@ -28,6 +28,8 @@ const GATES = [
   ['openChats', 2, async (me) => me.post('/chats', { userId: (await me.neighbour()).id })],
   ['activeAlbums', 0, (me) => me.post('/albums', { catalogId: LIGA_MX.id })],
   ['radiusKm', 0, async (me) => me.post('/chats', { userId: (await me.neighbour(5.1)).id })],
+  ['plannerPartners', 0, (me) => me.get(`/planner?albumId=${me.album.id}&partners=3`)],
+  ['stats', 0, (me) => me.get(`/albums/${me.album.id}/stats`)],
   ['virtualAlbum', 0, (me) => me.get(`/albums/${me.album.id}/photos`)],
   ['matchFilters', 0, (me) => me.get('/matches?minRating=4')],
   ['matchFilters', 0, (me) => me.get('/matches?verifiedOnly=true')],
