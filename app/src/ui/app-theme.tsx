@@ -3,22 +3,21 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+// Paper's ready-made themes are left out: importing one bundles all its components.
+import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { applyColorScheme } from '@/platform/color-scheme';
 import { usePreferences } from '@/platform/preferences';
 import { PALETTES, type Scheme } from './palette';
 import { SchemeContext } from './theme';
 
-function themesOf(scheme: Scheme): { paper: MD3Theme; navigation: Theme } {
+function themesOf(scheme: Scheme): { paper: ProviderProps['theme']; navigation: Theme } {
   const colors = PALETTES[scheme];
-  const paper = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const navigation = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const shared = { primary: colors.primary, background: colors.paper };
   return {
     paper: {
-      ...paper,
+      dark: scheme === 'dark',
       colors: {
-        ...paper.colors,
         ...shared,
         onPrimary: colors.onPrimary,
         primaryContainer: colors.primarySoft,
