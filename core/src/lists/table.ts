@@ -25,6 +25,9 @@ const AMOUNTS: Record<ListName, Amount> = {
   duplicates: SOME_SPARE,
 };
 
+/** An empty row, a rule, or a sum at the foot. */
+const NO_DATA = /^[^\p{L}\d]*$|^totale?s?:?\d*$/iu;
+
 type Cells = (column: Column) => string;
 
 /** Spreadsheets keep text from becoming a number or a formula as `'00` or `="00"`. */
@@ -80,7 +83,7 @@ function readRows(
   const counts = columns.has('total') ? 'total' : columns.has('duplicates') ? 'spares' : null;
   const findings: Findings = { format: 'table', claims: [], rest: null, counts, unread: [] };
   rows.forEach((row, at) => {
-    if (!row.some(Boolean)) return;
+    if (NO_DATA.test(row.join(''))) return;
     const cell: Cells = (column) => row[columns.get(column) ?? -1] ?? '';
     const [sticker, amounts] = [stickerOf(cell, index), amountsOf(cell)];
     if (sticker && amounts)

@@ -53,7 +53,7 @@ const CODED = [
   ['Tengo MEX 1, 2\nRepetidas MEX 2', '=MEX1 MEX2+1'],
   ['Faltan MEX 1, 18-22, 9-4\nRepetidas ARG 1, 2 x500', '-MEX1 ARG1+1 ?18-22 ?9-4 ?2x500'],
   ['Faltantes y repetidas\nMEX 1', '?MEX1'],
-  ['Mi álbum\n\nEquipo;Número;Cantidad\nMéxico;1;0\nARG;17;3\n;;\nFWC;0;1\nITA;1;1', '-MEX1 =00 ARG17+2 ?ITA,1,1'],
+  ['Mi álbum\n\nEquipo;Número;Cantidad\nMéxico;1;0\nARG;17;3\n;;\nFWC;0;1\nITA;1;1\n-;-;-\nTotal;;5', '-MEX1 =00 ARG17+2 ?ITA,1,1'],
   ['Code\tOwned\tSpares\nMEX 1\tno\t\nMEX 2\tYES\t2\nMEX 3\tx\tmany', '-MEX1 MEX2+2 ?MEX3,x,many'],
   ['País,Faltan,Repetidas\nMEX,"1, 2",3\nARG,,4 (2)', '-MEX1 -MEX2 MEX3+1 ARG4+2'],
 ];
