@@ -16,7 +16,7 @@ import { Touchable } from '@/ui/touchable';
 import { Paper } from './paper';
 import { Slot } from './slot';
 
-export interface Contents {
+interface Contents {
   catalog: Catalog;
   collection: Collection;
   /** Photo addresses by sticker id. */
