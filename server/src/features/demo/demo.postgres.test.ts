@@ -55,7 +55,7 @@ describe('the demo', () => {
     expect((await stale.post(`${await liveOffer(stale)}/accept`)).status).toBe(409);
 
     expect(await veteran.ok.get('/me')).toMatchObject({ completedTrades: 9, verified: false });
-    await veteran.ok.post(`${await liveOffer(veteran)}/complete`);
+    expect((await veteran.ok.post(`${await liveOffer(veteran)}/complete`)).give).toHaveLength(3);
     expect(await veteran.ok.get('/me')).toMatchObject({ completedTrades: 10, verified: true });
 
     const reservation = await liveOffer(reserver);
