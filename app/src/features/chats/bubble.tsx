@@ -20,9 +20,9 @@ export function Bubble({ mine, caption, label, onPress, children }: BubbleProps)
   const content = (
     <>
       <View style={styles.content}>{children}</View>
-      <Text variant="caption" color="quiet" style={styles.caption}>
+      {caption ? (<Text variant="caption" color="quiet" style={styles.caption}>
         {caption}
-      </Text>
+      </Text>) : null}
     </>
   );
   return onPress ? (
@@ -30,7 +30,7 @@ export function Bubble({ mine, caption, label, onPress, children }: BubbleProps)
       {content}
     </Touchable>
   ) : (
-    <View style={look}>{content}</View>
+    <View style={[look, styles.stacked]}>{content}</View>
   );
 }
 
@@ -55,6 +55,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
   content: { flexShrink: 1, maxWidth: '100%' },
   caption: { marginLeft: 'auto', paddingTop: SPACE.xs },
 }));

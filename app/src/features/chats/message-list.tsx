@@ -1,6 +1,5 @@
 import type { ChatDetail } from '@sticker-trade/core/chats/chat';
 import type { Message } from '@sticker-trade/core/chats/message';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -9,6 +8,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafetyItems } from '@/features/blocks/safety-items';
 import { OfferLine } from '@/features/offers/offer-line';
 import { formatDate } from '@/i18n/format';
+import { copyText } from '@/platform/clipboard';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -122,7 +122,7 @@ export function MessageList({
               label: t('message.copy'),
               icon: Copy,
               onPress: () =>
-                void setStringAsync(chosen.body).then(() => toast(t('message.copied'))),
+                void copyText(chosen.body).then((done) => done && toast(t('message.copied'))),
             },
             ...(isTheirs(chosen)
               ? safetyItems({ kind: 'message', id: chosen.id }, chat.partner)

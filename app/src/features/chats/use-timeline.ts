@@ -74,8 +74,7 @@ export function useTimeline(chatId: string, knownSeq = 0): LiveTimeline {
   useEffect(() => {
     if (!watching || !seq) return;
     const timer = setTimeout(() => {
-      chatsApi.chats[':id'].read
-        .$post({ param: { id: chatId }, json: { seq } })
+      json(chatsApi.chats[':id'].read.$post({ param: { id: chatId }, json: { seq } }))
         .then(() => queryClient.invalidateQueries({ queryKey: INBOX_KEY }))
         // The chat stays unread, and the next visit marks it.
         .catch(() => undefined);

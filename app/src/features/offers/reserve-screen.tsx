@@ -21,7 +21,7 @@ import { useReservation } from './use-offer';
 import { WithOffer } from './with-offer';
 
 const SLOT_MS = 30 * MINUTE;
-const SHORTCUT_HOURS = [1, 3, 6, 12, 18];
+const SHORTCUT_HOURS = [1, 4, 12, 20];
 
 export function ReserveScreen(): ReactElement {
   return (
