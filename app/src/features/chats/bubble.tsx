@@ -20,9 +20,11 @@ export function Bubble({ mine, caption, label, onPress, children }: BubbleProps)
   const content = (
     <>
       <View style={styles.content}>{children}</View>
-      {caption ? (<Text variant="caption" color="quiet" style={styles.caption}>
-        {caption}
-      </Text>) : null}
+      {caption ? (
+        <Text variant="caption" color="quiet" style={styles.caption}>
+          {caption}
+        </Text>
+      ) : null}
     </>
   );
   return onPress ? (
