@@ -1,1 +1,3 @@
-export { SwapScreen as default } from '@/features/lists/swap-screen';
+import { onDemand } from '@/features/lists/on-demand';
+
+export default onDemand('SwapScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/lists/import-screen';
+import { onDemand } from '@/features/lists/on-demand';
+
+export default onDemand('ImportScreen');

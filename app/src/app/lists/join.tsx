@@ -1,1 +1,3 @@
-export { JoinScreen as default } from '@/features/lists/join-screen';
+import { onDemand } from '@/features/lists/on-demand';
+
+export default onDemand('JoinScreen');

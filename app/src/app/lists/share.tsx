@@ -1,1 +1,3 @@
-export { ShareScreen as default } from '@/features/lists/share-screen';
+import { onDemand } from '@/features/lists/on-demand';
+
+export default onDemand('ShareScreen');

@@ -1,1 +1,3 @@
-export { SharedListScreen as default } from '@/features/lists/shared-list-screen';
+import { onDemand } from '@/features/lists/on-demand';
+
+export default onDemand('SharedListScreen');

@@ -57,7 +57,8 @@ function Lists({
   }, [shared, catalog, list, read.reading]);
   const join = (): void => {
     useVisitorList.setState({ list });
-    router.push({ pathname: '/lists/join', params: { token } });
+    const next = `/lists/join?token=${encodeURIComponent(token)}`;
+    router.push(session ? next : { pathname: '/sign-in', params: { next } });
   };
 
   return (

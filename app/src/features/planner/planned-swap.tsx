@@ -1,10 +1,10 @@
 import type { Catalog } from '@sticker-trade/core/catalogs/catalog';
-import { stickerLines } from '@sticker-trade/core/lists/write-text';
 import type { TradePlan } from '@sticker-trade/core/planner/wire';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStartChat } from '@/features/chats/use-start-chat';
+import { StickerList } from '@/features/matches/sticker-list';
 import { Avatar } from '@/ui/avatar';
 import { VerifiedBadge } from '@/ui/badges';
 import { Button } from '@/ui/button';
@@ -28,8 +28,6 @@ export function PlannedSwap({
   const startChat = useStartChat();
   const [open, setOpen] = useState(false);
   const { userId, displayName } = swap;
-  const linesOf = (ids: ReadonlySet<string>): string =>
-    stickerLines(catalog.stickers.filter(({ id }) => ids.has(id))).join('\n');
   return (
     <Card role="group" aria-label={displayName}>
       <Touchable onPress={() => router.push(`/collectors/${userId}`)} style={{ minHeight: TARGET }}>
@@ -58,9 +56,7 @@ export function PlannedSwap({
         SIDES.map((side) => (
           <Column key={side} gap="xs">
             <Text variant="label">{t(side, { count: swap[side].length })}</Text>
-            <Text variant="small" color="quiet">
-              {linesOf(new Set(swap[side]))}
-            </Text>
+            <StickerList catalogId={catalog.id} ids={swap[side]} named={false} />
           </Column>
         ))}
       <Row wrap>
