@@ -92,12 +92,13 @@ export interface Ranking {
 /** Joins each person's album of one catalog. The casts pad stored bits to the catalog's length. */
 function overlap(caller: Caller, mine: LiveAlbum, name: SQL): SQL {
   const { missing, spare } = wantsOf(mine.catalog.stickers, mine);
+  const spareCount = spare.replaceAll('0', '').length;
   const bits = sql.raw(`bit(${missing.length})`);
   return sql`left join lateral (
     select bit_count(${albums.spareBits}::${bits} & ${missing}::${bits})::int as have,
-      bit_count(~(${albums.ownedBits}::${bits}) & ${spare}::${bits})::int as need
+      ${spareCount}::int - bit_count(${albums.ownedBits}::${bits} & ${spare}::${bits})::int as need
     from ${albums}
-    where ${albums.userId} = person.id and ${albums.catalogId} = ${mine.catalog.id}
+    where ${albums.userId} = ${users.id} and ${albums.catalogId} = ${mine.catalog.id}
       and ${isLive(caller)}
     offset 0) ${name} on true`;
 }
@@ -129,16 +130,15 @@ export async function rankMatches(
   const awaySince = after(caller.now, -AWAY_AFTER_MS).toISOString();
   // Counts that rank higher when greater are negated, so that one row comparison pages the order.
   const ranked = sql`
-    select (person.last_seen_at <= ${awaySince})::int as away,
-      ${sort === 'swap' ? sql`-least(totals.have, totals.need)` : sql`0`} as swap,
-      -(totals.have + totals.need) as score, near.km, person.id collate "C" as id, totals.*
+    select person.away, ${sort === 'swap' ? sql`-least(have, need)` : sql`0`} as swap,
+      -(have + need) as score, near.km, person.id collate "C" as id, have, need
     from ${nearTable(searcher.near)}
     cross join lateral (
-      select ${users.id}, ${users.lastSeenAt} from ${users}
+      select ${users.id}, (${users.lastSeenAt} <= ${awaySince})::int as away,
+        ${total(sql`have`)} as have, ${total(sql`need`)} as need
+      from ${users} ${sql.join(joins, sql` `)}
       where ${users.zoneId} = near.zone_id and ${and(isVisibleTo(caller.userId), filter)}
-      offset 0) person
-    ${sql.join(joins, sql` `)}
-    cross join lateral (select ${total(sql`have`)} as have, ${total(sql`need`)} as need) totals`;
+      offset 0) person`;
   return queryRows<RankedMatch>(
     caller.db,
     sql`select id as "userId", km as "distanceKm", have as "theyHave", need as "theyNeed",

@@ -7,12 +7,18 @@ import { OperatorError } from '../operator-error';
 import { BUS_CHANNEL, createBus, encode, RECONNECTED } from './bus';
 import { DRIZZLE_OPTIONS, migrationsFolder, type Database, type Db } from './database';
 
+/**
+ * Compiling a query takes longer than any of ours takes to run. The default page cost is a spinning
+ * disk's, and makes matching build a bitmap for every zone, a quarter of its time.
+ */
+const TUNING = 'set jit = off; set random_page_cost = 1.1';
+
 export async function openPostgres(url: string, log: Log): Promise<Database> {
   const config = { connectionString: url, connectionTimeoutMillis: 10 * SECOND, keepAlive: true };
   const onError = (error: unknown): void => logFault(log, error, 'database connection');
   await migrateOnce(config);
 
-  const pool = new pg.Pool({ ...config, max: 10 });
+  const pool = new pg.Pool({ ...config, max: 10, onConnect: (client) => client.query(TUNING) });
   // A connection can fail idle or checked out, and an unheard error would end the process.
   pool.on('connect', (client) => client.on('error', onError)).on('error', () => undefined);
 
