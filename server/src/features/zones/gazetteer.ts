@@ -10,7 +10,7 @@ import { assetPath } from '../../platform/assets';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { zoneNames, zones, zoneSources } from './schema';
-import { BATCH_SIZE, storeNewZones, storeZones } from './store';
+import { batchesOf, storeFirstZones, storeZones } from './store';
 
 export interface Gazetteer {
   /** The names of states and counties by GeoNames code, such as `MX.14` and `MX.14.039`. */
@@ -54,10 +54,9 @@ async function loadOnce(db: Db, file: string, read: (bytes: Buffer) => ZoneEntry
     const [loaded] = await tx.select().from(zoneSources).where(eq(zoneSources.file, file));
     if (loaded?.digest === digest) return;
     const entries = read(bytes);
-    const store = (await tx.select().from(zones).limit(1)).length > 0 ? storeZones : storeNewZones;
-    for (let from = 0; from < entries.length; from += BATCH_SIZE) {
-      await store(tx, entries.slice(from, from + BATCH_SIZE));
-    }
+    const [anyZone] = await tx.select().from(zones).limit(1);
+    if (anyZone) for (const batch of batchesOf(entries)) await storeZones(tx, batch);
+    else await storeFirstZones(tx, entries);
     await tx
       .insert(zoneSources)
       .values({ file, digest })
