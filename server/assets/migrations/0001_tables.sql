@@ -229,6 +229,7 @@ CREATE TABLE "user_albums" (
 	"version" integer DEFAULT 0 NOT NULL,
 	"owned_bits" "varbit" DEFAULT '' NOT NULL,
 	"spare_bits" "varbit" DEFAULT '' NOT NULL,
+	"zone_id" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "user_albums_userId_catalogId_unique" UNIQUE("user_id","catalog_id"),
 	CONSTRAINT "kept_album_is_active" CHECK ("user_albums"."active" or not "user_albums"."kept")
@@ -464,6 +465,7 @@ CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--
 CREATE UNIQUE INDEX "stickers_number_is_unique" ON "stickers" USING btree ("catalog_id",regexp_replace(upper(translate("number", ' -', '')), '(^|[^0-9])0+(?=[1-9])', '\1', 'g'));--> statement-breakpoint
 CREATE INDEX "messages_media_id_index" ON "messages" USING btree ("media_id") WHERE "messages"."media_id" is not null;--> statement-breakpoint
 CREATE INDEX "socket_leases_user_id_index" ON "socket_leases" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "user_albums_zone_id_catalog_id_index" ON "user_albums" USING btree ("zone_id","catalog_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_kept_album" ON "user_albums" USING btree ("user_id") WHERE "user_albums"."kept";--> statement-breakpoint
 CREATE INDEX "edit_answers_created_at_index" ON "edit_answers" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_active_listing" ON "listings" USING btree ("seller_id","sticker_id") WHERE "listings"."status" = 'active';--> statement-breakpoint

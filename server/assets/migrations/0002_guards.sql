@@ -45,3 +45,22 @@ CREATE TRIGGER renew_catalogs AFTER INSERT OR UPDATE OR DELETE ON sections
 CREATE TRIGGER renew_catalogs AFTER UPDATE OF name, provisional ON catalogs
   FOR EACH STATEMENT EXECUTE FUNCTION renew_catalogs();
 --> statement-breakpoint
+
+-- An album is always in its owner's zone.
+CREATE FUNCTION place_album() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  SELECT zone_id INTO NEW.zone_id FROM users WHERE id = NEW.user_id FOR SHARE;
+  RETURN NEW;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER place_album BEFORE INSERT ON user_albums FOR EACH ROW EXECUTE FUNCTION place_album();
+--> statement-breakpoint
+CREATE FUNCTION move_albums() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE user_albums SET zone_id = NEW.zone_id WHERE user_id = NEW.id;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER move_albums AFTER UPDATE OF zone_id ON users
+  FOR EACH ROW WHEN (OLD.zone_id IS DISTINCT FROM NEW.zone_id) EXECUTE FUNCTION move_albums();
+--> statement-breakpoint

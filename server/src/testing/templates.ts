@@ -44,7 +44,9 @@ export async function embeddedTemplate(): Promise<string> {
 }
 
 /** A running cluster that holds the prepared template database. */
-export async function postgresWithTemplate(settings: Record<string, string> = {}): Promise<Cluster> {
+export async function postgresWithTemplate(
+  settings: Record<string, string> = {},
+): Promise<Cluster> {
   const cluster = await startCluster({ fsync: 'off', max_connections: '200', ...settings });
   const DATABASE_URL = await createDatabase(cluster.url, POSTGRES_TEMPLATE);
   await withData(readSettings({ DATABASE_URL }), prepare);

@@ -36,10 +36,13 @@ export const albums = pgTable(
     /** By sticker position. They may be shorter than the catalog: a cast to `bit(n)` pads them. */
     ownedBits: varbit().notNull().default(''),
     spareBits: varbit().notNull().default(''),
+    /** The owner's zone, copied by triggers, so that matching reads a zone's albums directly. */
+    zoneId: text(),
     createdAt: instant().notNull(),
   },
   (table) => [
     unique().on(table.userId, table.catalogId),
+    index().on(table.zoneId, table.catalogId),
     uniqueIndex('one_kept_album')
       .on(table.userId)
       .where(sql`${table.kept}`),

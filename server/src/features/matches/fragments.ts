@@ -89,30 +89,54 @@ export interface Ranking {
   filter?: SQL;
 }
 
-/** Joins each person's album of one catalog. The casts pad stored bits to the catalog's length. */
-function overlap(caller: Caller, mine: LiveAlbum, name: SQL): SQL {
+/** The albums of one catalog in the zone at hand. The casts pad stored bits to the catalog's length. */
+function overlaps(caller: Caller, mine: LiveAlbum): SQL {
   const { missing, spare } = wantsOf(mine.catalog.stickers, mine);
   const spareCount = spare.replaceAll('0', '').length;
   const bits = sql.raw(`bit(${missing.length})`);
-  return sql`left join lateral (
-    select bit_count(${albums.spareBits}::${bits} & ${missing}::${bits})::int as have,
+  return sql`select ${albums.userId} as id,
+      bit_count(${albums.spareBits}::${bits} & ${missing}::${bits})::int as have,
       ${spareCount}::int - bit_count(${albums.ownedBits}::${bits} & ${spare}::${bits})::int as need
     from ${albums}
-    where ${albums.userId} = ${users.id} and ${albums.catalogId} = ${mine.catalog.id}
-      and ${isLive(caller)}
-    offset 0) ${name} on true`;
-}
-
-function isAfter(cursor: string): SQL {
-  const parts = cursor.split('.');
-  const numbers = parts.slice(0, 4).map((part) => sql`${Number(part)}::int`);
-  return sql`(away, swap, score, km, id) > (${sql.join(numbers, sql`, `)}, ${parts.slice(4).join('.')})`;
+    where ${albums.zoneId} = near.zone_id and ${albums.catalogId} = ${mine.catalog.id}
+      and ${isLive(caller)}`;
 }
 
 /**
- * The best matches, exact over everyone in range. Each `offset 0` keeps its subquery whole, so the
- * plan is always zone, then people, then album, by index: its cost follows the people in range, not
- * the size of the tables, and each count is computed once.
+ * Everyone in range with a score. `offset 0` keeps the subquery whole, so that albums are read zone by
+ * zone through an index, however large the table, and each count is computed once. Counts that rank
+ * higher when greater are negated, so that one row comparison pages the order.
+ */
+function candidatesOf(caller: Caller, searcher: Searcher, sort: MatchOrder): SQL {
+  const each = searcher.albums.map((mine) => overlaps(caller, mine));
+  const all = sql.join(each, sql` union all `);
+  const totals =
+    each.length === 1
+      ? all
+      : sql`select id, sum(have)::int as have, sum(need)::int as need from (${all}) album group by id`;
+  return sql`select ${sort === 'swap' ? sql`-least(have, need)` : sql`0`} as swap,
+      -(have + need) as score, near.km, id collate "C" as id, have, need
+    from ${nearTable(searcher.near)} cross join lateral (${totals} offset 0) person
+    where have + need > 0`;
+}
+
+function isAfter(cursor: string | undefined, away: SQL): SQL {
+  if (!cursor) return sql`true`;
+  const parts = cursor.split('.');
+  const numbers = sql.join(
+    parts.slice(0, 4).map((part) => sql`${Number(part)}::int`),
+    sql`, `,
+  );
+  return sql`(${away}, swap, score, km, id) > (${numbers}, ${parts.slice(4).join('.')})`;
+}
+
+/** A shortlist this many times a page nearly always holds a page of people who can be shown. */
+const SHORTLIST_PAGES = 4;
+
+/**
+ * The best matches, exact over everyone in range. Looking people up costs more than comparing their
+ * albums, so only the best albums' owners are tried first. If they fill the page with people who are
+ * not away, nobody else could rank higher; otherwise everyone is looked up.
  */
 export async function rankMatches(
   caller: Caller,
@@ -120,33 +144,24 @@ export async function rankMatches(
   { sort, limit, cursor, filter }: Ranking,
 ): Promise<RankedMatch[]> {
   if (searcher.albums.length === 0) return [];
-  const name = (index: number): SQL => sql.raw(`album_${index}`);
-  const joins = searcher.albums.map((mine, index) => overlap(caller, mine, name(index)));
-  const total = (count: SQL): SQL =>
-    sql.join(
-      joins.map((_, index) => sql`coalesce(${name(index)}.${count}, 0)`),
-      sql` + `,
-    );
   const awaySince = after(caller.now, -AWAY_AFTER_MS).toISOString();
-  // Counts that rank higher when greater are negated, so that one row comparison pages the order.
-  const ranked = sql`
-    select person.away, ${sort === 'swap' ? sql`-least(have, need)` : sql`0`} as swap,
-      -(have + need) as score, near.km, person.id collate "C" as id, have, need
-    from ${nearTable(searcher.near)}
-    cross join lateral (
-      select ${users.id}, (${users.lastSeenAt} <= ${awaySince})::int as away,
-        ${total(sql`have`)} as have, ${total(sql`need`)} as need
-      from ${users} ${sql.join(joins, sql` `)}
-      where ${users.zoneId} = near.zone_id and ${and(isVisibleTo(caller.userId), filter)}
-      offset 0) person`;
-  return queryRows<RankedMatch>(
-    caller.db,
-    sql`select id as "userId", km as "distanceKm", have as "theyHave", need as "theyNeed",
-        concat_ws('.', away, swap, score, km, id) as cursor
-      from (
-        select * from (${ranked}) ranked
-        where score < 0 and ${cursor ? isAfter(cursor) : sql`true`}
-        order by away, swap, score, km, id limit ${limit}) page
-      order by away, swap, score, km, id`,
-  );
+  const pageFrom = (candidates: SQL, condition: SQL): Promise<RankedMatch[]> =>
+    queryRows(
+      caller.db,
+      sql`select id as "userId", km as "distanceKm", have as "theyHave", need as "theyNeed",
+          concat_ws('.', away, swap, score, km, id) as cursor
+        from (${candidates}) candidate cross join lateral (
+          select (${users.lastSeenAt} <= ${awaySince})::int as away from ${users}
+          where ${users.id} = candidate.id collate "default"
+            and ${and(isVisibleTo(caller.userId), filter)}
+          offset 0) owner
+        where ${condition}
+        order by away, swap, score, km, id limit ${limit}`,
+    );
+
+  const everyone = candidatesOf(caller, searcher, sort);
+  const shortlist = sql`select * from (${everyone}) everyone where ${isAfter(cursor, sql`0`)}
+    order by swap, score, km, id limit ${SHORTLIST_PAGES * limit}`;
+  const page = await pageFrom(shortlist, sql`away = 0`);
+  return page.length === limit ? page : pageFrom(everyone, isAfter(cursor, sql`away`));
 }

@@ -75,6 +75,17 @@ test("only the searcher's radius counts, clamped to their plan", async () => {
   expect(await idsFor(pro)).toEqual([edge.id]);
 });
 
+test('someone who changes zone is matched in the new one only', async () => {
+  const [here, there] = [town(), town()];
+  const [stays, moves, waits] = [
+    await here(spares(1)),
+    await here(spares(2)),
+    await there(spares(3)),
+  ];
+  await moves.ok.patch('/me', { zoneId: waits.zoneId });
+  expect([await idsFor(stays), await idsFor(waits)]).toEqual([[], [moves.id]]);
+});
+
 test('blocked, suspended and undeclared people neither appear nor can be opened', async () => {
   const collector = town();
   const me = await collector(spares(1));
