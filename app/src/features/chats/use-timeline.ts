@@ -83,12 +83,15 @@ export function useTimeline(chatId: string, knownSeq = 0): LiveTimeline {
   }, [chatId, seq, watching]);
 
   const earlier = useMutation({
-    mutationFn: () => fetchHistory(chatId, query.data?.messages.at(-1)?.seq),
+    mutationFn: (before?: number) => fetchHistory(chatId, before),
     onSuccess: (page) => change(chatId, (timeline) => withEarlier(timeline, page)),
   });
+  const oldest = query.data?.messages.at(-1)?.seq;
+  // A page is on screen a moment before its request counts as settled.
+  const loadingEarlier = earlier.isPending && earlier.variables === oldest;
   return {
     query,
-    loadEarlier: () => void (query.data?.hasEarlier && !earlier.isPending && earlier.mutate()),
-    loadingEarlier: earlier.isPending,
+    loadEarlier: () => void (query.data?.hasEarlier && !loadingEarlier && earlier.mutate(oldest)),
+    loadingEarlier,
   };
 }
