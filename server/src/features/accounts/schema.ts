@@ -1,4 +1,13 @@
-import { bigint, boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import type { NotNull } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  type PgTextBuilderInitial,
+} from 'drizzle-orm/pg-core';
 import { LANGUAGES, THEMES } from '@sticker-trade/core/accounts/profile';
 import { instant } from '../../platform/db/columns';
 import { zones } from '../zones/schema';
@@ -25,7 +34,8 @@ export const users = pgTable(
   (table) => [index().on(table.zoneId)],
 );
 
-function owner() {
+/** A column that names a person. */
+export function person(): NotNull<PgTextBuilderInitial<'', [string, ...string[]]>> {
   return text()
     .notNull()
     .references(() => users.id);
@@ -35,7 +45,7 @@ export const signIns = pgTable(
   'sign_ins',
   {
     id: text().primaryKey(),
-    userId: owner(),
+    userId: person(),
     device: text().notNull(),
     createdAt: instant().notNull(),
     lastUsedAt: instant().notNull(),
@@ -55,7 +65,7 @@ export const passkeys = pgTable(
   'passkeys',
   {
     id: text().primaryKey(),
-    userId: owner(),
+    userId: person(),
     credentialId: text().notNull().unique(),
     publicKey: text().notNull(),
     counter: bigint({ mode: 'number' }).notNull(),

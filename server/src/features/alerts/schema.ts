@@ -12,14 +12,8 @@ import {
 import { CHAT_ALERT_TYPES } from '@sticker-trade/core/alerts/alert';
 import { PUSH_CHANNELS, type WebPushKeys } from '@sticker-trade/core/alerts/push-device';
 import { instant, varbit } from '../../platform/db/columns';
-import { signIns, users } from '../accounts/schema';
+import { person, signIns } from '../accounts/schema';
 import { albums } from '../inventory/schema';
-
-function person() {
-  return text()
-    .notNull()
-    .references(() => users.id);
-}
 
 /** An alert holds facts, and is put into words in its reader's language when it is shown. */
 export const alerts = pgTable(

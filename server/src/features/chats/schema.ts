@@ -11,14 +11,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import { MESSAGE_TYPES, type ListingCard } from '@sticker-trade/core/chats/message';
 import { instant } from '../../platform/db/columns';
-import { users } from '../accounts/schema';
+import { person } from '../accounts/schema';
 import { media } from '../photos/schema';
-
-function person() {
-  return text()
-    .notNull()
-    .references(() => users.id);
-}
 
 export const chats = pgTable(
   'chats',
