@@ -14,6 +14,7 @@ import { Field } from '@/ui/field';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { LoadingState } from '@/ui/states';
+import { Text } from '@/ui/text';
 
 const api = apiClient<ZoneRoutes>();
 
@@ -49,18 +50,23 @@ function Candidates({ text, onPick }: { text: string; onPick: (zone: Zone) => vo
   if (!search.data) return <LoadingState />;
   if (search.data.zones.length === 0) return <Banner tone="neutral" message={t('zone.notFound')} />;
   return (
-    <RowGroup>
-      {search.data.zones.map((zone) => (
-        <ListRow
-          key={zone.id}
-          {...zoneLines(zone.label)}
-          aria-label={zone.label}
-          icon={MapPin}
-          chevron={false}
-          onPress={() => onPick(zone)}
-        />
-      ))}
-    </RowGroup>
+    <>
+      <RowGroup>
+        {search.data.zones.map((zone) => (
+          <ListRow
+            key={zone.id}
+            {...zoneLines(zone.label)}
+            aria-label={zone.label}
+            icon={MapPin}
+            chevron={false}
+            onPress={() => onPick(zone)}
+          />
+        ))}
+      </RowGroup>
+      <Text variant="caption" color="quiet">
+        {t('zone.credit')}
+      </Text>
+    </>
   );
 }
 

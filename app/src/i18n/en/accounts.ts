@@ -43,6 +43,7 @@ export const accounts = {
     label: 'Neighbourhood or city',
     example: 'Centro, Guadalajara',
     privacy: "Others see only this zone. We never use your device's location.",
+    credit: 'Places from GeoNames (CC BY 4.0). Neighbourhoods are approximate.',
     notFound: 'Zone not found, try a city name',
     unavailable: 'Zone lookup unavailable',
     required: 'Type your zone, then pick it from the list',

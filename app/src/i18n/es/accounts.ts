@@ -46,6 +46,7 @@ export const accounts: Translation<typeof english> = {
     label: 'Colonia o ciudad',
     example: 'Centro, Guadalajara',
     privacy: 'Los demás solo ven esta zona. Nunca usamos la ubicación de tu dispositivo.',
+    credit: 'Lugares de GeoNames (CC BY 4.0). Las colonias son aproximadas.',
     notFound: 'No encontramos esa zona, prueba con una ciudad',
     unavailable: 'La búsqueda de zonas no está disponible',
     required: 'Escribe tu zona y elígela de la lista',

@@ -4,6 +4,7 @@ import { LIGA_MX } from '@sticker-trade/core/catalogs/starters';
 import { after, DAY } from '@sticker-trade/core/limits/durations';
 import { startAlbum, stickerId } from '../../testing/albums';
 import { signUp } from '../../testing/people';
+import { publish } from '../../testing/photos';
 import { useServer } from '../../testing/use-server';
 import { newTown } from '../../testing/zones';
 import { users } from '../accounts/schema';
@@ -141,6 +142,15 @@ test('the filters need PRO, and keep well-rated or verified people', async () =>
       body: { error: { code: 'plan-limit', limit: 'matchFilters' } },
     });
   }
+});
+
+test('sellers only keeps those with something on sale', async () => {
+  const collector = town();
+  const me = await collector({}, { pro: true });
+  const seller = await collector(spares(2), { pro: true });
+  await collector(spares(3), { pro: true });
+  await publish(seller, 'MEX 2');
+  expect(await idsFor(me, 'sellersOnly=true')).toEqual([seller.id]);
 });
 
 test('a malformed query is refused', async () => {
