@@ -41,3 +41,15 @@ export function geonameOf(cells: readonly string[]): Geoname {
     population,
   };
 }
+
+export const MEXICO_CITY = 'Ciudad de México';
+
+/** Doubled rows such as "Zapopan2", and whole addresses entered as names. */
+export function isJunk(name: string): boolean {
+  return /\p{Ll}\d|[,\t\n]/u.test(name);
+}
+
+/** Without a note such as "[Fraccionamiento]", and the capital as its own people write it. */
+export function shownName({ name, country }: Pick<Geoname, 'name' | 'country'>): string {
+  return country === 'MX' && name === 'Mexico City' ? MEXICO_CITY : name.replace(/\s+\[.*/, '');
+}

@@ -52,9 +52,9 @@ test("an operator's CSV adds a zone, and a second one, however saved, corrects i
 
 test('a GeoNames country file adds inhabited places, and never moves one', async () => {
   const { out } = await load(
-    `${geoname('Villa Muestra', 21.5)}\n${geoname('Cerro Muestra', 21, 'T')}\n`,
+    `${geoname('Villa Muestra', 21.5)}\n${geoname('Cerro Muestra', 21, 'T')}\n${geoname('Villa Muestra2', 22)}\n`,
   );
-  expect(out).toContain('1 added or corrected, 0 already known, 1 rows skipped');
+  expect(out).toContain('1 added or corrected, 0 already known, 2 rows skipped');
   await load(geoname('Villa Muestra', 25));
   expect(await search('villa muestra')).toMatchObject([
     { label: 'Villa Muestra, Mexico', lat: 21.5 },

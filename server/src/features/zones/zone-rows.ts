@@ -3,7 +3,7 @@ import { fold } from '@sticker-trade/core/text/fold';
 import { countryName } from '@sticker-trade/core/zones/areas';
 import { NEIGHBOURHOOD_POPULATION, type Place } from '@sticker-trade/core/zones/entry';
 import { readAreas } from './gazetteer';
-import { GEONAME_COLUMNS, geonameOf } from './geonames';
+import { GEONAME_COLUMNS, geonameOf, isJunk, shownName } from './geonames';
 
 /** How one kind of file is read. */
 export interface ZoneFormat {
@@ -52,9 +52,14 @@ async function countryFile(): Promise<ZoneFormat> {
     if (cells.length < GEONAME_COLUMNS)
       return `it has ${cells.length} of ${GEONAME_COLUMNS} columns`;
     const { name, country, admin1, admin2, inhabited, ...facts } = geonameOf(cells);
-    if (!inhabited || !isCountry(country)) return undefined;
+    if (!inhabited || isJunk(name) || !isCountry(country)) return undefined;
     const state = `${country}.${admin1}`;
-    const label = labelOf(name, areas[`${state}.${admin2}`], areas[state], country);
+    const label = labelOf(
+      shownName({ name, country }),
+      areas[`${state}.${admin2}`],
+      areas[state],
+      country,
+    );
     return { ...facts, label, approximate: false };
   };
   return { ...GEONAMES, corrects: true, read };
