@@ -30,8 +30,11 @@ interface Reader {
   /** The last team stood on a line of its own, so the lines below are about it. */
   teamIsTitle: boolean;
   unread: Unread[];
+ mentions: number;
 }
 
+/** Far beyond any real list. Ranges could otherwise make millions out of a few lines. */
+const MOST_MENTIONS = 100_000;
 const FIGURITAS_TITLE = /figuri(?:ta|nha)s\s+app/i;
 
 function isTeam(phrase: Phrase | undefined): boolean {
@@ -75,7 +78,9 @@ function readItem(
   if (stickers.length === 0 || isTalk) return 'not-in-album';
   if ((item.count ?? 0) > MAX_COPIES) return 'bad-count';
   if (!block.list) return 'no-heading';
-  for (const sticker of stickers) mention(block, sticker, item.count);
+  reader.mentions += stickers.length;
+ if (reader.mentions > MOST_MENTIONS) return 'too-many';
+ for (const sticker of stickers) mention(block, sticker, item.count);
   return null;
 }
 
@@ -154,7 +159,7 @@ export function readText(text: string, index: CatalogIndex, answers: Answers): F
     block,
     prefix: undefined,
     teamIsTitle: false,
-    unread: [],
+    unread: [], mentions: 0,
   };
   const removeNoise = noiseRemover(index);
   let rest: Findings['rest'] = null;
