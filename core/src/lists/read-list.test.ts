@@ -174,12 +174,12 @@ describe('any input', () => {
   );
 
   it('reports the ranges that it stops expanding', () => {
-  const { amounts, unread } = readList('Need 1-600\n'.repeat(2000), NUMBERED);
-  expect(amounts.size).toBe(600);
-  expect(unread.at(-1)).toMatchObject({ reason: 'too-many', line: 2000 });
-});
+    const { amounts, unread } = readList('Need 1-600\n'.repeat(2000), NUMBERED);
+    expect(amounts.size).toBe(600);
+    expect(unread.at(-1)).toMatchObject({ reason: 'too-many', line: 2000 });
+  });
 
-it('refuses a list past 200 KB by naming the limit', () => {
+  it('refuses a list past 200 KB by naming the limit', () => {
     expect(() => read('é'.repeat(110_000))).toThrow('too-large');
   });
 });

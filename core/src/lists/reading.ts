@@ -19,7 +19,8 @@ export const SOME_SPARE: Amount = { copies: 2, exact: false };
 
 export type UnreadReason =
   | 'not-in-album'
-  | 'bad-count' | 'too-many'
+  | 'bad-count'
+  | 'too-many'
   | 'no-heading'
   | 'both-lists'
   | 'receipt'

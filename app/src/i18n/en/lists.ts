@@ -42,7 +42,8 @@ export const lists = {
     line: 'Line {{line}}: ',
     'not-in-album': 'Not a sticker of this album.',
     'bad-count': "Its count or state isn't one we can use.",
-    'too-many': 'The list repeats its stickers too many times to read on.', 'no-heading': 'No heading says what these are.',
+    'too-many': 'The list repeats its stickers too many times to read on.',
+    'no-heading': 'No heading says what these are.',
     'both-lists': 'It is on both lists.',
     receipt:
       "This is the receipt of one Figuritas trade, not a collection. Use the app's swap or export code.",

@@ -45,7 +45,8 @@ export const lists: Translation<typeof english> = {
     line: 'Línea {{line}}: ',
     'not-in-album': 'No es una estampa de este álbum.',
     'bad-count': 'No podemos usar su cantidad o su estado.',
-    'too-many': 'La lista repite sus estampas demasiadas veces para seguir leyendo.', 'no-heading': 'Ningún título dice qué son.',
+    'too-many': 'La lista repite sus estampas demasiadas veces para seguir leyendo.',
+    'no-heading': 'Ningún título dice qué son.',
     'both-lists': 'Está en las dos listas.',
     receipt:
       'Es el comprobante de un cambio en Figuritas, no una colección. Usa su código para intercambiar o exportar.',

@@ -30,7 +30,7 @@ interface Reader {
   /** The last team stood on a line of its own, so the lines below are about it. */
   teamIsTitle: boolean;
   unread: Unread[];
- mentions: number;
+  mentions: number;
 }
 
 /** Far beyond any real list. Ranges could otherwise make millions out of a few lines. */
@@ -79,8 +79,8 @@ function readItem(
   if ((item.count ?? 0) > MAX_COPIES) return 'bad-count';
   if (!block.list) return 'no-heading';
   reader.mentions += stickers.length;
- if (reader.mentions > MOST_MENTIONS) return 'too-many';
- for (const sticker of stickers) mention(block, sticker, item.count);
+  if (reader.mentions > MOST_MENTIONS) return 'too-many';
+  for (const sticker of stickers) mention(block, sticker, item.count);
   return null;
 }
 
@@ -159,7 +159,8 @@ export function readText(text: string, index: CatalogIndex, answers: Answers): F
     block,
     prefix: undefined,
     teamIsTitle: false,
-    unread: [], mentions: 0,
+    unread: [],
+    mentions: 0,
   };
   const removeNoise = noiseRemover(index);
   let rest: Findings['rest'] = null;
