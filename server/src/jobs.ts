@@ -8,12 +8,11 @@ import { sweepEditAnswers } from './features/inventory/edit-answers';
 import { removePhotoFiles } from './features/photos/store';
 import { sweepUnusedPhotos } from './features/photos/sweep';
 import { sweepOldScans } from './features/scans/sweep';
-import type { Context } from './platform/context';
 import type { Handler } from './platform/jobs/outbox';
 import { sweepExpiredRows } from './platform/sweep';
 
 /** Every kind of background work. */
-export function createHandlers(context: Context): Handler[] {
+export function createHandlers(): Handler[] {
   return [
     sweepExpiredRows,
     sweepEditAnswers,

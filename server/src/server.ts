@@ -15,7 +15,7 @@ export interface Server extends Listener {
 export async function startServer(context: Context, { runJobs = true } = {}): Promise<Server> {
   const stops: (() => Promise<void> | void)[] = [];
   const api = createApi(context, (stop) => stops.push(stop));
-  const worker = await createWorker(context, createHandlers(context));
+  const worker = await createWorker(context, createHandlers());
   const { PORT, METRICS_PORT, METRICS_HOST } = context.settings;
   const metrics = METRICS_PORT === undefined ? undefined : createMetrics(context);
   const site = createSite(context, { api, pages: createPages(), observe: metrics?.observe });

@@ -55,17 +55,15 @@ test('a passkey signs in from the Android app that has our certificate, and from
   const encode = (bytes) => Buffer.from(bytes).toString('base64url');
   const sha256 = (bytes) => createHash('sha256').update(bytes).digest();
   const id = encode('a phone');
-  await server.context.db
-    .insert(passkeys)
-    .values({
-      id,
-      userId,
-      credentialId: id,
-      counter: 0,
-      publicKey: encode(cose),
-      device: 'Android',
-      createdAt: server.clock.now(),
-    });
+  await server.context.db.insert(passkeys).values({
+    id,
+    userId,
+    credentialId: id,
+    counter: 0,
+    publicKey: encode(cose),
+    device: 'Android',
+    createdAt: server.clock.now(),
+  });
 
   async function signInFrom(origin) {
     const { challenge, rpId } = await server.guest.ok.post('/auth/passkey/options');
