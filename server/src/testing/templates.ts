@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { lock } from 'proper-lockfile';
+import { MINUTE, SECOND } from '@sticker-trade/core/limits/durations';
 import { withData } from '../cli/open';
 import { readSettings } from '../platform/settings';
 import { prepare } from '../prepare';
@@ -35,12 +37,22 @@ function inputsHash(): string {
 export async function embeddedTemplate(): Promise<string> {
   const folder = join(CACHE, inputsHash());
   if (existsSync(folder)) return folder;
-  rmSync(CACHE, { recursive: true, force: true });
-  const draft = join(CACHE, 'draft');
-  mkdirSync(draft, { recursive: true });
-  await withData(readSettings({ DATA_DIR: draft }), prepare);
-  renameSync(draft, folder);
-  return folder;
+  // Checks run side by side, and each may find it missing.
+  mkdirSync(CACHE, { recursive: true });
+  const release = await lock(CACHE, {
+    stale: MINUTE,
+    retries: { retries: 600, maxTimeout: SECOND },
+  });
+  try {
+    if (existsSync(folder)) return folder;
+    for (const older of readdirSync(CACHE)) rmSync(join(CACHE, older), { recursive: true });
+    const draft = join(CACHE, 'draft');
+    await withData(readSettings({ DATA_DIR: draft }), prepare);
+    renameSync(draft, folder);
+    return folder;
+  } finally {
+    await release();
+  }
 }
 
 /** A running cluster that holds the prepared template database. */
