@@ -20,6 +20,7 @@ import { zoneRoutes } from './features/zones/routes';
 import { demoRoutes } from './features/demo/routes';
 import { sampleRoutes } from './features/demo/sample-routes';
 import { marketplaceRoutes } from './features/marketplace/routes';
+import { reportRoutes } from './features/moderation/routes';
 import { photoRoutes } from './features/photos/routes';
 import { createRecognizer } from './features/scans/recognizer/recognizer';
 import { scanRoutes } from './features/scans/routes';
@@ -56,6 +57,7 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   onStop(rooms.stop);
   api.route('/', chatRoutes).route('/', streamRoutes(rooms));
   api.route('/', offerRoutes).route('/', ratingRoutes).route('/', blockRoutes);
+  api.route('/', reportRoutes);
   return withReference(api);
 }
 

@@ -5,6 +5,7 @@ import { sweepOldAlerts } from './features/alerts/sweep';
 import { mailUnread } from './features/alerts/unread-mail';
 import { confirmStoreCustomers } from './features/billing/revenuecat-billing';
 import { sweepEditAnswers } from './features/inventory/edit-answers';
+import { mailReport } from './features/moderation/report-mail';
 import { removePhotoFiles } from './features/photos/store';
 import { sweepUnusedPhotos } from './features/photos/sweep';
 import { sweepOldScans } from './features/scans/sweep';
@@ -23,6 +24,7 @@ export function createHandlers(): Handler[] {
     confirmStoreCustomers,
     announceDuplicates,
     mailUnread,
+    mailReport,
     sweepOldAlerts,
     ...pushHandlers,
   ];

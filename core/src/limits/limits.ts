@@ -16,6 +16,7 @@ export const SIZE_LIMITS = {
   messageLength: 2000,
   priceLength: 30,
   commentLength: 200,
+  reportNoteLength: 1000,
   imageBytes: 15 * MB,
   imagePixels: 50_000_000,
   imageSide: 65_535,
@@ -34,6 +35,7 @@ export const RATE_LIMITS = {
   uploads: { max: 30, windowMs: MINUTE },
   scans: { max: 300, windowMs: HOUR },
   newChats: { max: 30, windowMs: DAY },
+  reports: { max: 20, windowMs: DAY },
   storeChecks: { max: 30, windowMs: HOUR },
   zoneChanges: { max: 10, windowMs: DAY },
 } as const;

@@ -86,6 +86,9 @@ const environmentSchema = v.object({
   WEB_PUSH_ORIGINS: text,
 
   // Safety
+  OPERATOR_NAME: text,
+  OPERATOR_EMAIL: v.optional(v.pipe(v.string(), v.trim(), v.rfcEmail('must be an email address'))),
+  OPERATOR_ADDRESS: text,
 
   // Storage and metrics
   S3_BUCKET: text,

@@ -8,7 +8,7 @@ interface Texts {
   /** Stands in for a message that has no text. */
   chatBody: Record<ChatAlertType, string>;
   mail: (summary: string, chatUrl: string, optOutUrl: string) => string;
-  optOut: { question: string; button: string; done: string };
+  optOut: { title: string; question: string; button: string; done: string };
 }
 
 /** Everything the server says to a collector about alerts, in their own language. */
@@ -35,6 +35,7 @@ export const TEXTS: Record<Language, Texts> = {
     mail: (summary, chatUrl, optOutUrl) =>
       `${summary}.\n\nAnswer here:\n${chatUrl}\n\nTo stop these emails:\n${optOutUrl}\n`,
     optOut: {
+      title: 'Emails',
       question: 'Stop emails about unread requests and offers?',
       button: 'Stop these emails',
       done: 'Done. You can turn these emails on again in Settings.',
@@ -62,6 +63,7 @@ export const TEXTS: Record<Language, Texts> = {
     mail: (summary, chatUrl, optOutUrl) =>
       `${summary}.\n\nResponde aquí:\n${chatUrl}\n\nPara dejar de recibir estos correos:\n${optOutUrl}\n`,
     optOut: {
+      title: 'Correos',
       question: '¿Dejar de recibir correos sobre solicitudes y ofertas sin leer?',
       button: 'Dejar de recibirlos',
       done: 'Listo. Puedes volver a activar estos correos en Ajustes.',

@@ -8,7 +8,7 @@ import { after, DAY } from '@sticker-trade/core/limits/durations';
 import type { Context } from '../../platform/context';
 import { only, queryRows, type Db } from '../../platform/db/database';
 import { newId } from '../../platform/ids';
-import { media } from '../photos/schema';
+import { keptFiles } from '../photos/fragments';
 import { MANIFEST, type Manifest, type Totals } from './format';
 import { runningBackups } from './schema';
 import { storedColumns } from './tables';
@@ -71,7 +71,7 @@ async function addEverything({ db, files, clock }: Context, add: AddEntry): Prom
       await add(MANIFEST, JSON.stringify(manifest));
       return {
         rows: await addTables(snapshot, add),
-        paths: await snapshot.select({ path: media.path }).from(media),
+        paths: await snapshot.select().from(keptFiles),
       };
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },

@@ -1,7 +1,9 @@
 import { and, eq } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { found } from '@sticker-trade/core/errors/failures';
 import { mediaUrl, type Media, type UploadTarget } from '@sticker-trade/core/photos/photo';
 import type { Caller } from '../../platform/context';
+import { reportPhotos } from '../moderation/schema';
 import { media } from './schema';
 
 export type StoredPhoto = typeof media.$inferSelect;
@@ -30,3 +32,10 @@ export async function requireUpload(
     .for('key share');
   return found(photo);
 }
+
+/** Every file that the store must have: those of photos, and those that reports hold as evidence. */
+export const keptFiles = new QueryBuilder()
+  .select({ path: media.path })
+  .from(media)
+  .union(new QueryBuilder().select({ path: reportPhotos.path }).from(reportPhotos))
+  .as('kept_files');

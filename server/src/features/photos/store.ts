@@ -8,7 +8,7 @@ import { arrayOf, only } from '../../platform/db/database';
 import { newId } from '../../platform/ids';
 import { defineJob, enqueue, handle, type Handler } from '../../platform/jobs/outbox';
 import type { EncodedPhoto } from './encode-photo';
-import type { StoredPhoto } from './fragments';
+import { keptFiles, type StoredPhoto } from './fragments';
 import { isBackupRunning } from '../backups/fragments';
 import { media } from './schema';
 
@@ -27,9 +27,9 @@ async function removeUnrecorded(scope: Scope, { paths }: { paths: string[] }): P
     return enqueue(scope, REMOVE_FILES, { paths }, { runAt: after(scope.now, MINUTE) });
   }
   const rows = await scope.db
-    .select({ path: media.path })
-    .from(media)
-    .where(sql`${media.path} = any(${arrayOf('text', paths)})`);
+    .select()
+    .from(keptFiles)
+    .where(sql`${keptFiles.path} = any(${arrayOf('text', paths)})`);
   const recorded = new Set(rows.map(({ path }) => path));
   for (const path of paths) if (!recorded.has(path)) await scope.files.remove(path);
 }
