@@ -21,6 +21,8 @@ import { demoRoutes } from './features/demo/routes';
 import { sampleRoutes } from './features/demo/sample-routes';
 import { marketplaceRoutes } from './features/marketplace/routes';
 import { reportRoutes } from './features/moderation/routes';
+import { deletionPages } from './features/my-data/page-routes';
+import { myDataRoutes } from './features/my-data/routes';
 import { photoRoutes } from './features/photos/routes';
 import { createRecognizer } from './features/scans/recognizer/recognizer';
 import { scanRoutes } from './features/scans/routes';
@@ -40,6 +42,7 @@ export function createApi(context: Context, onStop: OnStop): Hono<Env> {
   const api = new Hono<Env>().use(authenticate);
   api.route('/', healthRoutes);
   api.route('/', accountRoutes);
+  api.route('/', myDataRoutes);
   api.route('/', zoneRoutes);
   api.route('/', catalogRoutes);
   api.route('/', matchRoutes);
@@ -66,5 +69,6 @@ export function createPages(): Hono<Env> {
   const pages = new Hono<Env>();
   pages.route('/', phoneAppPages);
   pages.route('/', optOutPages);
+  pages.route('/', deletionPages);
   return pages;
 }

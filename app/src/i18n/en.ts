@@ -9,6 +9,7 @@ import { failures } from './en/failures';
 import { lists } from './en/lists';
 import { market } from './en/market';
 import { matches } from './en/matches';
+import { myData } from './en/my-data';
 import { offers } from './en/offers';
 import { packets } from './en/packets';
 import { photos } from './en/photos';
@@ -30,6 +31,7 @@ export const en = {
   lists,
   market,
   matches,
+  myData,
   offers,
   packets,
   photos,

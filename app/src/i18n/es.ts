@@ -9,6 +9,7 @@ import { failures } from './es/failures';
 import { lists } from './es/lists';
 import { market } from './es/market';
 import { matches } from './es/matches';
+import { myData } from './es/my-data';
 import { offers } from './es/offers';
 import { packets } from './es/packets';
 import { photos } from './es/photos';
@@ -30,6 +31,7 @@ export const es = {
   lists,
   market,
   matches,
+  myData,
   offers,
   packets,
   photos,

@@ -1,14 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { MINUTE } from '@sticker-trade/core/limits/durations';
+import { saveBlob } from './save-blob.web';
 
 export async function pickFile(): Promise<Blob | undefined> {
   return (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
 }
 
 export function saveTextFile(name: string, text: string, mimeType: string): Promise<void> {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), MINUTE);
+  saveBlob(name, new Blob([text], { type: mimeType }));
   return Promise.resolve();
 }
 

@@ -38,5 +38,6 @@ export const RATE_LIMITS = {
   reports: { max: 20, windowMs: DAY },
   storeChecks: { max: 30, windowMs: HOUR },
   zoneChanges: { max: 10, windowMs: DAY },
+  exports: { max: 5, windowMs: HOUR },
 } as const;
 export type RateLimit = keyof typeof RATE_LIMITS;

@@ -1,4 +1,4 @@
-import { lt, lte, or, eq, sql } from 'drizzle-orm';
+import { eq, inArray, lt, lte, or, sql } from 'drizzle-orm';
 import { refuse } from '@sticker-trade/core/errors/failures';
 import { after, SECOND } from '@sticker-trade/core/limits/durations';
 import { RATE_LIMITS, type RateLimit } from '@sticker-trade/core/limits/limits';
@@ -32,4 +32,17 @@ export async function spendRate(scope: Scope, limit: RateLimit, subject: string)
   const { endsAt } = only(await scope.db.select().from(rateWindows).where(eq(rateWindows.id, id)));
   const retryAfterSeconds = Math.ceil((endsAt.getTime() - scope.now.getTime()) / SECOND);
   refuse({ code: 'rate-limit', limit, retryAfterSeconds });
+}
+
+/** Drops every count kept for the subjects. One that is being spent right now is left to run out. */
+export async function forgetRates(scope: Scope, subjects: readonly string[]): Promise<void> {
+  const ids = Object.keys(RATE_LIMITS).flatMap((limit) =>
+    subjects.map((subject) => digest(scope, 'rate', limit, subject)),
+  );
+  const idle = scope.db
+    .select({ id: rateWindows.id })
+    .from(rateWindows)
+    .where(inArray(rateWindows.id, ids))
+    .for('update', { skipLocked: true });
+  await scope.db.delete(rateWindows).where(inArray(rateWindows.id, idle));
 }

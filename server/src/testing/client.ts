@@ -25,8 +25,8 @@ function verbs<Call>(make: (method: string) => Call): Verbs<Call> {
   };
 }
 
-/** A body of bytes is sent as it is, and any other as JSON. */
-export function createClient(origin: string, token?: string): Client {
+/** A body of bytes is sent as it is, and any other as JSON. `keyed` sends keys as the app does. */
+export function createClient(origin: string, token?: string, { keyed = false } = {}): Client {
   const sender =
     (method: string): Send =>
     async (path, body, headers) => {
@@ -37,6 +37,7 @@ export function createClient(origin: string, token?: string): Client {
         headers: {
           ...(token && { Authorization: `Bearer ${token}` }),
           ...(json && { 'Content-Type': 'application/json' }),
+          ...(keyed && { 'Idempotency-Key': crypto.randomUUID() }),
           ...headers,
         },
       });

@@ -21,15 +21,30 @@ import type { SignIn } from './tokens';
 
 const MINUTES = CODE_LIFETIME_MS / MINUTE;
 
-const CODE_MAILS: Record<Language, (code: string) => Omit<Mail, 'to'>> = {
-  en: (code) => ({
-    subject: `${code} is your Sticker Trade code`,
-    text: `Type ${code} to sign in. It works once, for ${MINUTES} minutes.\n\nIf you did not ask for it, you can ignore this mail.\n`,
-  }),
-  es: (code) => ({
-    subject: `${code} es tu código de Sticker Trade`,
-    text: `Escribe ${code} para entrar. Sirve una sola vez, durante ${MINUTES} minutos.\n\nSi no lo pediste, puedes ignorar este correo.\n`,
-  }),
+/** A code serves only what its mail said it was for. */
+type Purpose = 'sign-in' | 'deletion';
+
+const CODE_MAILS: Record<Purpose, Record<Language, (code: string) => Omit<Mail, 'to'>>> = {
+  'sign-in': {
+    en: (code) => ({
+      subject: `${code} is your Sticker Trade code`,
+      text: `Type ${code} to sign in. It works once, for ${MINUTES} minutes.\n\nIf you did not ask for it, you can ignore this mail.\n`,
+    }),
+    es: (code) => ({
+      subject: `${code} es tu código de Sticker Trade`,
+      text: `Escribe ${code} para entrar. Sirve una sola vez, durante ${MINUTES} minutos.\n\nSi no lo pediste, puedes ignorar este correo.\n`,
+    }),
+  },
+  deletion: {
+    en: (code) => ({
+      subject: `${code} is the code to delete your Sticker Trade account`,
+      text: `Type ${code} to delete your account for good. It works once, for ${MINUTES} minutes.\n\nIf you did not ask for it, ignore this mail and your account stays as it is.\n`,
+    }),
+    es: (code) => ({
+      subject: `${code} es el código para eliminar tu cuenta de Sticker Trade`,
+      text: `Escribe ${code} para eliminar tu cuenta para siempre. Sirve una sola vez, durante ${MINUTES} minutos.\n\nSi no lo pediste, ignora este correo y tu cuenta sigue igual.\n`,
+    }),
+  },
 };
 
 /** Replaces the address's code, and returns the mail to send once that has been committed. */
@@ -37,12 +52,13 @@ export async function issueCode(
   scope: Scope,
   { email, language }: EmailStart,
   clientAddress: string,
+  purpose: Purpose = 'sign-in',
 ): Promise<Mail> {
   await spendRate(scope, 'codesPerIp', clientAddress);
   await spendRate(scope, 'codesPerAddress', email);
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   const fresh = {
-    code: digest(scope, 'code', email, code),
+    code: digest(scope, 'code', purpose, email, code),
     guesses: 0,
     expiresAt: after(scope.now, CODE_LIFETIME_MS),
   };
@@ -50,7 +66,7 @@ export async function issueCode(
     .insert(emailCodes)
     .values({ address: digest(scope, 'address', email), ...fresh })
     .onConflictDoUpdate({ target: emailCodes.address, set: fresh });
-  return { to: email, ...CODE_MAILS[language](code) };
+  return { to: email, ...CODE_MAILS[purpose][language](code) };
 }
 
 /** A code cannot wait in the outbox, where it would lie unhashed, and its reader is waiting. */
@@ -61,12 +77,12 @@ export async function sendCode({ mailer, log }: Context, mail: Mail): Promise<vo
   });
 }
 
-/** Gives null for a wrong code, rather than refusing, so that the spent guess is committed. */
-export async function redeemCode(
+/** Gives false for a wrong code, rather than refusing, so that the spent guess is committed. */
+export async function spendCode(
   scope: Scope,
-  { email, code, language }: EmailVerify,
-  device: string,
-): Promise<SignIn | null> {
+  { email, code }: EmailVerify,
+  purpose: Purpose,
+): Promise<boolean> {
   const thisAddress = eq(emailCodes.address, digest(scope, 'address', email));
   const [stored] = await scope.db
     .update(emailCodes)
@@ -75,8 +91,18 @@ export async function redeemCode(
       and(thisAddress, lt(emailCodes.guesses, CODE_GUESSES), gt(emailCodes.expiresAt, scope.now)),
     )
     .returning({ code: emailCodes.code });
-  if (stored?.code !== digest(scope, 'code', email, code)) return null;
+  if (stored?.code !== digest(scope, 'code', purpose, email, code)) return false;
 
   await scope.db.delete(emailCodes).where(thisAddress);
-  return startSignIn(scope, await accountFor(scope, email, language), device);
+  return true;
+}
+
+/** Gives null for a wrong code. */
+export async function redeemCode(
+  scope: Scope,
+  given: EmailVerify,
+  device: string,
+): Promise<SignIn | null> {
+  if (!(await spendCode(scope, given, 'sign-in'))) return null;
+  return startSignIn(scope, await accountFor(scope, given.email, given.language), device);
 }

@@ -53,17 +53,17 @@ function checkAccess(c: Call, access: Access): void {
   if (access === 'social' && !hasProfile) refuse({ code: 'profile-required' });
 }
 
+export function limitBody(limit: 'imageBytes' | 'jsonBytes'): MiddlewareHandler<Env> {
+  const max = SIZE_LIMITS[limit];
+  return bodyLimit({ maxSize: max, onError: () => refuse({ code: 'too-large', limit, max }) });
+}
+
 /** Heads every route: it guards access and body size, and describes the route in the reference. */
 export function route(spec: RouteSpec): MiddlewareHandler<Env> {
-  const limit = spec.image ? 'imageBytes' : 'jsonBytes';
-  const max = SIZE_LIMITS[limit];
-  const limitBody = bodyLimit({
-    maxSize: max,
-    onError: () => refuse({ code: 'too-large', limit, max }),
-  });
+  const limited = limitBody(spec.image ? 'imageBytes' : 'jsonBytes');
   const guard: MiddlewareHandler<Env> = (c, next) => {
     checkAccess(c, spec.access);
-    return c.req.method === 'GET' ? next() : limitBody(c, next);
+    return c.req.method === 'GET' ? next() : limited(c, next);
   };
   return Object.assign(guard, describeRoute(describe(spec)));
 }

@@ -11,10 +11,16 @@ import { callerOf, type Call } from './request';
 // A write and the record of its answer commit together, so a request repeated with the same
 // Idempotency-Key has one effect and one answer, whichever process gets it and whenever one dies.
 
-const KEY_LIFETIME_MS = 7 * DAY;
+export const KEY_LIFETIME_MS = 7 * DAY;
 
-/** These say "try again later", so they are never a key's final answer. */
-const PASSING: Failure['code'][] = ['rate-limit', 'unavailable', 'busy', 'mail-failed'];
+/** These say "try again later" or "sign in again", so they are never a key's final answer. */
+const PASSING: Failure['code'][] = [
+  'rate-limit',
+  'unavailable',
+  'busy',
+  'mail-failed',
+  'unauthenticated',
+];
 
 type Outcome<Result> = { result: Result } | { failure: Failure };
 

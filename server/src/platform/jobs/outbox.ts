@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { Scope } from '../context';
 import { publish, type Topic } from '../db/bus';
 import { outbox } from '../schema';
@@ -65,4 +66,9 @@ export async function enqueue<Payload>(
         set: { payload, runAt, attempts: 0 },
       }));
   if (runAt <= scope.now) await publish(scope, JOB_DUE, null);
+}
+
+/** Drops the jobs that wait for a person, who is the `userId` of their payload. */
+export async function cancelJobsOf({ db }: Scope, userId: string): Promise<void> {
+  await db.delete(outbox).where(sql`${outbox.payload} ->> 'userId' = ${userId}`);
 }
