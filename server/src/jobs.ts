@@ -9,6 +9,7 @@ import { mailReport } from './features/moderation/report-mail';
 import { removePhotoFiles } from './features/photos/store';
 import { sweepUnusedPhotos } from './features/photos/sweep';
 import { sweepOldScans } from './features/scans/sweep';
+import { sweepOldReports } from './flows/sweep-reports';
 import type { Handler } from './platform/jobs/outbox';
 import { sweepExpiredRows } from './platform/sweep';
 
@@ -25,6 +26,7 @@ export function createHandlers(): Handler[] {
     announceDuplicates,
     mailUnread,
     mailReport,
+    sweepOldReports,
     sweepOldAlerts,
     ...pushHandlers,
   ];

@@ -54,5 +54,6 @@ export const chatWith = (changes = {}) => ({
   lastMessage: messageWith(),
   lastMessageAt: AT,
   offers: [],
+  removedIds: [],
   ...changes,
 });

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { PLAN_LIMITS, PLANS } from '../plans/plans';
-import { countSchema, idSchema, instantSchema, typedText } from '../wire/fields';
+import { countSchema, idSchema, instantSchema, typedLine } from '../wire/fields';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 export type ThemeChoice = (typeof THEMES)[number];
@@ -8,7 +8,7 @@ export type ThemeChoice = (typeof THEMES)[number];
 export const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-export const displayNameSchema = typedText(2, 30);
+export const displayNameSchema = typedLine(2, 30);
 
 export const profileChangeSchema = v.partial(
   v.object({

@@ -41,6 +41,8 @@ export const chatDetailSchema = v.object({
   ...chatSchema.entries,
   /** Live offers, and completed ones that the caller has yet to rate. */
   offers: v.array(tradeOfferSchema),
+  /** Messages that the operator took down, perhaps after this device had read them. */
+  removedIds: v.array(v.string()),
 });
 export type ChatDetail = v.InferOutput<typeof chatDetailSchema>;
 

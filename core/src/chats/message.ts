@@ -3,7 +3,8 @@ import { SIZE_LIMITS } from '../limits/limits';
 import { tradeOfferSchema } from '../offers/offer';
 import { countSchema, idSchema, instantSchema, queryCountSchema, typedText } from '../wire/fields';
 
-export const MESSAGE_TYPES = ['text', 'photo', 'offer', 'listing'] as const;
+/** `removed` stands in the place of a message that the operator took down. */
+export const MESSAGE_TYPES = ['text', 'photo', 'offer', 'listing', 'removed'] as const;
 export type MessageType = (typeof MESSAGE_TYPES)[number];
 
 export const MESSAGES_PER_PAGE = 100;

@@ -69,6 +69,7 @@ export const FAILURES = {
   'push-refused': kind()(400),
 
   // Safety
+  'refused-word': kind<{ word: string }>()(422),
 } as const;
 
 export type FailureCode = keyof typeof FAILURES;

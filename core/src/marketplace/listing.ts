@@ -10,13 +10,13 @@ import {
   instantSchema,
   queryCountSchema,
   textSchema,
-  typedText,
+  typedLine,
 } from '../wire/fields';
 
 export const LISTING_STATUSES = ['active', 'sold', 'removed'] as const;
 export type ListingStatus = (typeof LISTING_STATUSES)[number];
 
-export const priceTextSchema = typedText(1, SIZE_LIMITS.priceLength);
+export const priceTextSchema = typedLine(1, SIZE_LIMITS.priceLength);
 
 export const currencySchema = v.pipe(
   v.string(),

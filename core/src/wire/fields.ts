@@ -21,6 +21,15 @@ export function typedText(min: number, max: number): v.GenericSchema<string> {
   );
 }
 
+/** Typed text that is set inside our own sentences, which it must neither break nor turn around. */
+export function typedLine(min: number, max: number): v.GenericSchema<string> {
+  return v.pipe(
+    textSchema,
+    v.transform((text) => text.replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ')),
+    typedText(min, max),
+  );
+}
+
 export const idSchema = v.pipe(textSchema, v.minLength(1), v.maxLength(200));
 export const idParamSchema = v.object({ id: idSchema });
 

@@ -6,6 +6,7 @@ import { addMailCommand } from './mail';
 import { addCatalogCommands } from './catalog';
 import { Exit, type Cli } from './cli';
 import { addListCommands } from './list';
+import { addModerationCommands } from './moderation';
 import { addProCommands } from './pro';
 import { addServeCommands } from './serve';
 import { addSqlCommand } from './sql';
@@ -23,6 +24,7 @@ function createProgram(cli: Cli): Command {
   addListCommands(program, cli);
   addSqlCommand(program, cli);
   addProCommands(program, cli);
+  addModerationCommands(program, cli);
   addBackupCommands(program, cli);
   addMailCommand(program, cli);
   return program;

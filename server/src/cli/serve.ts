@@ -46,6 +46,11 @@ export function addServeCommands(program: Command, cli: Cli, run: RunCommand): v
       const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
       cli.write(`Sticker Trade is ready at ${addresses(settings, server.port).join(' and ')}\n`);
       if (context.mailer.delivery === 'terminal') cli.write('Sign-in codes are printed here.\n');
+      if (settings.mode === 'public' && !(settings.OPERATOR_NAME && settings.OPERATOR_EMAIL)) {
+        cli.write(
+          'Set OPERATOR_NAME and OPERATOR_EMAIL, for reports and the terms and privacy pages.\n',
+        );
+      }
       await stopped;
       await server.close();
     });

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import { SECOND } from '@sticker-trade/core/limits/durations';
 import { siteUrl, type Settings } from './settings';
 
@@ -13,6 +14,11 @@ export interface Mail {
 export interface Mailer {
   delivery: 'mail' | 'terminal';
   send: (mail: Mail) => Promise<void>;
+}
+
+/** Mail programs decode `=?utf-8?q?...?=` in a subject, and nodemailer sends it on as it was typed. */
+function asWritten(subject: string): string {
+  return subject.includes('=?') ? encodeWord(subject, 'B', 52) : subject;
 }
 
 export function createMailer(settings: Settings): Mailer {
@@ -35,8 +41,13 @@ export function createMailer(settings: Settings): Mailer {
     settings.MAIL_FROM ?? `Sticker Trade <no-reply@${new URL(siteUrl(settings)).hostname}>`;
   return {
     delivery: 'mail',
-    send: async ({ to, ...mail }) => {
-      await transport.sendMail({ ...mail, from, to: { name: '', address: to } });
+    send: async ({ to, subject, ...mail }) => {
+      await transport.sendMail({
+        ...mail,
+        subject: asWritten(subject),
+        from,
+        to: { name: '', address: to },
+      });
     },
   };
 }

@@ -73,6 +73,7 @@ export function MessageList({
             message={item}
             senderName={isTheirs(item) ? partnerName(chat) : null}
             hidePhotos={chat.stage !== 'talking'}
+            removed={chat.removedIds.includes(item.id)}
             onOptions={setChosen}
           />
         )}

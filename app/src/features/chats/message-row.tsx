@@ -23,6 +23,8 @@ interface MessageRowProps {
   senderName: string | null;
   /** Photos from someone not yet answered stay hidden until tapped. */
   hidePhotos: boolean;
+  /** It was taken down after this device had read it. */
+  removed: boolean;
   onOptions: (message: Message) => void;
 }
 
@@ -30,6 +32,7 @@ export const MessageRow = memo(function MessageRow({
   message,
   senderName,
   hidePhotos,
+  removed,
   onOptions,
 }: MessageRowProps): ReactElement {
   const { t } = useTranslation('chats');
@@ -37,6 +40,13 @@ export const MessageRow = memo(function MessageRow({
   const mine = senderName === null;
   const time = formatTime(message.sentAt);
 
+  if (removed || type === 'removed') {
+    return (
+      <Bubble mine={mine} caption={time}>
+        <Text color="quiet">{t('preview.removed')}</Text>
+      </Bubble>
+    );
+  }
   if (type === 'text') {
     const label = t('message.from', { name: senderName ?? t('message.you'), time, text: body });
     return (

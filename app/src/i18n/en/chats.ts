@@ -24,6 +24,7 @@ export const chats = {
     photo: 'Photo',
     offer: 'Offer',
     listing: 'Listing',
+    removed: 'Removed by a moderator',
   },
   options: 'Chat options',
   viewProfile: 'View profile',

@@ -55,4 +55,5 @@ export const failures = {
     "This device can't get push notifications. Alerts still show while the app is open.",
 
   // Safety
+  'refused-word': "“{{word}}” isn't allowed here. Leave it out.",
 } as const;

@@ -31,6 +31,7 @@ export const chats: Translation<typeof english> = {
     photo: 'Foto',
     offer: 'Oferta',
     listing: 'Anuncio',
+    removed: 'Eliminado por moderación',
   },
   options: 'Opciones del chat',
   viewProfile: 'Ver perfil',

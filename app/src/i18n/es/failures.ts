@@ -57,4 +57,5 @@ export const failures: Translation<typeof english> = {
     'Este dispositivo no recibe notificaciones push. Verás las alertas con la app abierta.',
 
   // Safety
+  'refused-word': 'Aquí no se permite “{{word}}”. Quita esa palabra.',
 };

@@ -6,6 +6,7 @@ import type { Caller } from '../../platform/context';
 import { only } from '../../platform/db/database';
 import { spendRate } from '../../platform/rates';
 import { isPro, proUntil } from '../billing/fragments';
+import { requireAllowedWords } from '../moderation/fragments';
 import { reputations } from '../ratings/schema';
 import { scansUsed } from '../scans/fragments';
 import { zones } from '../zones/schema';
@@ -54,6 +55,8 @@ export async function readMe(caller: Caller): Promise<Me> {
 export async function changeProfile(caller: Caller, change: ProfileChange): Promise<Me> {
   const { db, userId } = caller;
   const user = only(await lockUsers(caller, [userId]));
+  if (change.displayName !== user.displayName)
+    await requireAllowedWords(caller, change.displayName);
   if (change.zoneId !== undefined && change.zoneId !== user.zoneId) {
     const [zone] = await db.select({ id: zones.id }).from(zones).where(eq(zones.id, change.zoneId));
     found(zone);

@@ -1,10 +1,11 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { PUSH_CHANNELS, type PushChannel } from '@sticker-trade/core/alerts/push-device';
 import { after, MINUTE, SECOND } from '@sticker-trade/core/limits/durations';
 import type { Scope } from '../../platform/context';
 import { arrayOf } from '../../platform/db/database';
 import { defineJob, enqueue, handle, type Handler } from '../../platform/jobs/outbox';
 import { signIns } from '../accounts/schema';
+import { isBlocked } from '../blocks/fragments';
 import { webPushAccount } from './devices';
 import {
   EXPO_BATCH,
@@ -116,12 +117,12 @@ async function settle(
   }
 }
 
-/** Looks everything up again, so that a sign-out or a read since the queueing stops the push. */
+/** Looks everything up again, so that a sign-out, a read or a block meanwhile stops the push. */
 async function sendBatch(scope: Scope, batch: Batch): Promise<void> {
   const alertIds = batch.deliveries.map(({ alertId }) => alertId);
   const unread = await readAlerts(
     scope,
-    and(inArray(alerts.id, alertIds), isUnread),
+    and(inArray(alerts.id, alertIds), isUnread, not(isBlocked(alerts.userId, alerts.fromUserId))),
     alertIds.length,
   );
   const devices = await scope.db

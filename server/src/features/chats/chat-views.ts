@@ -103,7 +103,12 @@ export function listChats(caller: Caller, cursor?: string): Promise<ChatPage> {
 }
 
 export async function readChat(caller: Caller, chatId: string): Promise<ChatDetail> {
-  const chat = found((await chatsWhere(caller, eq(chats.id, chatId))).chats[0]);
+  const summary = found((await chatsWhere(caller, eq(chats.id, chatId))).chats[0]);
+  const removed = await caller.db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(sql`${messages.chatId} = ${chatId} and ${messages.type} = 'removed'`);
+  const chat = { ...summary, removedIds: removed.map(({ id }) => id) };
   if (!chat.prompt) return { ...chat, offers: [] };
   const waiting = or(inArray(offers.status, [...LIVE_STATUSES]), awaitsRatingBy(caller.userId));
   const stored = await offersWhere(caller, and(eq(offers.chatId, chatId), waiting));

@@ -9,13 +9,13 @@ export type Member = typeof chatMembers.$inferSelect;
 
 /**
  * The rows of `chat_members` that the person can see. A block hides a chat, and so does a partner
- * who has withdrawn the age declaration. A chat with a deleted partner stays readable.
+ * who is suspended or has withdrawn the age declaration. One with a deleted partner stays readable.
  */
 export function isChatOf(userId: string): SQL<boolean> {
   return sql`(${chatMembers.userId} = ${userId}
     and not ${isBlocked(userId, chatMembers.partnerId)}
     and exists (select from ${users} where ${users.id} = ${chatMembers.partnerId}
-      and (${users.adult} or ${users.deletedAt} is not null)))`;
+      and ((${users.adult} and ${users.suspendedAt} is null) or ${users.deletedAt} is not null)))`;
 }
 
 /** The caller's side of a chat, or a 404. */

@@ -77,6 +77,9 @@ export const messages = pgTable(
     index()
       .on(table.mediaId)
       .where(sql`${table.mediaId} is not null`),
+    index('removed_messages')
+      .on(table.chatId)
+      .where(sql`${table.type} = 'removed'`),
   ],
 );
 

@@ -13,6 +13,7 @@ import { newId } from '../../platform/ids';
 import { lockUsers } from '../accounts/fragments';
 import { requirePlan } from '../billing/fragments';
 import { collectionOf } from '../inventory/fragments';
+import { requireAllowedWords } from '../moderation/fragments';
 import { requireUpload } from '../photos/fragments';
 import { readListing } from './browse';
 import { isOnSale } from './fragments';
@@ -30,6 +31,7 @@ export async function createListing(caller: Caller, listing: NewListing): Promis
   const { stickerId } = listing;
   await lockUsers(caller, [userId]);
   await requirePlan(caller, 'listings');
+  await requireAllowedWords(caller, listing.priceText);
   await requireUpload(caller, listing.mediaId, { purpose: 'listing' });
   const copies = (await collectionOf(caller, userId, [stickerId])).get(stickerId) ?? 0;
   if (sparesOf(copies) === 0) refuse({ code: 'no-spare-to-sell' });
@@ -67,6 +69,7 @@ export async function editListing(
 ): Promise<Listing> {
   await lockUsers(caller, [caller.userId]);
   await ownActiveListing(caller, id);
+  await requireAllowedWords(caller, change.priceText);
   if (change.mediaId) await requireUpload(caller, change.mediaId, { purpose: 'listing' });
   await caller.db
     .update(listings)

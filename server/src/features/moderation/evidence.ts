@@ -5,7 +5,7 @@ import { MAX_STARS } from '@sticker-trade/core/ratings/rating';
 import type { Caller } from '../../platform/context';
 import { isSocial } from '../accounts/fragments';
 import { users } from '../accounts/schema';
-import { isBlocked } from '../blocks/fragments';
+import { isBlockedOrSuspended } from '../blocks/fragments';
 import { blocks } from '../blocks/schema';
 import { stickers } from '../catalogs/schema';
 import { chatMembers, messages } from '../chats/schema';
@@ -119,12 +119,14 @@ const listing: Gather = async (caller, id) => {
 
 const rating: Gather = async (caller, id) => {
   const { db, userId } = caller;
-  const unblocked = [ratings.raterId, ratings.rateeId].map((who) => not(isBlocked(userId, who)));
+  const inSight = [ratings.raterId, ratings.rateeId].map((who) =>
+    not(isBlockedOrSuspended(userId, who)),
+  );
   const [row] = await db
     .select({ stored: ratings })
     .from(ratings)
     .innerJoin(users, eq(users.id, ratings.rateeId))
-    .where(and(eq(ratings.id, id), isSocial, ...unblocked));
+    .where(and(eq(ratings.id, id), isSocial, ...inSight));
   const { stored } = found((await seesOthers(caller)) ? row : undefined);
   const at = stored.createdAt.toISOString();
   const text = `${stored.stars}/${MAX_STARS} ${stored.comment}`.trim();

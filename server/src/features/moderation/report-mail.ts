@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Scope } from '../../platform/context';
 import { defineJob, enqueue, handle, type Handler } from '../../platform/jobs/outbox';
+import { operatorOf } from '../../platform/operator';
 import { reports } from './schema';
 
 const MAIL_REPORT = defineJob<{ reportId: string }>('mail-report');
@@ -13,7 +14,7 @@ export function tellOperator(scope: Scope, reportId: string): Promise<void> {
 export const mailReport: Handler = handle(MAIL_REPORT, async (scope, { reportId }) => {
   const [report] = await scope.db.select().from(reports).where(eq(reports.id, reportId));
   if (!report) return;
-  const to = scope.settings.OPERATOR_EMAIL;
+  const to = operatorOf(scope.settings).email;
   if (!to) return scope.log.warn({ reportId }, 'a report came in, and OPERATOR_EMAIL is not set');
 
   const { kind, reason, reportedId } = report;

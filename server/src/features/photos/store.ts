@@ -87,5 +87,13 @@ export async function recordPhotos(caller: Caller, drafts: readonly Draft[]): Pr
 /** The photos are unreadable once this commits, and their files go right after. */
 export async function deletePhotos(scope: Scope, which: SQL): Promise<void> {
   const gone = await scope.db.delete(media).where(which).returning({ path: media.path });
-  if (gone.length > 0) await enqueue(scope, REMOVE_FILES, { paths: gone.map(({ path }) => path) });
+  await releaseFiles(
+    scope,
+    gone.map(({ path }) => path),
+  );
+}
+
+/** Once this commits, those of the files that nothing else keeps are removed. */
+export async function releaseFiles(scope: Scope, paths: string[]): Promise<void> {
+  if (paths.length > 0) await enqueue(scope, REMOVE_FILES, { paths });
 }

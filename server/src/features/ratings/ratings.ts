@@ -4,9 +4,10 @@ import type { NewRating, Rating, RatingPage } from '@sticker-trade/core/ratings/
 import type { Caller, Scope } from '../../platform/context';
 import { newestFirst, pageOf } from '../../platform/db/newest-first';
 import { newId } from '../../platform/ids';
-import { isInGoodStanding, isSocial } from '../accounts/fragments';
+import { isSocial } from '../accounts/fragments';
 import { users } from '../accounts/schema';
-import { isBlocked } from '../blocks/fragments';
+import { isBlocked, isBlockedOrSuspended } from '../blocks/fragments';
+import { requireAllowedWords } from '../moderation/fragments';
 import type { StoredOffer } from '../offers/fragments';
 import { offers } from '../offers/schema';
 import { ratings, reputations } from './schema';
@@ -51,6 +52,7 @@ export async function addRating(
   const rateeId = offer.fromUserId === userId ? offer.toUserId : offer.fromUserId;
   const [ratee] = await db.select().from(users).where(eq(users.id, rateeId));
   if (ratee?.deletedAt) refuse({ code: 'not-found' });
+  await requireAllowedWords(caller, given.comment);
 
   const [rating] = await db
     .insert(ratings)
@@ -80,13 +82,13 @@ export async function listRatings(
     .where(and(eq(users.id, rateeId), isSocial, not(isBlocked(caller.userId, rateeId))));
   const paging = newestFirst(ratings.createdAt, ratings.id, cursor);
   const fetched = await caller.db
-    .select({ rating: ratings, raterName: users.displayName, commentShown: isInGoodStanding })
+    .select({ rating: ratings, raterName: users.displayName })
     .from(ratings)
     .innerJoin(users, eq(users.id, ratings.raterId))
     .where(
       and(
         eq(ratings.rateeId, found(ratee).id),
-        not(isBlocked(caller.userId, ratings.raterId)),
+        not(isBlockedOrSuspended(caller.userId, ratings.raterId)),
         paging.where,
       ),
     )
@@ -94,11 +96,7 @@ export async function listRatings(
     .limit(paging.limit);
   const { rows, next } = pageOf(fetched, ({ rating }) => [rating.createdAt, rating.id]);
   return {
-    ratings: rows.map(({ rating, raterName, commentShown }) => ({
-      ...toRating(rating),
-      comment: commentShown ? rating.comment : '',
-      raterName,
-    })),
+    ratings: rows.map(({ rating, raterName }) => ({ ...toRating(rating), raterName })),
     next,
   };
 }

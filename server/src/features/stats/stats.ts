@@ -9,7 +9,7 @@ import { TOP_PARTNERS, type Stats } from '@sticker-trade/core/stats/stats';
 import type { Caller } from '../../platform/context';
 import { collectorsById } from '../accounts/fragments';
 import { requirePlan } from '../billing/fragments';
-import { isBlocked } from '../blocks/fragments';
+import { isBlockedOrSuspended } from '../blocks/fragments';
 import { catalogOf } from '../catalogs/fragments';
 import { collectionOf, ownAlbum } from '../inventory/fragments';
 import { involves } from '../offers/fragments';
@@ -70,7 +70,7 @@ async function topPartners(caller: Caller): Promise<Stats['topPartners']> {
       and(
         involves(caller.userId),
         eq(offers.status, 'completed'),
-        not(isBlocked(caller.userId, partner)),
+        not(isBlockedOrSuspended(caller.userId, partner)),
       ),
     )
     .groupBy(sql`1`)

@@ -1,0 +1,1 @@
+CREATE INDEX "removed_messages" ON "messages" USING btree ("chat_id") WHERE "messages"."type" = 'removed';
