@@ -98,8 +98,13 @@ describe('codes', () => {
   });
 
   it('finds a code between a greeting and a farewell', () => {
-    const code = example('moovtech-dump.txt');
-    expect(read(`Mi respaldo:\n${code}\nSaludos`)).toEqual(read(code));
+    for (const name of ['moovtech-dump.txt', 'figuritas-qr-swap.txt', 'figuritas-qr-export.txt']) {
+      const code = example(name).trim();
+      const wrapped = code.replace(/.{16}/g, '$&\n');
+      expect(read(`Mi respaldo:\n${wrapped}\nSaludos a todos`)).toEqual(read(code));
+      expect(read(`Mira: \`${code}\` gracias`)).toEqual(read(code));
+      expect(read(`${code}\n3300000000`)).toEqual(read(code));
+    }
   });
 
   it('reads the Coca-Cola extras where the album has them', () => {

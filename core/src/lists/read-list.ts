@@ -1,9 +1,8 @@
 import type { Catalog } from '../catalogs/catalog';
 import { refuse } from '../errors/failures';
 import { SIZE_LIMITS } from '../limits/limits';
-import { indexOf, type CatalogIndex } from './catalog-index';
-import { readFiguritasQr, readMoovtechBackup } from './other-apps';
-import { readOwnQr } from './own-qr';
+import { indexOf } from './catalog-index';
+import { readCode } from './read-code';
 import {
   AT_LEAST_ONE,
   NONE,
@@ -13,36 +12,8 @@ import {
   type Findings,
   type ListReading,
 } from './reading';
-import { readTable } from './table';
+import { readTable } from './table/read-table';
 import { readText } from './text/read-text';
-
-/** Where a code starts, which may be below a greeting. */
-const CODE_START = /;?\s?⋋\s?[~^]|\bSA26\s*\||\bST1:/i;
-
-function readCode(text: string, index: CatalogIndex): Findings | undefined {
-  const start = text.search(CODE_START);
-  if (start < 0) return undefined;
-  const read = (piece: string): Findings | undefined => {
-    const code = piece.replace(/\s/g, '');
-    return (
-      readOwnQr(code, index.catalog) ??
-      readFiguritasQr(code, index) ??
-      readMoovtechBackup(code, index)
-    );
-  };
-  // The lines below a code are either the rest of it, wrapped, or a farewell.
-  const whole = read(text.slice(start));
-  const isDamaged = whole?.unread[0]?.reason === 'damaged';
-  return isDamaged
-    ? read(
-        text
-          .slice(start)
-          .trim()
-          .split(/[\r\n]/, 1)
-          .join(''),
-      )
-    : whole;
-}
 
 /** Of two claims that agree on having the sticker, the one that says more. */
 function stronger(a: Amount | undefined, b: Amount): Amount {

@@ -20,6 +20,7 @@ export const SOME_SPARE: Amount = { copies: 2, exact: false };
 export type UnreadReason =
   | 'not-in-album'
   | 'bad-count'
+  | 'unclear'
   | 'too-many'
   | 'no-heading'
   | 'both-lists'
@@ -44,7 +45,7 @@ export type CountMeaning = 'spares' | 'total' | null;
 export interface Answers {
   /** The list to which stickers under no heading belong. */
   heading?: ListName;
-  /** For typed lists, whose counts are spares only by convention. */
+  /** For typed lists and sheets, whose counts mean one or the other only by convention. */
   counts?: 'spares' | 'total';
   /** For each sticker on both lists, whether it is the missing one that is right. */
   isMissing?: ReadonlyMap<string, boolean>;

@@ -1,4 +1,6 @@
 import type { Catalog } from '../catalogs/catalog';
+import { readList } from './read-list';
+import { summaryOf } from './summary';
 
 /** A catalog for tests, with these numbers in one section. */
 export function catalogOf(numbers: readonly string[], id = 'sample'): Catalog {
@@ -27,3 +29,16 @@ export function catalogOf(numbers: readonly string[], id = 'sample'): Catalog {
 }
 
 export const NUMBERED: Catalog = catalogOf(Array.from({ length: 600 }, (_, at) => String(at + 1)));
+
+/** A reading in short: `-` is missing, `=` owned, `+n` spares and `?` unread. */
+export function brief(text: string, catalog: Catalog): string {
+  const { missing, owned, duplicates, unread } = summaryOf(readList(text, catalog), catalog);
+  return [
+    ...missing.map((number) => `-${number}`),
+    ...owned.map((number) => `=${number}`),
+    ...Object.entries(duplicates).map(([number, spares]) => `${number}+${spares}`),
+    ...unread.map((piece) => `?${piece}`),
+  ]
+    .map((piece) => piece.replace(/ /g, ''))
+    .join(' ');
+}

@@ -1,21 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { NATIONAL_TEAMS } from '../catalogs/starters';
 import { readList } from './read-list';
-import { summaryOf } from './summary';
-import { catalogOf, NUMBERED } from './test-catalogs';
-
-/** `-` is missing, `=` owned, `+n` spares and `?` unread. */
-function brief(text, catalog) {
-  const { missing, owned, duplicates, unread } = summaryOf(readList(text, catalog), catalog);
-  return [
-    ...missing.map((number) => `-${number}`),
-    ...owned.map((number) => `=${number}`),
-    ...Object.entries(duplicates).map(([number, spares]) => `${number}+${spares}`),
-    ...unread.map((piece) => `?${piece}`),
-  ]
-    .map((piece) => piece.replace(/ /g, ''))
-    .join(' ');
-}
+import { brief, catalogOf, NUMBERED } from './test-catalogs';
 
 // prettier-ignore
 const CODED = [

@@ -42,6 +42,7 @@ export const lists = {
     line: 'Line {{line}}: ',
     'not-in-album': 'Not a sticker of this album.',
     'bad-count': "Its count or state isn't one we can use.",
+    unclear: 'It can be read in more than one way, so it was left out.',
     'too-many': 'The list repeats its stickers too many times to read on.',
     'no-heading': 'No heading says what these are.',
     'both-lists': 'It is on both lists.',
@@ -57,7 +58,7 @@ export const lists = {
     missing: 'This is a whole album: every sticker not listed is missing.',
   },
   counts: {
-    question: 'What does "x3" mean here?',
+    question: 'What does a count of 3 mean here?',
     sparesChoice: "3 spares, besides the album's",
     totalChoice: '3 in all, so 2 spares',
     spares: "Counts were read as spares, besides the album's copy.",

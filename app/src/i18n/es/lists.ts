@@ -45,6 +45,7 @@ export const lists: Translation<typeof english> = {
     line: 'Línea {{line}}: ',
     'not-in-album': 'No es una estampa de este álbum.',
     'bad-count': 'No podemos usar su cantidad o su estado.',
+    unclear: 'Se puede leer de más de una forma, así que se dejó fuera.',
     'too-many': 'La lista repite sus estampas demasiadas veces para seguir leyendo.',
     'no-heading': 'Ningún título dice qué son.',
     'both-lists': 'Está en las dos listas.',

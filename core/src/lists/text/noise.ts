@@ -3,48 +3,65 @@ import type { CatalogIndex } from '../catalog-index';
 const DATE = String.raw`\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{1,4})?`;
 const TIME = String.raw`\d{1,2}:\d\d(?::\d\d)?(?: ?[ap]\.? ?m\.?)?`;
 const WHEN = `(?:${DATE},? ${TIME}|${TIME},? ${DATE})`;
-/** What WhatsApp puts before a copied or exported message. */
-const SENDER = new RegExp(String.raw`^(?:\[ ?(?:${WHEN}|${TIME}) ?\]|${WHEN} -)[^:]{0,60}:`, 'i');
+/** What WhatsApp puts before a copied or exported message, and Telegram above one. */
+const SENDER = new RegExp(
+  String.raw`^(?:\[ ?(?:${WHEN}|${TIME}) ?\]|${WHEN} -)[^:]{0,60}:|^[^:]{1,60}, \[${WHEN}\]$`,
+  'i',
+);
 
-const LINK = /(?:https?:\/\/|www\.)\S+/gi;
+const LINK = /(?:https?:\/\/|www\.|\b[a-z]{2,30}\.(?:app|com|me)\/)\S*/gi;
 const MONEY = String.raw`\d{1,6}(?:[.,]\d{2,3})?`;
 const MONTH =
   'enero|febrero|marzo|abril|mayo|junio|julio|agosto|septiembre|octubre|noviembre|diciembre|' +
   'january|february|march|april|may|june|july|august|september|october|november|december|' +
   'janeiro|fevereiro|março|maio|junho|julho|setembro|outubro|novembro|dezembro';
+const WEEKDAY =
+  'lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado|domingo|' +
+  '(?:mon|tues|wednes|thurs|fri|satur|sun)day|feira|d[ií]a';
+const HOUR = String.raw`\d{1,2}(?:\.\d\d)? ?(?:[ap]\.? ?m\b|h(?:rs?|s|oras|\d\d)?\b)`;
 
 /** Numbers that are not stickers. */
 const NOISE = [
   // The album's own title, and group titles
   String.raw`\b(?:usa|eua|can) m[eé]x (?:can|usa) (?:20)?26\b`,
   String.raw`\b(?:somos|we are|mundial|copa|cup|fifa) 26\b`,
-  String.raw`\b20\d\d[/-](?:20)?\d\d\b`,
+  String.raw`\b20\d\d[/-](?:20)?\d\d\b(?:[/-]\d\d\b)?|\b(?:champions|league|liga|mx|temporada|season) 2\d[/-]2\d\b`,
   String.raw`\b(?:grupo|group) [a-l]\b`,
   // Page labels
-  String.raw`\b(?:p[aá]g(?:ina|e)?s?|pgs?|pp)\.? ?\d{1,3}(?: ?[-–/] ?\d{1,3})?`,
+  String.raw`\b(?:p[aá]g(?:ina|e)?s?|pgs?|pp|p\.)\.? ?\d{1,3}(?: ?[-–/] ?\d{1,3})?`,
 
   // Tallies
   String.raw`\b${MONEY} ?%|\b\d{1,3}[.,]\d ?%`,
   String.raw`[([] ?\d{1,4} ?(?:/|de|of) ?\d{1,4} ?[)\]]|\b\d{1,4}/\d{1,4}(?= ?:)`,
   String.raw`\b(?=\d)(?<=\btotal(?: de)?(?: [a-z]{1,12})? ?:? ?)\d{1,4}\b`,
-  String.raw`\b\d{1,4} (?:en total|in total|no total|estampas|cromos|figuritas|figurinhas|l[aá]minas|stickers|sobres|packets|packs|pacotes)\b`,
+  String.raw`\b(?=\d)(?<!\d(?:,| y| e| and) ?)\d{1,4} (?:en total|in total|no total|estampas|cromos|figuritas|figurinhas|l[aá]minas|stickers|sobres|packets|packs|pacotes|left)\b`,
+  String.raw`\b\d{1,3} ?(?:minutos|minutes|mins?|d[ií]as|days|años|anos|years|cuadras|km)\b`,
   // Prices and rates
-  String.raw`(?:r?\$|£|\bs/\.?) ?${MONEY}|\b${MONEY} ?(?:[€$](?! ?\d)|(?:pesos?|mxn|usd|euros?|reais|soles|d[oó]lares|dollars?|cents?|c/u|cada|each)\b)|€ ?${MONEY}`,
+  String.raw`\b\d{1,2}p\b|\b(?:precio|preço|price|hora|vendo (?:a|en))s?:? ${MONEY}(?: o ${MONEY})?(?![:\d])|^[1-3]x1 (?=[a-z])`,
+  String.raw`^\d ?(?:x|por|for) ?(?=r?\$|£|€)`,
+  String.raw`(?:r?\$|£|\bs/\.?) ?${MONEY}|\b${MONEY} ?(?:[€$](?! ?\d)|(?:pesos?|mxn|usd|euros?|reais|soles|d[oó]lares|dollars?|cents?|centavos|c/u|cada|each)\b)|€ ?${MONEY}`,
   String.raw`\b(?:cambio|troco|swap|trade) \d ?(?:x|por|for) ?\d\b`,
   // Times and dates
-  String.raw`\b${TIME}|\b\d{1,2}(?:\.\d\d)? ?(?:[ap]\.? ?m\b|h(?:rs?|s|oras|\d\d)?\b)|(?:^| )(?:a las|às|at) \d{1,2}\b(?![:.h]\d)`,
-  String.raw`\b\d{1,2}[/.-]\d{1,2}[/.-]20\d\d\b|\b\d{1,2}(?:st|nd|rd|th)? (?:de |of )?(?:${MONTH})\b|\b(?:${MONTH}) \d{1,2}\b`,
+  String.raw`\b(?:de|das|from) \d{1,2} ?(?:a|às|to|-) ?(?:${TIME}|${HOUR})`,
+  String.raw`\b(?:${WEEKDAY}|actualizad[ao]|atualizad[ao]|updated)(?: al| el| em| on)?:? (?:${DATE}|\d{1,2}\b(?![:.]\d| ?[ap]\.? ?m\b| de ))|\(al ${DATE}\)`,
+  String.raw`\b${TIME}|\b${HOUR}|(?:^| )(?:a las|às|at) \d{1,2}\b(?![:.h]\d)`,
+  String.raw`\b\d{1,2}[/.-]\d{1,2}[/.-]20\d\d\b|(?<!/)\b[1-3]\d/0\d/2[5-9]\b|\b\d{1,2}(?:st|nd|rd|th)? (?:de |of )?(?:${MONTH})\b|\b(?:${MONTH}) \d{1,2}\b`,
+  // Addresses
+  String.raw`\b(?:av|avenida|calle|calzada|blvd|rua)\.? (?:[^\d\s,:]{1,20} ){0,3}#?\d{1,5}\b`,
   // Phone numbers
   String.raw`\b(?:tel[eé]fono|telefone|tel|celular|cel|phone|call|whats(?:app)?|wpp|wsp|zap)\b[ .:]{0,3}[+(]?\d[\d ()-]{5,20}`,
   String.raw`\+\d{1,3}[ (-]{0,2}(?:\d )?\d{2,}[ )-]{0,2}\d{3,}[\d -]{0,12}|\d{7,}`,
 ];
-/** A list's own numbering and a short date. In an album of plain numbers, both may be stickers. */
-const BESIDE_TEAMS = String.raw`^\d{1,3}[.)] (?=[^\d\s])|\b\d{1,2}/\d{1,2}/2[5-9]\b`;
+/** A list's own numbering, a short date and a rate. Among plain numbers, these may be stickers. */
+const BESIDE_TEAMS = String.raw`^\d{1,3}[.)] (?=[^\d\s])|\b\d{1,2}[/-]\d{1,2}[/-]2[5-9]\b|^[1-3]x1$`;
 /** Four digits make a phone number or a year, unless the album's own numbers go that high. */
 const FOUR_DIGITS = String.raw`(?:\(\d{2,3}\) ?|\b\d{2,3}[ -])?\b\d{3,5}[ -]\d{4}\b|\b(?:19|20)\d\d\b`;
 
 /** A short piece in quotes is kept whole: it may be a number such as "PG 3". */
 const QUOTED_NUMBER = '"[^"]{1,20}"';
+
+/** WhatsApp's mark for what has been crossed off. The team inside still leads the numbers after it. */
+const STRUCK_OUT = /(?<!\d)~(?! )[^~]{1,200}~(?!\d)/g;
 
 const SUPERSCRIPTS = /[²³¹⁰⁴-⁹]+/g;
 const INVISIBLE = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|\uFE0F|\u20E3/g;
@@ -53,6 +70,7 @@ const INVISIBLE = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|\uFE0F|\u20E3
 export function tidy(line: string): string {
   return line
     .replace(SUPERSCRIPTS, '($&)')
+    .replaceAll('🔟', '10')
     .normalize('NFKC')
     .replace(INVISIBLE, '')
     .replace(/\s+/g, ' ')
@@ -63,6 +81,11 @@ export function tidy(line: string): string {
 
 export function hasLink(line: string): boolean {
   return line.search(LINK) >= 0;
+}
+
+/** Nine to thirteen digits in groups, of which the first is no sticker. */
+function isPhoneNumber(line: string, highest: number): boolean {
+  return /^(?:\d[ .-]?){9,13}$/.test(line) && parseInt(line) > highest;
 }
 
 /** Blanks the noise in a tidy line. What remains keeps its place. */
@@ -78,9 +101,10 @@ export function noiseRemover({ catalog, highest, plain }: CatalogIndex): (line: 
   const noise = new RegExp(patterns.join('|'), 'gi');
   const blank = (text: string): string => ' '.repeat(text.length);
   return (line) =>
-    line
+    (isPhoneNumber(line, highest) ? '' : line)
       .replace(LINK, blank)
-      .replace(/(^| )\*([^*]{1,200})\*(?!\d)/g, (bold, before: string, inside: string) =>
+      .replace(STRUCK_OUT, (struck) => struck.replace(/\d/g, ' '))
+      .replace(/(^| )\*(?! )([^*]{1,200})\*(?!\d)/g, (bold, before: string, inside: string) =>
         /^\d+,? $/.test(inside) ? bold : `${before} ${inside} `,
       )
       .replace(noise, (text) => (text.startsWith('"') ? text : blank(text)));

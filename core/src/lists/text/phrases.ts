@@ -1,5 +1,6 @@
 import type { Sticker } from '../../catalogs/catalog';
 import type { ListName } from '../reading';
+import { rangeEnd } from './ranges';
 import type { Token } from './tokens';
 
 interface Span {
@@ -16,6 +17,12 @@ export interface Item extends Span {
   /** Words follow with no separator, as in "3 sobres" or "17 Messi". */
   beforeWord: boolean;
   beforeColon: boolean;
+  /** A colon and numbers follow, as in "México 2: 4, 5". */
+  opensList?: boolean;
+  /** As in "2 MEX 5", where it may be a count, the line's own number or the last team's sticker. */
+  leadsTeam?: boolean;
+  isTicked?: boolean;
+  mayBeTally?: boolean;
 }
 
 export const WHOLE_TEAM = Symbol('whole team');
@@ -24,7 +31,7 @@ export const WHOLE_TEAM = Symbol('whole team');
 export interface Label extends Span {
   kind: 'label';
   prefix: string | undefined;
-  /** The unknown words, when a colon shows them to be a title and not a sentence. */
+  /** The unknown words, when a colon or a run of numbers shows them to be no sentence. */
   isTitle?: boolean;
 }
 
@@ -36,22 +43,15 @@ export interface Heading extends Span {
   beforeColon: boolean;
 }
 
-export type Phrase = Item | Label | Heading;
+/** Words such as "except", after which a line speaks of another list. */
+export interface Turn extends Span {
+  kind: 'exchange' | 'except';
+}
 
-/** "1-4" is a range, and so is "MEX1-MEX4". In "1-4-9" the dashes only separate. */
-function rangeEnd(tokens: readonly Token[], from: number, prefix?: string): number | undefined {
-  const step = (at: number, direction: 1 | -1): number | undefined => {
-    const [near, far] = [tokens[at + direction], tokens[at + 2 * direction]];
-    const [dash, team] = direction === 1 ? [near, far] : [far, near];
-    if (near?.kind === 'through' && far?.kind === 'number') return at + 2 * direction;
-    const sameTeam = dash?.kind === 'through' && team?.kind === 'team' && team.prefix === prefix;
-    return sameTeam && tokens[at + 3 * direction]?.kind === 'number'
-      ? at + 3 * direction
-      : undefined;
-  };
-  const end = step(from, 1);
-  const isChain = end !== undefined && (step(end, 1) ?? step(from, -1)) !== undefined;
-  return isChain ? undefined : end;
+export type Phrase = Item | Label | Heading | Turn;
+
+export function isTeam(phrase: Phrase | undefined): boolean {
+  return phrase?.kind === 'label' && phrase.prefix !== undefined;
 }
 
 function addHeading(phrases: Phrase[], heading: Heading): void {
@@ -61,10 +61,13 @@ function addHeading(phrases: Phrase[], heading: Heading): void {
     return;
   }
   previous.beforeColon = heading.beforeColon;
-  if (heading.weak && !(previous.weak && previous.list === 'owned')) return;
-  previous.list = previous.weak || previous.list === heading.list ? heading.list : undefined;
+  if (heading.weak && (!previous.weak || heading.list === 'owned')) return;
+  const givesWay = previous.weak && (!heading.weak || previous.list === 'owned');
+  previous.list = givesWay || previous.list === heading.list ? heading.list : undefined;
   previous.weak &&= heading.weak;
 }
+
+const LONGEST_CODE = 3;
 
 /** Unknown words matter only where numbers follow them, which are then not the last team's. */
 function labelOfWords(tokens: readonly Token[], from: number, to: number): Label | undefined {
@@ -76,25 +79,22 @@ function labelOfWords(tokens: readonly Token[], from: number, to: number): Label
   const next = tokens[to + (hasGap || opensLine ? 2 : 1)];
   // In "estas me faltan todavía hoy: 4, 5" the words only lead from the heading to its colon.
   if (next?.kind !== 'number' || (isTitle && before?.kind === 'heading')) return undefined;
-  return { kind: 'label', prefix: undefined, isTitle, start: first.start, end: last.end };
+  const leadsRun =
+    before?.kind !== 'number' &&
+    last.end - first.start > LONGEST_CODE &&
+    tokens[to + 2]?.kind === 'separator' &&
+    tokens[to + 3]?.kind === 'number';
+  return {
+    kind: 'label',
+    prefix: undefined,
+    isTitle: isTitle || leadsRun,
+    start: first.start,
+    end: last.end,
+  };
 }
 
-/** Turns "3 y 8 de México" round, so that a team always comes before its numbers. */
-function teamsFirst(phrases: Phrase[]): Phrase[] {
-  const body = phrases.filter(({ kind }) => kind !== 'heading');
-  const [first, last] = [body[0], body.at(-1)];
-  if (first?.kind !== 'item' || last?.kind !== 'label') return phrases;
-  const turned: Phrase[] = [];
-  let items: Phrase[] = [];
-  for (const phrase of phrases) {
-    if (phrase.kind === 'item') items.push(phrase);
-    else {
-      for (const next of phrase.kind === 'label' ? [phrase, ...items] : [...items, phrase])
-        turned.push(next);
-      items = [];
-    }
-  }
-  return turned;
+function wholeTeam({ start, end }: Span): Item {
+  return { kind: 'item', first: WHOLE_TEAM, beforeWord: false, beforeColon: false, start, end };
 }
 
 /** Groups a line's tokens into headings, labels and items. */
@@ -106,6 +106,7 @@ export function phrasesOf(tokens: readonly Token[]): Phrase[] {
     if (!token) break;
     const { start } = token;
     const previous = phrases.at(-1);
+    const endsThere = ['separator', 'except', undefined].includes(tokens[at + 1]?.kind);
     if (token.kind === 'heading') {
       addHeading(phrases, { ...token, beforeColon: false });
     } else if (token.kind === 'colon' && previous?.kind === 'heading') {
@@ -113,23 +114,18 @@ export function phrasesOf(tokens: readonly Token[]): Phrase[] {
     } else if (token.kind === 'team') {
       // A code outranks the flag beside it: England is often given the Union Jack.
       if (token.isFlag && before?.kind === 'team') continue;
-      if (before?.kind === 'team' && before.isFlag && previous?.kind === 'label') phrases.pop();
+      const repeats = before?.kind === 'team' && (before.isFlag || before.prefix === token.prefix);
+      if (repeats && previous?.kind === 'label') phrases.pop();
       prefix = token.prefix;
       phrases.push({ kind: 'label', prefix, start, end: token.end });
+      if (before?.kind === 'all' && endsThere) phrases.push(wholeTeam(token));
     } else if (token.kind === 'word') {
       const from = at;
       while (tokens[at + 1]?.kind === 'word') at++;
       const label = labelOfWords(tokens, from, at);
       if (label) phrases.push(label);
     } else if (token.kind === 'all' && previous?.kind === 'label') {
-      if ((tokens[at + 1]?.kind ?? 'separator') !== 'separator') continue;
-      phrases.push({
-        ...token,
-        kind: 'item',
-        first: WHOLE_TEAM,
-        beforeWord: false,
-        beforeColon: false,
-      });
+      if (endsThere) phrases.push(wholeTeam(token));
     } else if (token.kind === 'number' || token.kind === 'sticker') {
       const lead = before?.kind === 'team' ? tokens[at - 2] : undefined;
       const leads = lead?.kind === 'count' && (tokens[at - 3]?.kind ?? 'separator') === 'separator';
@@ -144,12 +140,29 @@ export function phrasesOf(tokens: readonly Token[]): Phrase[] {
         count: count?.kind === 'count' ? count.value : undefined,
         beforeWord: tokens[at + 1]?.kind === 'word',
         beforeColon: tokens[at + 1]?.kind === 'colon',
+        opensList: tokens[at + 1]?.kind === 'colon' && tokens[at + 2]?.kind === 'number',
+        leadsTeam:
+          at === 0 &&
+          /^number,(?:through,)?team,number/.test(
+            tokens
+              .slice(0, 4)
+              .map(({ kind }) => kind)
+              .join(),
+          ),
+        isTicked: tokens[at + 1]?.kind === 'tick',
         start,
         end: tokens[at]?.end ?? token.end,
       });
-    } else if (token.kind === 'count' && previous?.kind === 'item' && before?.kind === 'word') {
-      previous.count ??= token.value;
+    } else if (token.kind === 'count' && previous?.kind === 'item') {
+      const leadsNext = before?.kind === 'separator' && tokens[at + 1]?.kind === 'team';
+      if (!leadsNext) previous.count ??= token.value;
+    } else if (token.kind === 'count' && endsThere && phrases.length === 3) {
+      // "ARG 17 repetida 3 veces"
+      if (phrases[1]?.kind === 'item' && previous?.kind === 'heading')
+        phrases[1].count ??= token.value;
+    } else if (token.kind === 'exchange' || token.kind === 'except') {
+      phrases.push(token);
     }
   }
-  return teamsFirst(phrases);
+  return phrases;
 }

@@ -1,3 +1,4 @@
+import { teamByCode } from '../../catalogs/teams';
 import { MAX_COPIES } from '../../inventory/copies';
 import type { CatalogIndex } from '../catalog-index';
 import {
@@ -7,28 +8,21 @@ import {
   type Unread,
   type UnreadReason,
 } from '../reading';
-import { claimsOf, mention, newBlock, type Block } from './blocks';
-import { hasLink, noiseRemover, tidy } from './noise';
-import { phrasesOf, type Heading, type Item, type Label, type Phrase } from './phrases';
+import { claimsOf, mention, newBlock, settleDoubts, startsOver, type Block } from './blocks';
+import { linesOf, type Line } from './lines';
+import { blockUnder, openBlock, turnFrom, type Outline } from './outline';
+import { isTeam, WHOLE_TEAM, type Item, type Label } from './phrases';
 import { stickersOf } from './resolve';
-import { tokenize } from './tokens';
-
-interface Line {
-  number: number;
-  text: string;
-  phrases: Phrase[];
-  hasWords: boolean;
-}
 
 /** What carries over from line to line. */
-interface Reader {
+interface Reader extends Outline {
   index: CatalogIndex;
-  blocks: Block[];
-  block: Block;
   /** The prefix that a bare number takes, if any. */
   prefix: string | undefined;
   /** The last team stood on a line of its own, so the lines below are about it. */
   teamIsTitle: boolean;
+  /** The line above was only unknown words, which may be a heading. */
+  isUnderWords: boolean;
   unread: Unread[];
   mentions: number;
 }
@@ -37,47 +31,22 @@ interface Reader {
 const MOST_MENTIONS = 100_000;
 const FIGURITAS_TITLE = /figuri(?:ta|nha)s\s+app/i;
 
-function isTeam(phrase: Phrase | undefined): boolean {
-  return phrase?.kind === 'label' && phrase.prefix !== undefined;
+/** In an album of plain numbers, a club's name changes nothing. A code does. */
+function prefixAfter(label: Label, { text }: Line, { plain }: CatalogIndex): string | undefined {
+  const words = text.slice(label.start, label.end).toUpperCase();
+  const isName = label.isTitle && words.length > 2 && !teamByCode(words) && words !== 'FWC';
+  return label.prefix ?? (plain && isName ? '' : undefined);
 }
 
-function openBlock(reader: Reader, { list }: Heading): Block {
-  const block = newBlock(list ?? reader.blocks[0]?.list);
-  reader.blocks.push(block);
-  return block;
-}
-
-/** The number in "Faltam 6" or "12 repetidas:", which says how long the list is. */
-function isLoneNumber({ phrases }: Line, at: number): boolean {
-  const [before, item, after] = [phrases[at - 1], phrases[at], phrases[at + 1]];
-  if (item?.kind !== 'item' || typeof item.first !== 'string' || item.first === '00') return false;
-  if (item.last !== undefined || item.count !== undefined) return false;
-  if (after?.kind === 'item' && !item.beforeColon) return false;
-  if (!before) return after?.kind === 'heading';
-
-  return before.kind === 'heading' && (item.beforeColon || !isTeam(phrases[0]));
-}
-
-/** In an album of plain numbers, a title such as "Barcelona:" changes nothing. A code does. */
-function prefixAfter(label: Label, { index }: Reader): string | undefined {
-  const isName = label.isTitle && label.end - label.start > 3;
-  return label.prefix ?? (index.plain && isName ? '' : undefined);
-}
-
-function readItem(
-  reader: Reader,
-  block: Block,
-  item: Item,
-  opensLine: boolean,
-): UnreadReason | null {
+function readItem(reader: Reader, block: Block, item: Item): UnreadReason | null {
   const { index, prefix } = reader;
   let stickers = stickersOf(item, prefix, index);
   if (stickers.length === 0 && index.plain && prefix) stickers = stickersOf(item, '', index);
-  // "3 sobres" is not the last team's sticker 3.
-  const isTalk = opensLine && item.beforeWord && !index.plain && item.first !== '00';
-  if (stickers.length === 0 || isTalk) return 'not-in-album';
+  if (stickers.length === 0) return 'not-in-album';
   if ((item.count ?? 0) > MAX_COPIES) return 'bad-count';
   if (!block.list) return 'no-heading';
+  if (item.leadsTeam && item.first !== '00' && !index.plain) return 'unclear';
+  if (item.isTicked && block.list === 'missing') return 'unclear';
   reader.mentions += stickers.length;
   if (reader.mentions > MOST_MENTIONS) return 'too-many';
   for (const sticker of stickers) mention(block, sticker, item.count);
@@ -94,50 +63,47 @@ function report(reader: Reader, line: Line, failures: Unread[], isWhole: boolean
 
 function readLine(reader: Reader, line: Line): void {
   const { index } = reader;
-  const { phrases } = line;
-  const items = phrases.filter((phrase) => phrase.kind === 'item');
-  const headings = phrases.filter((phrase) => phrase.kind === 'heading');
-  const hasTeam = phrases.some(isTeam);
-  const isTalk = line.hasWords && !hasTeam && (items.length === 0 || !index.plain);
-  const last = phrases.at(-1);
-  // "MEX 3, 4 me faltan" speaks for its own line alone.
-  const closing =
-    last?.kind === 'heading' &&
-    headings.length === 1 &&
-    !last.beforeColon &&
-    items.length > 0 &&
-    !isLoneNumber(line, 0)
-      ? last
-      : undefined;
-  const ownBlock = closing && openBlock(reader, closing);
+  const { phrases, hasWords } = line;
+  const hasItems = phrases.some(({ kind }) => kind === 'item');
+  const isTalk = hasWords && (!hasItems || (!index.plain && !phrases.some(isTeam)));
+  // The numbers in and after a sentence, such as "a 3 cuadras", are not the last team's.
+  const [first] = phrases;
+  const goesOn =
+    first?.kind === 'item' ? !first.beforeWord : first?.kind === 'heading' && !first.weak;
+  const isAside = isTalk && !(hasItems && goesOn);
+  if (isAside || (index.plain && !reader.teamIsTitle)) reader.prefix = index.plain ? '' : undefined;
 
-  if (index.plain && !reader.teamIsTitle) reader.prefix = '';
-  if (line.hasWords && items.length === 0) reader.prefix = index.plain ? '' : undefined;
   const failures: Unread[] = [];
+  let { block } = reader;
   let read = 0;
   phrases.forEach((phrase, at) => {
     const before = phrases[at - 1];
     if (phrase.kind === 'heading') {
-      if (phrase === closing || (phrase.weak && isTalk && !phrase.beforeColon)) return;
-      reader.block = openBlock(reader, phrase);
+      block = blockUnder(reader, phrase, isTalk);
+      if (!line.headingsTrail) reader.block = block;
       if (index.plain && phrases[0]?.kind !== 'label') reader.prefix = '';
     } else if (phrase.kind === 'label') {
       // A country in a sentence, with no numbers, is only talk.
-      if (line.hasWords && items.length === 0 && at > 0) return;
-      reader.prefix = prefixAfter(phrase, reader);
-      reader.teamIsTitle = items.length === 0 && !line.hasWords;
-    } else if (isLoneNumber(line, at)) {
+      if (hasWords && !hasItems && at > 0) return;
+      reader.prefix = prefixAfter(phrase, line, index);
+      reader.teamIsTitle = !hasItems && !hasWords;
+    } else if (phrase.kind !== 'item') {
+      const isHeading = !hasWords && (!hasItems || block.stickers.size === 0);
+      block = turnFrom(reader, block, phrase);
+      if (isHeading) reader.block = block;
+    } else if (phrase.mayBeTally) {
       const [sticker] =
         index.plain || reader.teamIsTitle ? stickersOf(phrase, reader.prefix, index) : [];
-      const after = phrases[at + 1];
-      const isTally =
-        !before ||
-        phrase.beforeColon ||
-        phrase.beforeWord ||
-        (after && before.kind === 'heading' && before.weak);
-      if (sticker && !isTally) reader.block.doubtful = { sticker, value: Number(phrase.first) };
+      const unread: Unread = { text: line.text, reason: 'unclear', line: line.number };
+      if (sticker) block.doubtful = { sticker, value: Number(phrase.first), unread };
     } else {
-      const reason = readItem(reader, ownBlock ?? reader.block, phrase, at === 0);
+      // An exception within one team ends where the next team begins.
+      const isNextTeam = phrase.first === WHOLE_TEAM || (isTeam(before) && block.stickers.size > 0);
+      if (block.takesFrom?.stickers.size && isNextTeam) block = block.takesFrom;
+      if (reader.isUnderWords && startsOver(block, stickersOf(phrase, reader.prefix, index)[0]))
+        block = reader.block = openBlock(reader, undefined);
+      reader.isUnderWords = false;
+      const reason = readItem(reader, block, phrase);
       const start =
         before?.kind === 'label' && before.start < phrase.start ? before.start : phrase.start;
       if (!reason) read++;
@@ -148,6 +114,13 @@ function readLine(reader: Reader, line: Line): void {
     }
   });
   report(reader, line, failures, read === 0);
+  reader.isUnderWords ||= hasWords && phrases.length === 0;
+}
+
+/** Below its title, Figuritas writes the album's name, which the collector is free to change. */
+function isAlbumName(lines: readonly Line[], at: number): boolean {
+  const isHeading = (line?: Line): boolean => line?.phrases[0]?.kind === 'heading';
+  return FIGURITAS_TITLE.test(lines[at - 1]?.text ?? '') && isHeading(lines[at + 1]);
 }
 
 /** Reads a list that someone typed, or that an app wrote as text. */
@@ -159,29 +132,17 @@ export function readText(text: string, index: CatalogIndex, answers: Answers): F
     block,
     prefix: undefined,
     teamIsTitle: false,
+    isUnderWords: false,
     unread: [],
     mentions: 0,
   };
-  const removeNoise = noiseRemover(index);
-  let rest: Findings['rest'] = null;
-  text.split(/\r\n|[\n\r\u2028\u2029]/).forEach((raw, at) => {
-    const tidied = tidy(raw);
-    const tokens = tokenize(removeNoise(tidied), index);
-    const has = (kind: string): boolean => tokens.some((token) => token.kind === kind);
-    if (has('rest-owned')) rest = AT_LEAST_ONE;
-    // An advert's "let's swap!" is no heading.
-    if (tokens.length === 0 || (hasLink(tidied) && !has('number'))) return;
-    readLine(reader, {
-      number: at + 1,
-      text: tidied,
-      phrases: phrasesOf(tokens),
-      hasWords: has('word'),
-    });
-  });
+  const lines = linesOf(text, index);
+  for (const [at, line] of lines.entries()) if (!isAlbumName(lines, at)) readLine(reader, line);
+  const unclear = settleDoubts(reader.blocks);
   return {
     format: FIGURITAS_TITLE.test(text) ? 'figuritas-text' : 'text',
     ...claimsOf(reader.blocks, answers.counts ?? 'spares'),
-    rest,
-    unread: reader.unread,
+    rest: lines.some(({ saysRestIsOwned }) => saysRestIsOwned) ? AT_LEAST_ONE : null,
+    unread: [...reader.unread, ...unclear],
   };
 }

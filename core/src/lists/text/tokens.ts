@@ -2,7 +2,7 @@ import type { Sticker } from '../../catalogs/catalog';
 import { numberKey } from '../../catalogs/sticker-number';
 import { TEAMS } from '../../catalogs/teams';
 import { nameKey, partsOf, type CatalogIndex } from '../catalog-index';
-import { EVERYDAY_WORDS, KEYWORDS, type Keyword } from './vocabulary';
+import { EVERYDAY_WORDS, KEYWORDS, LONG_HEADINGS, spellingsOf, type Keyword } from './vocabulary';
 
 type Meaning =
   | Keyword
@@ -12,7 +12,7 @@ type Meaning =
   | { kind: 'sticker'; sticker: Sticker }
   /** A flag of no team in this album has no prefix. */
   | { kind: 'team'; prefix: string | undefined; isFlag?: true }
-  | { kind: 'word' | 'colon' };
+  | { kind: 'colon' | 'tick' };
 
 export type Token = Meaning & { start: number; end: number };
 
@@ -21,14 +21,24 @@ type Match = [meaning: Meaning | undefined, length: number];
 const QUOTED = /"((?:[^"]|""){1,80})"/y;
 const CHUNK = /[^\s,;:()]{1,40}/y;
 const FLAG = /[\u{1F1E6}-\u{1F1FF}]{2}|\u{1F3F4}[\u{E0061}-\u{E007F}]+/uy;
-const BRACKETED_COUNT =
-  /[([] ?[x×*+]? ?(\d+) ?(?:[x×]|veces|vezes|times|rep[a-z]*\.?|spares?)? ?[)\]]/iy;
-const COUNT_AFTER = /(?:[x×*] ?|\+)(\d+)/iy;
-const TIMES = /(\d+)(?:[x×](?![\d\p{L}])|[x×](?=\p{L}{2})| (?:veces|vezes|times))/iuy;
+const UNITS = 'veces|vezes|times|c[oó]pias?|copies|unidad(?:es?)?|uds|piezas?|pza?s?|pcs';
+const BRACKETED_COUNT = new RegExp(
+  String.raw`[([] ?(?:tengo |tenho |have )?[x×*+]? ?(\d+) ?(?:[x×]|${UNITS}|un|(?:rep|dup|falt|spare|extra)[a-z]*|missing)?\.? ?[)\]]`,
+  'iy',
+);
+const COUNT_AFTER = /(?:[x×*] ?|\+|(?:tengo|tenho|have) (?=\d$))(\d+)/iy;
+/** Away from its sticker, as in "ARG 17 Messi x2". */
+const COUNT_APART = /[x×] ?(\d+)/iy;
+const TIMES = new RegExp(
+  String.raw`(\d+)(?:[x×](?![\d\p{L}])|[x×](?=\p{L}{2})| ?(?:${UNITS})\b)`,
+  'iuy',
+);
 const NUMBER = /(\d+)([a-z]*)/iy;
 const WORD = /[\p{L}\p{M}]+/uy;
 const NEXT_WORD = /[ .'’-]{1,2}[\p{L}\p{M}]+/uy;
 const THROUGH = /[\p{Pd}−]|\.{2,3}(?=\d)/uy;
+/** Before more words, a tick is their bullet. */
+const TICK = /[✅✔✓☑](?! ?\p{L})/uy;
 const LONGEST_PHRASE = 6;
 
 const CODES_BY_FLAG = new Map(TEAMS.map(({ flag, code }) => [flag, code]));
@@ -48,7 +58,12 @@ function oddSticker(line: string, start: number, index: CatalogIndex): Match | u
   return quoted || isOdd ? [{ kind: 'sticker', sticker }, chunk[0].length] : undefined;
 }
 
-function count(line: string, start: number, previous?: Token): Match | undefined {
+function count(
+  line: string,
+  start: number,
+  index: CatalogIndex,
+  previous?: Token,
+): Match | undefined {
   const afterNumber = previous?.kind === 'number' || previous?.kind === 'sticker';
   const times = at(TIMES, line, start);
   // In "MEX 4x 2" the 4 is the sticker.
@@ -56,6 +71,7 @@ function count(line: string, start: number, previous?: Token): Match | undefined
   const found =
     at(BRACKETED_COUNT, line, start) ??
     (afterNumber ? at(COUNT_AFTER, line, start) : null) ??
+    (index.plain || index.runs.has('X') ? null : at(COUNT_APART, line, start)) ??
     (isSticker && !afterNumber ? null : times);
   return found ? [{ kind: 'count', value: Number(found[1]) }, found[0].length] : undefined;
 }
@@ -77,6 +93,16 @@ function flag(line: string, start: number, index: CatalogIndex): Match | undefin
   ];
 }
 
+/** The heading or the one team that a word is a slip for. */
+function misspelt(key: string, { prefixes }: CatalogIndex): Meaning | undefined {
+  const [heading] = spellingsOf(key, LONG_HEADINGS);
+  if (heading) return KEYWORDS.get(heading);
+  const [prefix, other] = new Set(
+    spellingsOf(key, prefixes.keys()).map((name) => prefixes.get(name)),
+  );
+  return prefix && other === undefined ? { kind: 'team', prefix } : undefined;
+}
+
 /** The longest run of words that is a team or a keyword, or else one unknown word. */
 function phrase(
   line: string,
@@ -86,7 +112,8 @@ function phrase(
 ): Match | undefined {
   let next = at(WORD, line, start)?.[0];
   if (!next) return undefined;
-  let best: Match = [{ kind: 'word' }, next.length];
+  const first = next;
+  let best: Match | undefined;
   let key = '';
   let length = 0;
   for (let words = 0; next && words < LONGEST_PHRASE; words++) {
@@ -102,14 +129,15 @@ function phrase(
     else if (keyword) best = [keyword, length];
     next = at(NEXT_WORD, line, start + length)?.[0];
   }
-  return best;
+  return best ?? [misspelt(nameKey(first), index) ?? { kind: 'word' }, first.length];
 }
 
-function mark(line: string, start: number): Match {
+function mark(line: string, start: number, previous?: Token): Match {
   const through = at(THROUGH, line, start);
   if (through) return [{ kind: 'through' }, through[0].length];
   const character = line.charAt(start);
-  if (':='.includes(character)) return [{ kind: 'colon' }, 1];
+  if (':=→➡'.includes(character)) return [{ kind: 'colon' }, 1];
+  if (previous?.kind === 'number' && at(TICK, line, start)) return [{ kind: 'tick' }, 1];
   return [',;/.|&·•!?'.includes(character) ? { kind: 'separator' } : undefined, 1];
 }
 
@@ -122,11 +150,11 @@ export function tokenize(line: string, index: CatalogIndex): Token[] {
       line[start] === ' '
         ? [undefined, 1]
         : (oddSticker(line, start, index) ??
-          count(line, start, previous) ??
+          count(line, start, index, previous) ??
           number(line, start, index) ??
           flag(line, start, index) ??
           phrase(line, start, index, previous) ??
-          mark(line, start));
+          mark(line, start, previous));
     if (meaning && meaning.kind !== 'filler')
       tokens.push({ ...meaning, start, end: start + length });
     start += length;
