@@ -13,6 +13,7 @@ import { offerRoutes } from './features/offers/routes';
 import { ratingRoutes } from './features/ratings/routes';
 import { inventoryRoutes } from './features/inventory/routes';
 import { catalogRoutes } from './features/catalogs/routes';
+import { legalPages } from './features/legal/page-routes';
 import { listRoutes } from './features/lists/routes';
 import { plannerRoutes } from './features/planner/routes';
 import { matchRoutes } from './features/matches/routes';
@@ -70,5 +71,6 @@ export function createPages(): Hono<Env> {
   pages.route('/', phoneAppPages);
   pages.route('/', optOutPages);
   pages.route('/', deletionPages);
+  pages.route('/', legalPages);
   return pages;
 }

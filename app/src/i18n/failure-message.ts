@@ -17,6 +17,7 @@ export function failureMessage(error: unknown): string {
   if (!(error instanceof Refusal)) return unexpected;
 
   const { failure } = error;
+  if (failure.code === 'unauthenticated' && failure.suspended) return i18n.t('failures:suspended');
   if (failure.code === 'too-large') return i18n.t('failures:too-large', { max: sizeText(failure) });
   if (failure.code === 'rate-limit') {
     return i18n.t('failures:rate-limit', { minutes: Math.ceil(failure.retryAfterSeconds / 60) });

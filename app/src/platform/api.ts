@@ -66,7 +66,9 @@ export async function send(url: string, options: Options = {}): Promise<Response
 
   const failure = await failureIn(response);
   if (!failure) throw new NetworkFailure(`Status ${response.status}`);
-  if (response.status === 401) await endSession({ byChoice: false });
+  if (response.status === 401) {
+    await endSession({ byChoice: false, suspended: 'suspended' in failure });
+  }
   throw new Refusal(failure);
 }
 

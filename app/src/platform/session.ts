@@ -7,9 +7,15 @@ interface SessionState {
   session: Session | null;
   /** True after a sign-out that the person asked for, as opposed to a sign-in that ran out. */
   leftByChoice: boolean;
+  /** True after the server ended the sign-in because the account is suspended. */
+  suspended: boolean;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ session: null, leftByChoice: false }));
+export const useSessionStore = create<SessionState>(() => ({
+  session: null,
+  leftByChoice: false,
+  suspended: false,
+}));
 
 export function useSession(): Session | null {
   return useSessionStore((state) => state.session);
@@ -21,7 +27,7 @@ export function currentSession(): Session | null {
 
 async function enter(session: Session): Promise<void> {
   await restoreQueries(session.userId);
-  useSessionStore.setState({ session, leftByChoice: false });
+  useSessionStore.setState({ session, leftByChoice: false, suspended: false });
 }
 
 /** Takes up the saved sign-in, and its saved data, without asking the server. */
@@ -36,9 +42,15 @@ export async function startSession(session: Session): Promise<void> {
 }
 
 /** Drops the token and the copies of server data. Queued work stays under its account. */
-export async function endSession({ byChoice }: { byChoice: boolean }): Promise<void> {
+export async function endSession({
+  byChoice,
+  suspended = false,
+}: {
+  byChoice: boolean;
+  suspended?: boolean;
+}): Promise<void> {
   const session = currentSession();
   if (!session) return;
-  useSessionStore.setState({ session: null, leftByChoice: byChoice });
+  useSessionStore.setState({ session: null, leftByChoice: byChoice, suspended });
   await Promise.all([eraseSession(), forgetQueries(session.userId)]);
 }

@@ -17,7 +17,7 @@ function kind<Data = unknown>(): <Status extends number>(status: Status) => Kind
 export const FAILURES = {
   // Any request
   invalid: kind<{ issues: { path: string; message: string }[] }>()(400),
-  unauthenticated: kind()(401),
+  unauthenticated: kind<{ suspended?: true }>()(401),
   'plan-limit': kind<{ limit: PlanLimit }>()(402),
   'adult-required': kind()(403),
   'local-only': kind<{ message: string }>()(403),

@@ -1,14 +1,19 @@
 import { fold } from '../text/fold';
 
-const STAND_INS: Record<string, string> = {
-  0: 'o',
-  1: 'i',
-  3: 'e',
-  4: 'a',
-  5: 's',
-  '@': 'a',
-  $: 's',
-};
+/** From entries like "a4@": a letter, then what people write in its place. */
+function replacing(entries: string): (text: string) => string {
+  const letters = new Map(
+    entries.split(' ').flatMap(([letter = '', ...signs]) => signs.map((sign) => [sign, letter])),
+  );
+  return (text) => text.replace(/./gu, (sign) => letters.get(sign) ?? sign);
+}
+
+const signsAsLetters = replacing('a4@ e3 i1! o0 s5$ t7');
+
+/** Cyrillic and Greek letters that pass for Latin ones, small capitals, and the V of "pvta". */
+const lookalikesAsLatin = replacing(
+  'aаαᴀ bвβʙ cсᴄ dᴅ eеεᴇ fꜰғ gɢ hнʜ iіιɪ jјᴊ kкκᴋ lʟ mмᴍ nηɴ oоοᴏ pрρᴘ rʀ sѕꜱ tтτᴛ uvυᴜ wᴡ xхχ yуʏ',
+);
 
 /** Ñ is a letter of its own and not an accent: "cono" and "año" are innocent. */
 function plain(text: string): string {
@@ -16,34 +21,64 @@ function plain(text: string): string {
   return visible.normalize('NFKC').split(/ñ/i).map(fold).join('ñ');
 }
 
-/** A word or phrase as the list keeps it: folded, with one space between words and no punctuation. */
-export function listedForm(text: string): string {
-  return (plain(text).match(/\p{L}+|\p{N}+/gu) ?? []).join(' ');
+function wordsOf(plainText: string): string {
+  return (plainText.match(/\p{L}+|\p{N}+/gu) ?? []).join(' ');
 }
 
-/** Only in words that are mostly letters, so that no price or sticker code spells anything. */
-function withoutStandIns(text: string): string {
-  return plain(text).replace(/[\p{L}\d@$]+/gu, (word) =>
-    2 * word.replace(/\P{L}/gu, '').length > word.length
-      ? word.replace(/[\d@$]/g, (sign) => STAND_INS[sign] ?? sign)
+/** A word or phrase as the list keeps it: folded, with single spaces, and any star at its ends. */
+export function listedForm(text: string): string {
+  const typed = plain(text).trim();
+  const words = wordsOf(typed);
+  return words && `${typed.startsWith('*') ? '*' : ''}${words}${typed.endsWith('*') ? '*' : ''}`;
+}
+
+/** A word that is mostly digits is left alone, so that no price or sticker code spells anything. */
+function withoutSigns(text: string): string {
+  return text.replace(/[\p{L}\d@$]+(?:![\p{L}\d@$]+)*/gu, (word) =>
+    /\p{L}/u.test(word) && 2 * word.replace(/\D/g, '').length <= word.length
+      ? signsAsLetters(word)
       : word,
   );
 }
 
-/** The text as written, and with each usual disguise undone: JoinedUp, l3tters, s p a c e d, looong. */
+/** Each undoes one way of hiding a word. It could spoil another word, so the text is also read without. */
+const UNDO: Record<string, (text: string) => string> = {
+  lookalikes: lookalikesAsLatin,
+  spacedOut: (text) =>
+    text.replace(/(?<=(?:^|[^\p{L}\d])[\p{L}\d@$]) (?=[\p{L}\d@$](?![\p{L}\d]))/gu, ''),
+  signs: withoutSigns,
+  punctuated: (text) => text.replace(/[^\p{L}\d\s'’]/gu, ''),
+  stretchedPair: (text) => text.replace(/(\p{L})\1{2,}/gu, '$1$1'),
+  // Other double letters make real words, such as "penne" and "good".
+  stretched: (text) => text.replace(/(\p{L})\1{2,}|([aiu])\2|(\p{L})\3(?!\p{L})/gu, '$1$2$3'),
+};
+
 function readingsOf(text: string): string[] {
-  const readings = [text, text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')]
-    .flatMap((reading) => [reading, withoutStandIns(reading)])
-    .map(listedForm)
-    .flatMap((reading) => [reading, reading.replace(/(?<=(?:^| )\p{L}) (?=\p{L}(?: |$))/gu, '')])
-    .flatMap((reading) =>
-      ['$&', '$1', '$1$1'].map((run) => reading.replace(/(\p{L})\1{2,}/gu, run)),
-    );
-  return [...new Set(readings)].map((reading) => ` ${reading} `);
+  const asTyped = [text, text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')].map(plain);
+  return Object.values(UNDO)
+    .reduce((readings, undo) => [...new Set([...readings, ...readings.map(undo)])], asTyped)
+    .map((reading) => ` ${wordsOf(reading)} `);
 }
 
-/** The first of the words, each in its listed form, that the text has as a whole word or phrase. */
-export function findRefusedWord(text: string, words: readonly string[]): string | undefined {
-  const readings = readingsOf(text);
-  return words.find((word) => readings.some((reading) => reading.includes(` ${word} `)));
+/** Words with letters blanked out, such as "f**k", as patterns for what they could be. */
+function blankedWordsOf(text: string): RegExp[] {
+  const blanked = plain(text).match(/\p{L}+(?:[*#]+\p{L}+)+/gu) ?? [];
+  return blanked.map((word) => new RegExp(`^${word.replace(/[*#]/g, '.')}$`, 'u'));
+}
+
+/**
+ * The first of the listed forms that the text has, however disguised. Each counts only as a whole
+ * word or phrase, except that its star stands for any more letters.
+ */
+export function findRefusedWord(text: string, listed: readonly string[]): string | undefined {
+  const readings = readingsOf(text).join('\n');
+  const blanked = blankedWordsOf(text);
+  return listed.find((entry) => {
+    const words = entry.replaceAll('*', '');
+    const [before, after] = [entry.startsWith('*') ? '' : ' ', entry.endsWith('*') ? '' : ' '];
+    return (
+      [words, words.replaceAll(' ', '')].some((form) => readings.includes(before + form + after)) ||
+      blanked.some((pattern) => pattern.test(words))
+    );
+  });
 }

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { DAY } from '../limits/durations';
 import { SIZE_LIMITS } from '../limits/limits';
 import { idSchema, typedText } from '../wire/fields';
 
@@ -19,9 +18,6 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 /** How many of a chat's messages a report copies, counting back from the latest or the reported one. */
 export const EVIDENCE_MESSAGES = 100;
 
-/** A resolved report stays this long, so that someone who does it again can be told from a first time. */
-export const RESOLVED_REPORT_KEPT_MS = 180 * DAY;
-
 export const reportSubjectSchema = v.object({ kind: v.picklist(REPORT_KINDS), id: idSchema });
 export type ReportSubject = v.InferOutput<typeof reportSubjectSchema>;
 
@@ -31,6 +27,8 @@ export const newReportSchema = v.object({
   ...reportSubjectSchema.entries,
   reason: v.picklist(REPORT_REASONS),
   note: v.optional(reportNoteSchema, ''),
+  /** Also blocks the person whom the report is about. */
+  block: v.optional(v.boolean(), false),
 });
 export type NewReport = v.InferOutput<typeof newReportSchema>;
 

@@ -3,10 +3,10 @@
  * name and have no everyday meaning in the other language. Each is in its listed form.
  */
 export const STARTER_WORDS: readonly string[] = `
-  asshole assholes bitch bitches cunt cunts faggot faggots fuck fucked fucker fuckers fucking
-  motherfucker nigga niggas nigger niggers porn shit slut sluts whore whores
-  chinga chingada chingado chingar culera culero culeros maricon maricones mierda pendeja pendejas
-  pendejo pendejos porno puta putas puto putos
+  asshole*, bitch, bitches, bullshit, cunt, cunts, faggot*, *fuck*, nigga, niggas, nigger*, porn,
+  shit, shitty, slut, sluts, whore, whores,
+  chinga, chinga tu madre, *chingada*, chingado*, chingar, culera*, culero*, hijo de puta, kulero*,
+  maricon, maricones, *mierda*, *pendeja*, *pendejo*, porno*, puta, puta madre, putas, puto, putos
 `
   .trim()
-  .split(/\s+/);
+  .split(/,\s+/);

@@ -21,11 +21,16 @@ export function typedText(min: number, max: number): v.GenericSchema<string> {
   );
 }
 
+/** Text that draws nothing. U+2800 is the blank Braille cell. */
+const INVISIBLE = /^[ \p{Default_Ignorable_Code_Point}\u2800]+$/u;
+
 /** Typed text that is set inside our own sentences, which it must neither break nor turn around. */
 export function typedLine(min: number, max: number): v.GenericSchema<string> {
   return v.pipe(
     textSchema,
-    v.transform((text) => text.replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ')),
+    v.transform((text) =>
+      text.replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ').replace(INVISIBLE, ''),
+    ),
     typedText(min, max),
   );
 }

@@ -43,7 +43,9 @@ test.each([
   ['hide listing x', 'There is no listing x.'],
   ['hide rating x', 'There is no rating x.'],
   ['people suspend x', 'Nobody has signed in as x.'],
-  ['words add ?!', 'A word needs at least one letter or digit.'],
+  ['words add *?!*', 'A word needs at least one letter or digit.'],
+  ['words remove sticker', 'The list does not have "sticker".'],
+  ['words remove Mierdas', 'The list does not have "mierdas", which "*mierda*" refuses.'],
 ])('"%s" fails with one clear line', async (line, message) => {
   expect(await server.command(...line.split(' '))).toEqual({
     status: 1,
@@ -106,7 +108,10 @@ test('a suspension ends sign-ins and sockets at once, and reinstating brings bac
   const socket = await joinChat(server.url, await openChat(ana, beto), beto.token);
   await run('people', 'suspend', beto.email.toUpperCase());
   expect(await socket.closed).toBe(1008);
-  expect((await beto.get('/me')).status).toBe(401);
+  expect(await beto.get('/me')).toMatchObject({
+    status: 401,
+    body: { error: { suspended: true } },
+  });
   expect(await run('people', 'suspended')).toContain(beto.email);
 
   const { email } = beto;
@@ -118,7 +123,7 @@ test('a suspension ends sign-ins and sockets at once, and reinstating brings bac
 
   await run('people', 'reinstate', email);
   expect(await run('people', 'suspended')).toBe('Nobody is suspended.\n');
-  expect((await beto.get('/me')).status).toBe(401);
+  expect((await beto.get('/me')).body.error).toEqual({ code: 'unauthenticated' });
   const back = await signIn(server, email);
   expect((await back.ok.get(`/albums/${beto.album.id}/inventory`)).items).toHaveLength(1);
 });
@@ -152,9 +157,16 @@ test('a listed word is refused in names, prices and comments until it is removed
 test('a new server refuses its starter words, and the operator can allow one', async () => {
   const person = await signUp(server);
   expect((await person.patch('/me', { displayName: 'Mierda' })).status).toBe(422);
-  await run('words', 'remove', 'mierda');
+  await run('words', 'remove', '*mierda*');
   expect((await person.patch('/me', { displayName: 'Mierda' })).status).toBe(200);
 });
+
+test.each(['\u3164\u3164', '\u200b \u2800\ufe0f'])(
+  'the invisible name %j is no name',
+  async (displayName) => {
+    expect((await (await signUp(server)).patch('/me', { displayName })).status).toBe(400);
+  },
+);
 
 test("people's text can neither command the operator's terminal nor forge a line in it", async () => {
   const text = '\x1b[2J\x9b31m\x07\x7f\u202e\u2028\r\nStatus';

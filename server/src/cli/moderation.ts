@@ -100,7 +100,10 @@ function addWordCommands(program: Command, cli: Cli): void {
     command
       .command(refused ? 'add' : 'remove')
       .description(`${refused ? 'refuse' : 'allow'} these from now on`)
-      .argument('<words...>', 'words, or phrases in quotes')
+      .argument(
+        '<words...>',
+        'words or "whole phrases"; a * at either end also matches longer words',
+      )
       .action((typed: string[]) =>
         printOutcome(cli, async (scope) => {
           const words = await ruleOnWords(scope, typed, refused);

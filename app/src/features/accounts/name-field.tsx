@@ -21,7 +21,7 @@ export function NameField({ checked, ...props }: NameFieldProps): ReactElement {
       {...props}
       label={t('name.label')}
       hint={t('name.hint')}
-      error={checked && !isDisplayName(props.value) ? t('name.invalid') : undefined}
+      error={checked && !isDisplayName(props.value) ? t('name.invalid') : props.error}
       autoComplete="nickname"
       autoCapitalize="words"
     />

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wordError } from '@/features/moderation/word-error';
 import { Button } from '@/ui/button';
 import { RowGroup, Section } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
@@ -61,6 +62,7 @@ export function ProfileSettings(): ReactElement {
           onChangeText={setName}
           onSubmitEditing={saveName}
           checked={tried}
+          error={wordError(update.error)}
           autoFocus
         />
       </Sheet>

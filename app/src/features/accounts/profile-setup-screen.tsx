@@ -4,6 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wordError } from '@/features/moderation/word-error';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { Column } from '@/ui/layout';
@@ -44,7 +45,12 @@ export function ProfileSetupScreen(): ReactElement {
       actions={[{ icon: LogOut, label: t('signOut.action'), onPress: () => void signOut() }]}
       footer={<Button label={t('common:continue')} loading={update.isPending} onPress={submit} />}
     >
-      <NameField value={displayName} onChangeText={setDisplayName} checked={tried} />
+      <NameField
+        value={displayName}
+        onChangeText={setDisplayName}
+        checked={tried}
+        error={wordError(update.error)}
+      />
       {zone ? (
         <Column gap="xs">
           <Text variant="label">{t('zone.label')}</Text>

@@ -19,6 +19,8 @@ export function reportFailedMutations(): () => void {
   return queryClient.getMutationCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'error') return;
     const error: unknown = event.action.error;
+    // Shown beside its field.
+    if (refusalOf(error, 'refused-word')) return;
     if (!event.mutation.meta?.inlineError || refusalOf(error, 'plan-limit')) reportFailure(error);
   });
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertSettings } from '@/features/alerts/alert-settings';
 import { TapSettings } from '@/features/inventory/tap-settings';
+import { LegalLinks } from '@/features/legal/legal-links';
 import { OfflineBanner } from '@/ui/banner';
 import { RowGroup, Section } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
@@ -47,6 +48,7 @@ export function SettingsScreen(): ReactElement {
         </RowGroup>
       </Section>
       <SignOutButton />
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
 import { Refusal } from '@sticker-trade/core/errors/failures';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SuspendedNotice } from '@/features/moderation/suspended-notice';
 import { failureMessage } from '@/i18n/failure-message';
+import { refusalOf } from '@/platform/api';
 import { Banner } from '@/ui/banner';
 
 /** The server's reason when it gave one, and "Can't sign in, retry" when it could not be reached. */
@@ -14,6 +16,7 @@ export function SignInFailure({
 }): ReactElement | null {
   const { t } = useTranslation(['accounts', 'common']);
   if (!error) return null;
+  if (refusalOf(error, 'suspended')) return <SuspendedNotice />;
   if (error instanceof Refusal && !['internal', 'unavailable'].includes(error.failure.code)) {
     return <Banner tone="error" message={failureMessage(error)} />;
   }

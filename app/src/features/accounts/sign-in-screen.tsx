@@ -4,8 +4,10 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SampleAccounts } from '@/features/demo/sample-accounts';
+import { LegalLinks } from '@/features/legal/legal-links';
+import { SuspendedNotice } from '@/features/moderation/suspended-notice';
 import { usePreferences } from '@/platform/preferences';
-import { useSession } from '@/platform/session';
+import { useSessionStore } from '@/platform/session';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { LoadingState } from '@/ui/states';
@@ -31,7 +33,7 @@ function Onward(): ReactElement {
 
 export function SignInScreen(): ReactElement {
   const { t, i18n } = useTranslation(['accounts', 'common']);
-  const session = useSession();
+  const { session, suspended } = useSessionStore();
   const [email, setEmail] = useState('');
   const [sent, setSent] = useState<SentCode>();
   const switchLanguage = (): void =>
@@ -59,8 +61,10 @@ export function SignInScreen(): ReactElement {
       actions={[{ icon: Languages, label: t('signIn.otherLanguage'), onPress: switchLanguage }]}
       hero={<SignInHero />}
     >
+      {suspended && <SuspendedNotice />}
       <SampleAccounts />
       <EmailStep email={email} onChange={setEmail} onSent={setSent} />
+      <LegalLinks withConsent />
     </Screen>
   );
 }

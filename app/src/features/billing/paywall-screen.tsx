@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/features/accounts/use-me';
+import { LegalLinks } from '@/features/legal/legal-links';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
@@ -117,6 +118,7 @@ export function PaywallScreen(): ReactElement {
         )}
       </QueryView>
       <Benefits first={limit} />
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,15 +1,17 @@
 import type { BlockPage } from '@sticker-trade/core/blocks/block';
 import { useMutation } from '@tanstack/react-query';
+import Flag from 'lucide-react-native/icons/flag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openReport } from '@/features/moderation/open-report';
 import { formatDate } from '@/i18n/format';
 import { json } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
 import { usePages } from '@/platform/use-pages';
-import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
+import { IconButton } from '@/ui/icon-button';
 import { ListRow } from '@/ui/list-row';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
@@ -45,16 +47,23 @@ export function BlockedScreen(): ReactElement {
                     key={userId}
                     title={name}
                     subtitle={formatDate(createdAt)}
-                    left={<Avatar name={name} />}
                     right={
-                      <Button
-                        compact
-                        kind="outline"
-                        label={t('blocked.unblock')}
-                        aria-label={t('blocked.unblockNamed', { name })}
-                        loading={unblock.isPending && unblock.variables === userId}
-                        onPress={() => unblock.mutate(userId)}
-                      />
+                      <>
+                        <IconButton
+                          icon={Flag}
+                          color="quiet"
+                          label={t('blocked.reportNamed', { name })}
+                          onPress={() => openReport({ kind: 'collector', id: userId })}
+                        />
+                        <Button
+                          compact
+                          kind="outline"
+                          label={t('blocked.unblock')}
+                          aria-label={t('blocked.unblockNamed', { name })}
+                          loading={unblock.isPending && unblock.variables === userId}
+                          onPress={() => unblock.mutate(userId)}
+                        />
+                      </>
                     }
                   />
                 ))}

@@ -3,18 +3,21 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdultGate } from '@/features/accounts/adult-gate';
 import { useSafetyItems } from '@/features/blocks/safety-items';
+import { openReport } from '@/features/moderation/open-report';
 import { PinnedOffer } from '@/features/offers/pinned-offer';
 import { json, refusalOf } from '@/platform/api';
+import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { Menu } from '@/ui/menu';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
-import { ErrorState } from '@/ui/states';
+import { EmptyState } from '@/ui/states';
 import { ChatFooter } from './chat-footer';
 import { chatsApi, refreshChats, useChat } from './chats-api';
 import { MessageList } from './message-list';
@@ -33,7 +36,7 @@ export function ChatScreen(): ReactElement {
 }
 
 function Conversation({ chatId }: { chatId: string }): ReactElement {
-  const { t } = useTranslation('chats');
+  const { t } = useTranslation(['chats', 'safety']);
   const [menuOpen, setMenuOpen] = useState(false);
   const detail = useChat(chatId);
   const { query, ...paging } = useTimeline(chatId, detail.data?.seq);
@@ -42,7 +45,17 @@ function Conversation({ chatId }: { chatId: string }): ReactElement {
   if (refusalOf(detail.error, 'not-found')) {
     return (
       <Screen title={t('title')} back={back}>
-        <ErrorState error={detail.error} />
+        <EmptyState
+          icon={MessageCircleOff}
+          title={t('safety:chatGone.title')}
+          message={t('safety:chatGone.message')}
+        >
+          <Button
+            kind="outline"
+            label={t('report')}
+            onPress={() => openReport({ kind: 'chat', id: chatId })}
+          />
+        </EmptyState>
       </Screen>
     );
   }

@@ -26,6 +26,7 @@ export function EditListingScreen(): ReactElement {
       submitLabel={t('common:save')}
       initial={query.data}
       saving={save.isPending}
+      saveError={save.error}
       onSubmit={(terms) => save.mutate(terms, { onSuccess: goBack })}
     />
   );

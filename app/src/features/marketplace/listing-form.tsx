@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as v from 'valibot';
 import { useCatalogNames } from '@/features/catalogs/use-names';
+import { wordError } from '@/features/moderation/word-error';
 import { Photo } from '@/features/photos/photo';
 import { PhotoMenu } from '@/features/photos/photo-menu';
 import { UploadList } from '@/features/photos/upload-list';
@@ -41,6 +42,7 @@ interface ListingFormProps {
     photoUrl?: string;
   };
   saving: boolean;
+  saveError: Error | null;
   onSubmit: (terms: Terms) => void;
 }
 
@@ -49,6 +51,7 @@ export function ListingForm({
   submitLabel,
   initial,
   saving,
+  saveError,
   onSubmit,
 }: ListingFormProps): ReactElement {
   const styles = useStyles();
@@ -130,7 +133,7 @@ export function ListingForm({
             error={
               tried && !goodPrice
                 ? t('form.priceError', { max: SIZE_LIMITS.priceLength })
-                : undefined
+                : wordError(saveError)
             }
             onChangeText={setPriceText}
           />

@@ -12,6 +12,7 @@ import { AdultGate } from '@/features/accounts/adult-gate';
 import { useMe } from '@/features/accounts/use-me';
 import { useBlock } from '@/features/blocks/use-block';
 import { useCatalogNames } from '@/features/catalogs/use-names';
+import { openReport } from '@/features/moderation/open-report';
 import { Photo } from '@/features/photos/photo';
 import { PhotoViewer } from '@/features/photos/photo-viewer';
 import { formatAgo } from '@/i18n/format';
@@ -122,7 +123,7 @@ function Seller({ listing: { id, seller, distanceKm } }: { listing: Listing }): 
           kind="dangerText"
           icon={Flag}
           label={t('report')}
-          onPress={() => router.push({ pathname: '/report', params: { kind: 'listing', id } })}
+          onPress={() => openReport({ kind: 'listing', id })}
         />
         <Button
           compact

@@ -111,6 +111,7 @@ function NewListing({ sticker }: { sticker: Sticker }): ReactElement {
       submitLabel={t('form.publish')}
       initial={{ stickerId, sticker, priceText: '', currency }}
       saving={publish.isPending}
+      saveError={publish.error}
       onSubmit={(terms) => publish.mutate(terms, { onSuccess: () => toast(t('form.published')) })}
     />
   );

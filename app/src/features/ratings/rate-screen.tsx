@@ -5,6 +5,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refreshChats, useChat } from '@/features/chats/chats-api';
+import { wordError } from '@/features/moderation/word-error';
 import { useSides } from '@/features/offers/offer-sides';
 import { backToChat } from '@/features/offers/use-offer';
 import { WithOffer } from '@/features/offers/with-offer';
@@ -84,7 +85,7 @@ function Rate({ offer }: { offer: TradeOffer }): ReactElement {
           label={t('rate.comment')}
           value={comment}
           hint={t('rate.length', { length, max })}
-          error={length > max ? t('rate.tooLong', { max }) : undefined}
+          error={length > max ? t('rate.tooLong', { max }) : wordError(rating.error)}
           onChangeText={setComment}
         />
       </Card>

@@ -81,6 +81,7 @@ export const chats = {
     none: "You haven't blocked anyone",
     how: 'Block is in the menu of every chat, collector, listing and rating.',
     unblock: 'Unblock',
+    reportNamed: 'Report {{name}}',
     unblockNamed: 'Unblock {{name}}',
   },
 } as const;

@@ -88,6 +88,7 @@ export const chats: Translation<typeof english> = {
     none: 'No has bloqueado a nadie',
     how: 'Bloquear está en el menú de cada chat, coleccionista, anuncio y calificación.',
     unblock: 'Desbloquear',
+    reportNamed: 'Reportar a {{name}}',
     unblockNamed: 'Desbloquear a {{name}}',
   },
 };

@@ -1,11 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 import { HOUR } from '@sticker-trade/core/limits/durations';
 import type { Context } from '../../platform/context';
 import type { Call, Env, Identity } from '../../platform/http/request';
 import { hasProfile, isInGoodStanding } from './fragments';
 import { signIns, users } from './schema';
-import { signInIdOf } from './tokens';
+import { signInOf } from './tokens';
 
 /** Activity is shown by the day, so it need not be written on every call. */
 const SEEN_EVERY_MS = HOUR;
@@ -19,10 +19,18 @@ function tokenOf(c: Call): string | undefined {
 /** Checks the stored sign-in on every call. Each route then says whether it needs one. */
 export const authenticate: MiddlewareHandler<Env> = async (c, next) => {
   const token = tokenOf(c);
-  const signInId = token && (await signInIdOf(c.var.context, token));
-  if (signInId) c.set('identity', await identify(c.var.context, signInId));
+  const signIn = token && (await signInOf(c.var.context, token));
+  if (signIn) {
+    c.set('identity', await identify(c.var.context, signIn.signInId));
+    if (!c.var.identity && (await isSuspended(c.var.context, signIn.userId)))
+      c.set('suspended', true);
+  }
   await next();
 };
+
+async function isSuspended({ db }: Context, userId: string): Promise<boolean> {
+  return (await db.$count(users, and(eq(users.id, userId), isNotNull(users.suspendedAt)))) > 0;
+}
 
 async function identify({ db, clock }: Context, signInId: string): Promise<Identity | undefined> {
   const [row] = await db

@@ -20,10 +20,11 @@ export async function sessionOf(
   return { token, userId };
 }
 
-/** The id of the sign-in that a token of ours names. */
-export async function signInIdOf({ secret }: Context, token: string): Promise<string | undefined> {
+/** The sign-in that a token of ours names. */
+export async function signInOf({ secret }: Context, token: string): Promise<SignIn | undefined> {
   try {
-    return (await jwtVerify(token, secret, { algorithms: ['HS256'] })).payload.jti;
+    const { payload } = await jwtVerify(token, secret, { algorithms: ['HS256'] });
+    return { userId: payload.sub ?? '', signInId: payload.jti ?? '' };
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined;
     throw error;

@@ -1,11 +1,9 @@
 import { lt } from 'drizzle-orm';
 import { after, DAY } from '@sticker-trade/core/limits/durations';
+import { KEPT_DAYS } from '@sticker-trade/core/limits/retention';
 import { every, type Handler } from '../../platform/jobs/outbox';
 import { alerts } from './schema';
 
-/** One new duplicate can alert thousands, and by this age it has long been swapped. */
-const KEPT_MS = 60 * DAY;
-
 export const sweepOldAlerts: Handler = every('sweep-old-alerts', DAY, async ({ db, now }) => {
-  await db.delete(alerts).where(lt(alerts.createdAt, after(now, -KEPT_MS)));
+  await db.delete(alerts).where(lt(alerts.createdAt, after(now, -KEPT_DAYS.alerts * DAY)));
 });

@@ -1,6 +1,7 @@
 import { inArray } from 'drizzle-orm';
+import type { Collector } from '@sticker-trade/core/accounts/profile';
 import { found, refuse } from '@sticker-trade/core/errors/failures';
-import type { FiledReport, NewReport } from '@sticker-trade/core/moderation/report';
+import type { NewReport } from '@sticker-trade/core/moderation/report';
 import type { Caller } from '../../platform/context';
 import { newId } from '../../platform/ids';
 import { spendRate } from '../../platform/rates';
@@ -22,7 +23,10 @@ async function holdPhotos({ db }: Caller, reportId: string, exhibits: Exhibit[])
   await db.insert(reportPhotos).values(stored.map(({ path }) => ({ path, reportId })));
 }
 
-export async function fileReport(caller: Caller, report: NewReport): Promise<FiledReport> {
+export async function fileReport(
+  caller: Caller,
+  report: NewReport,
+): Promise<{ id: string; reported: Collector }> {
   const { db, now, userId } = caller;
   const { kind, id: subjectId, reason, note } = report;
   const { reportedId } = await GATHER[kind](caller, subjectId);
@@ -32,7 +36,7 @@ export async function fileReport(caller: Caller, report: NewReport): Promise<Fil
 
   const { exhibits } = await GATHER[kind](caller, subjectId);
   const people = await collectorsById(caller, [reportedId]);
-  const { displayName, zoneLabel } = found(people.get(reportedId));
+  const reported = found(people.get(reportedId));
   const id = newId();
   await db.insert(reports).values({
     id,
@@ -42,10 +46,10 @@ export async function fileReport(caller: Caller, report: NewReport): Promise<Fil
     subjectId,
     reason,
     note,
-    evidence: { displayName, zoneLabel, exhibits },
+    evidence: { displayName: reported.displayName, zoneLabel: reported.zoneLabel, exhibits },
     createdAt: now,
   });
   await holdPhotos(caller, id, exhibits);
   await tellOperator(caller, id);
-  return { id };
+  return { id, reported };
 }

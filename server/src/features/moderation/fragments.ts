@@ -16,5 +16,5 @@ export async function refusedWords({ db }: Context): Promise<string[]> {
 /** The gate before any text that strangers will see: a name, a price or a comment. */
 export async function requireAllowedWords(context: Context, text?: string): Promise<void> {
   const word = text && findRefusedWord(text, await refusedWords(context));
-  if (word) refuse({ code: 'refused-word', word });
+  if (word) refuse({ code: 'refused-word', word: word.replaceAll('*', '') });
 }

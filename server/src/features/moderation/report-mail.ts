@@ -11,7 +11,7 @@ export function tellOperator(scope: Scope, reportId: string): Promise<void> {
 }
 
 /** The evidence stays on the server, where it is deleted in time: a mailbox would keep it for ever. */
-export const mailReport: Handler = handle(MAIL_REPORT, async (scope, { reportId }) => {
+async function mail(scope: Scope, { reportId }: { reportId: string }): Promise<void> {
   const [report] = await scope.db.select().from(reports).where(eq(reports.id, reportId));
   if (!report) return;
   const to = operatorOf(scope.settings).email;
@@ -28,4 +28,7 @@ export const mailReport: Handler = handle(MAIL_REPORT, async (scope, { reportId 
       `Read it, with its evidence:\n  sticker-trade reports show ${reportId}\n`,
     ].join('\n\n'),
   });
-});
+}
+
+/** The waits double, so these retries outlast a mail server that is down for a weekend. */
+export const mailReport: Handler = handle(MAIL_REPORT, mail, { retries: 15 });

@@ -1,6 +1,6 @@
 import { eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
-import { after } from '@sticker-trade/core/limits/durations';
-import { RESOLVED_REPORT_KEPT_MS } from '@sticker-trade/core/moderation/report';
+import { after, DAY } from '@sticker-trade/core/limits/durations';
+import { KEPT_DAYS } from '@sticker-trade/core/limits/retention';
 import type { Scope } from '../../platform/context';
 import { OperatorError } from '../../platform/operator-error';
 import { reportPhotos, reports } from './schema';
@@ -25,7 +25,7 @@ export async function resolveReport(scope: Scope, id: string, note?: string): Pr
 
 /** Deletes the reports that were resolved long enough ago, and gives the files that they held. */
 export async function deleteOldReports({ db, now }: Scope): Promise<string[]> {
-  const isOld = lte(reports.resolvedAt, after(now, -RESOLVED_REPORT_KEPT_MS));
+  const isOld = lte(reports.resolvedAt, after(now, -KEPT_DAYS.reports * DAY));
   const old = db.select({ id: reports.id }).from(reports).where(isOld);
   const held = await db.delete(reportPhotos).where(inArray(reportPhotos.reportId, old)).returning();
   await db.delete(reports).where(isOld);

@@ -92,6 +92,20 @@ test('people report only what they may see, and a block is no escape from a part
   expect(await kindsOpenTo(stranger, subjects)).toEqual([]);
 });
 
+test('a report blocks its subject only when asked to, and a partner who has left can be reported', async () => {
+  const { ana, beto, subjects } = await scene();
+  const blocked = async () => (await ana.ok.get('/blocks')).blocks;
+  await report(ana, 'listing', subjects.listing);
+  expect(await blocked()).toEqual([]);
+  const row = await stored(await report(ana, 'listing', subjects.listing, { block: true }));
+  expect(row.evidence.exhibits).toHaveLength(1);
+  expect(await blocked()).toMatchObject([{ userId: beto.id }]);
+
+  await beto.ok.delete('/me');
+  const late = await stored(await report(ana, 'message', subjects.message, { block: true }));
+  expect(late.evidence.exhibits.at(-1).text).toContain('Pay first');
+});
+
 test('evidence outlives edits and removal, until 180 days after it is resolved', async () => {
   const { ana, beto, photo, listing, subjects } = await scene();
   const original = await ana.ok.get(pathOf(photo.url));
@@ -130,7 +144,7 @@ test('evidence outlives edits and removal, until 180 days after it is resolved',
   for (const path of paths) expect(await server.context.files.get(path)).toBeUndefined();
 });
 
-test('the operator gets one mail for a report, through a retried request and a mail outage', async () => {
+test('the operator gets one mail for a report, through a retried request and two days without mail', async () => {
   const [ana, beto] = [await signUp(server), await signUp(server)];
   const send = () =>
     report(ana, 'collector', beto.id, { note: 'A secret' }, { 'Idempotency-Key': 'k' });
@@ -139,11 +153,14 @@ test('the operator gets one mail for a report, through a retried request and a m
 
   const quiet = vi.spyOn(console, 'error').mockReturnValue();
   server.mailbox.refusing = true;
-  await server.runJobs();
+  for (let hour = 0; hour < 48; hour += 3) {
+    await server.runJobs();
+    server.clock.advance(3 * HOUR);
+  }
   server.mailbox.refusing = false;
   quiet.mockRestore();
   expect(mailsAbout(id)).toEqual([]);
-  server.clock.advance(HOUR);
+  server.clock.advance(2 * DAY);
   await server.runJobs();
   expect(mailsAbout(id)).toMatchObject([{ text: expect.stringContaining(`reports show ${id}`) }]);
   expect(mailsAbout(id)[0].text + server.logs.join()).not.toContain('A secret');

@@ -1,9 +1,9 @@
 import { Hono } from 'hono';
 import { filedReportSchema, newReportSchema } from '@sticker-trade/core/moderation/report';
+import { report } from '../../flows/report';
 import type { Env } from '../../platform/http/request';
 import { body, route } from '../../platform/http/route';
 import { write } from '../../platform/http/write';
-import { fileReport } from './file-report';
 
 export const reportRoutes = new Hono<Env>().post(
   '/reports',
@@ -14,7 +14,7 @@ export const reportRoutes = new Hono<Env>().post(
     reply: filedReportSchema,
   }),
   body(newReportSchema),
-  async (c) => c.json(await write(c, (caller) => fileReport(caller, c.req.valid('json')))),
+  async (c) => c.json(await write(c, (caller) => report(caller, c.req.valid('json')))),
 );
 
 export type ReportRoutes = typeof reportRoutes;

@@ -1,5 +1,6 @@
 import { and, eq, inArray, lte, notExists, sql } from 'drizzle-orm';
 import { after, DAY } from '@sticker-trade/core/limits/durations';
+import { KEPT_DAYS } from '@sticker-trade/core/limits/retention';
 import type { Scope } from '../../platform/context';
 import { transact } from '../../platform/db/transact';
 import { every, type Handler } from '../../platform/jobs/outbox';
@@ -9,8 +10,6 @@ import { stickerPhotos } from '../scans/schema';
 import { media } from './schema';
 import { deletePhotos } from './store';
 
-/** Longer than an idempotency key lives, so a repeated upload never names a photo that is gone. */
-const UNUSED_KEPT_MS = 8 * DAY;
 const BATCH = 500;
 
 /** Every table that shows a photo for good. A scan's whole photo is needed only until Confirm. */
@@ -19,7 +18,7 @@ const USES = [listings, messages, stickerPhotos];
 async function deleteUnused(scope: Scope): Promise<number> {
   const { db, now } = scope;
   const unused = and(
-    lte(media.createdAt, after(now, -UNUSED_KEPT_MS)),
+    lte(media.createdAt, after(now, -KEPT_DAYS.unusedPhotos * DAY)),
     ...USES.map((use) => notExists(db.select().from(use).where(eq(use.mediaId, media.id)))),
   );
   const batch = await db

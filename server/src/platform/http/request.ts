@@ -14,13 +14,18 @@ export interface Identity {
 
 export interface Env {
   Bindings: HttpBindings;
-  Variables: { context: Context; identity: Identity | undefined };
+  Variables: {
+    context: Context;
+    identity: Identity | undefined;
+    /** The token is of someone whose sign-ins a suspension ended. */
+    suspended: true | undefined;
+  };
 }
 
 export type Call = HonoContext<Env>;
 
 export function identityOf(c: Call): Identity {
-  return c.var.identity ?? refuse({ code: 'unauthenticated' });
+  return c.var.identity ?? refuse({ code: 'unauthenticated', suspended: c.var.suspended });
 }
 
 /** The signed-in person, for reads and for slow work that must not hold a transaction. */
