@@ -10,12 +10,14 @@ import { removePhotoFiles } from './features/photos/store';
 import { sweepUnusedPhotos } from './features/photos/sweep';
 import { sweepOldScans } from './features/scans/sweep';
 import { sweepOldReports } from './flows/sweep-reports';
+import { keepUpEmbedded } from './platform/db/upkeep';
 import type { Handler } from './platform/jobs/outbox';
 import { sweepExpiredRows } from './platform/sweep';
 
 /** Every kind of background work. */
 export function createHandlers(): Handler[] {
   return [
+    keepUpEmbedded,
     sweepExpiredRows,
     sweepEditAnswers,
     sweepOldScans,

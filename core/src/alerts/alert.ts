@@ -41,6 +41,7 @@ export const alertPageSchema = v.object({
   alerts: v.array(alertSchema),
   /** The `before` of the next page, or null on the last. */
   next: v.nullable(countSchema),
+  /** Counted up to 100. */
   unread: countSchema,
   /** Whether the plan has no nearby alert left this month. */
   capped: v.boolean(),

@@ -91,6 +91,20 @@ describe('the outbox', () => {
     expect(run.mock.calls).toEqual([[{ n: 1 }]]);
   });
 
+  test('leaves a job waiting while another runs, when its kind runs one at a time', async () => {
+    const steps: string[] = [];
+    const run = async ({ n }) => {
+      steps.push(`start ${n}`);
+      await drain();
+      steps.push(`end ${n}`);
+    };
+    const { add, drain } = await workerFor('single', run, { oneAtATime: true });
+    await add({ n: 1 });
+    await add({ n: 2 });
+    await drain();
+    expect(steps).toEqual(['start 1', 'end 1', 'start 2', 'end 2']);
+  });
+
   test('keeps only the latest job under a key, also when it arrives while one runs', async () => {
     const run = vi.fn(async ({ n }) => n === 2 && add({ n: 3 }, { key: 'k' }));
     const { add, drain } = await workerFor('keyed', run);

@@ -1,7 +1,9 @@
+import { sql } from 'drizzle-orm';
 import type { Catalog } from '@sticker-trade/core/catalogs/catalog';
 import { NATIONAL_TEAMS } from '@sticker-trade/core/catalogs/starters';
 import type { InventoryItem } from '@sticker-trade/core/inventory/wire';
 import type { Client } from './client';
+import type { TestServer } from './test-server';
 
 /** The server caps it at its own time, so an edit with this stamp always applies. */
 const LATEST = Number.MAX_SAFE_INTEGER;
@@ -50,4 +52,15 @@ export async function startAlbum(
   };
   await album.set(copies);
   return album;
+}
+
+/** Many adults at once, whose bit strings say that they have a spare of `00` and nothing else. */
+export async function addCrowd(server: TestServer, zoneId: string, size: number): Promise<void> {
+  const now = server.clock.now().toISOString();
+  await server.context.db.execute(sql`with crowd as (
+      insert into users (id, display_name, zone_id, adult, created_at, last_seen_at)
+      select gen_random_uuid(), 'Test collector', ${zoneId}, true, ${now}, ${now}
+      from generate_series(1, ${size}::int) returning id)
+    insert into user_albums (id, user_id, catalog_id, active, kept, owned_bits, spare_bits, created_at)
+    select id, id, ${NATIONAL_TEAMS.id}, true, true, B'1', B'1', ${now} from crowd`);
 }

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { ChatAlertType } from '@sticker-trade/core/alerts/alert';
 import type { MessageType } from '@sticker-trade/core/chats/message';
 import type { Scope } from '../../platform/context';
@@ -36,7 +36,9 @@ export async function notifyChat(scope: Scope, reader: Member, news: News): Prom
   const { seq } = only(
     await scope.db.select({ seq: chats.seq }).from(chats).where(eq(chats.id, chatId)),
   );
-  await scope.db.delete(alerts).where(and(eq(alerts.userId, userId), eq(alerts.subjectId, chatId)));
+  await scope.db
+    .delete(alerts)
+    .where(and(eq(alerts.userId, userId), eq(alerts.subjectId, chatId), ne(alerts.type, 'nearby')));
   await notifier.send(scope, [
     {
       userId,

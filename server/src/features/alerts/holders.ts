@@ -1,16 +1,13 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Holders } from '@sticker-trade/core/alerts/alert';
 import { found } from '@sticker-trade/core/errors/failures';
 import type { Caller } from '../../platform/context';
 import { queryRows } from '../../platform/db/database';
 import { collectorsById } from '../accounts/fragments';
-import { users } from '../accounts/schema';
 import { catalogOf } from '../catalogs/fragments';
 import { stickers } from '../catalogs/schema';
-import { isLive } from '../inventory/fragments';
 import { albums } from '../inventory/schema';
-import { isVisibleTo, searcherOf } from '../matches/fragments';
-import { nearTable } from '../zones/fragments';
+import { nearestAlbums, searcherOf } from '../matches/fragments';
 
 const PAGE_SIZE = 30;
 
@@ -25,14 +22,12 @@ export async function holdersOf(
   const sticker = found(catalog?.stickers.find(({ id }) => id === stickerId));
   const { near } = await searcherOf(caller);
 
+  const hasSpare = sql`${albums.catalogId} = ${sticker.catalogId}
+    and substring(${albums.spareBits} from ${sticker.position + 1}::int for 1) = B'1'`;
   const rows = await queryRows<{ id: string; km: number }>(
     caller.db,
-    sql`select ${users.id}, near.km from ${nearTable(near)}
-      join ${users} on ${users.zoneId} = near.zone_id
-      join ${albums} on ${albums.userId} = ${users.id} and ${albums.catalogId} = ${sticker.catalogId}
-      where substring(${albums.spareBits} from ${sticker.position + 1}::int for 1) = B'1'
-        and ${and(isVisibleTo(caller.userId), isLive(caller))}
-      order by near.km, ${users.id} limit ${PAGE_SIZE + 1} offset ${offset}`,
+    sql`select user_id as id, km
+      from (${nearestAlbums(caller, near, hasSpare, offset + PAGE_SIZE + 1)}) holder offset ${offset}`,
   );
   const page = rows.slice(0, PAGE_SIZE);
   const collectors = await collectorsById(

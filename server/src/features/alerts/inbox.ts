@@ -1,9 +1,8 @@
-import { and, count, eq, lt, lte, not } from 'drizzle-orm';
+import { and, eq, lt, lte, not, sql } from 'drizzle-orm';
 import type { AlertPage } from '@sticker-trade/core/alerts/alert';
 import { planAllows, quotaMonth } from '@sticker-trade/core/plans/plans';
 import { DONE, type Done } from '@sticker-trade/core/wire/fields';
 import type { Caller } from '../../platform/context';
-import { only } from '../../platform/db/database';
 import { isSocial, lockUsers } from '../accounts/fragments';
 import { users } from '../accounts/schema';
 import { planOf } from '../billing/fragments';
@@ -12,6 +11,8 @@ import { isUnread, readAlerts } from './read-alerts';
 import { alertLogs, alerts } from './schema';
 
 const PAGE_SIZE = 50;
+/** A badge shows no more than "99+". */
+const MOST_UNREAD = 100;
 
 export async function listAlerts(caller: Caller, before?: number): Promise<AlertPage> {
   const { db, now, userId } = caller;
@@ -19,11 +20,12 @@ export async function listAlerts(caller: Caller, before?: number): Promise<Alert
   const older = before === undefined ? undefined : lt(alerts.id, before);
   const found = await readAlerts(caller, and(mine, older), PAGE_SIZE + 1);
   const page = found.slice(0, PAGE_SIZE);
+  const fromVisible = sql`(select ${isSocial} from ${users} where ${users.id} = ${alerts.fromUserId})`;
   const unread = await db
-    .select({ count: count() })
+    .select({ id: alerts.id })
     .from(alerts)
-    .innerJoin(users, eq(users.id, alerts.fromUserId))
-    .where(and(mine, isSocial, isUnread));
+    .where(and(mine, isUnread, fromVisible))
+    .limit(MOST_UNREAD);
   const [log] = await db
     .select()
     .from(alertLogs)
@@ -31,7 +33,7 @@ export async function listAlerts(caller: Caller, before?: number): Promise<Alert
   return {
     alerts: page,
     next: found.length > PAGE_SIZE ? (page.at(-1)?.id ?? null) : null,
-    unread: only(unread).count,
+    unread: unread.length,
     capped:
       log !== undefined && !planAllows(await planOf(caller, userId), 'alertsPerMonth', log.sent),
   };

@@ -1,11 +1,13 @@
 import { beforeEach, expect, test } from 'vitest';
 import { NATIONAL_TEAMS } from '@sticker-trade/core/catalogs/starters';
 import { DAY, MINUTE, SECOND } from '@sticker-trade/core/limits/durations';
-import { startAlbum, stickerId } from '../../testing/albums';
+import { createWorker } from '../../platform/jobs/worker';
+import { addCrowd, startAlbum, stickerId } from '../../testing/albums';
 import { signUp } from '../../testing/people';
 import { useServer } from '../../testing/use-server';
 import { newTown } from '../../testing/zones';
 import { blocks } from '../blocks/schema';
+import { announceDuplicates } from './new-duplicates';
 
 const server = useServer();
 let town;
@@ -136,7 +138,8 @@ test('announcements that run together spend a free alert once', async () => {
   await ana.album.set({ 'MEX 1': 2 });
   await caro.album.set({ 'MEX 2': 2 });
   server.clock.advance(15 * SECOND);
-  await Promise.all([server.runJobs(), server.runJobs()]);
+  const otherProcess = await createWorker(server.context, [announceDuplicates]);
+  await Promise.all([server.runJobs(), otherProcess.drain()]);
   expect(await titles(beto)).toHaveLength(1);
 });
 
@@ -181,4 +184,15 @@ test('the holders of a sticker are those in range with a spare, nearest first', 
     next: null,
   });
   expect((await me.get('/stickers/nothing/holders')).status).toBe(404);
+});
+
+test('pages of holders give each once, across zones at the same distance', async () => {
+  const me = await collector(0);
+  for (const km of [3, 2, 2]) await addCrowd(server, await town(km), 25);
+  const path = `/stickers/${stickerId('00')}/holders?offset=`;
+  const pages = await Promise.all([0, 30, 60].map((offset) => me.ok.get(path + offset)));
+  const holders = pages.flatMap((page) => page.holders);
+  expect(pages.map(({ next }) => next)).toEqual([30, 60, null]);
+  expect(new Set(holders.map(({ userId }) => userId)).size).toBe(75);
+  expect(holders.map(({ distanceKm }) => distanceKm).join('')).toMatch(/^2{50}3{25}$/);
 });

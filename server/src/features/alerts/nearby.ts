@@ -4,6 +4,8 @@ import type { Catalog } from '@sticker-trade/core/catalogs/catalog';
 import { hasBit } from '@sticker-trade/core/inventory/bits';
 import { after } from '@sticker-trade/core/limits/durations';
 import { PLAN_LIMITS, quotaMonth, type PlanLimit } from '@sticker-trade/core/plans/plans';
+import { boundsAround } from '@sticker-trade/core/zones/bounds';
+import type { Point } from '@sticker-trade/core/zones/distance';
 import type { Scope } from '../../platform/context';
 import { arrayOf, queryRows } from '../../platform/db/database';
 import { isSocial } from '../accounts/fragments';
@@ -102,6 +104,16 @@ async function logAlerts({ db, now }: Scope, list: NewAlert[]): Promise<void> {
       buzzed_at = coalesce(excluded.buzzed_at, logs.buzzed_at)`);
 }
 
+/**
+ * Announcements that could share a neighbour take turns, so that two cannot both spend that person's
+ * last alert. Each locks the degrees of latitude that it reaches, which leaves other cities free.
+ */
+async function takeTurn({ db }: Scope, home: Point): Promise<void> {
+  const { south, north } = boundsAround(home, PLAN_LIMITS.radiusKm.pro);
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext('announce-duplicates'), degree)
+    from generate_series(${Math.floor(south)}::int, ${Math.floor(north)}::int) degree`);
+}
+
 /** Gives each neighbour one alert about those of the stickers that are still spare and that they lack. */
 export async function alertNeighbours(
   scope: Scope,
@@ -115,6 +127,7 @@ export async function alertNeighbours(
     .where(and(eq(users.id, fromUserId), isSocial, isLive(scope)));
   const home = await homeOf(scope, fromUserId);
   if (!home || offered.length === 0) return;
+  await takeTurn(scope, home);
   const near = await zonesWithin(scope, home, PLAN_LIMITS.radiusKm.pro);
   const added = new Set(stickerIds);
 

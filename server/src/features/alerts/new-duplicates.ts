@@ -33,22 +33,26 @@ export async function noteNewDuplicates(
   );
 }
 
-export const announceDuplicates: Handler = handle(ANNOUNCE, (outside, { userId }) =>
-  transact(outside, async (scope) => {
-    const { db, now } = scope;
-    // Announcements take turns, so that two of them cannot both spend a neighbour's last alert.
-    await db.execute(sql`select pg_advisory_xact_lock(hashtext('announce-duplicates'))`);
-    const theirs = eq(newDuplicates.userId, userId);
-    const recent = gt(newDuplicates.addedAt, after(now, -DUPLICATES_PAUSE_MS));
-    if ((await db.$count(newDuplicates, and(theirs, recent))) > 0) return;
-    const due = await db
-      .delete(newDuplicates)
-      .where(and(theirs, sql`not ${recent}`))
-      .returning();
-    await alertNeighbours(
-      scope,
-      userId,
-      due.map(({ stickerId }) => stickerId),
-    );
-  }),
+export const announceDuplicates: Handler = handle(
+  ANNOUNCE,
+  (outside, { userId }) =>
+    transact(outside, async (scope) => {
+      const { db, now } = scope;
+      // Keeps out the deletion of an account, which takes this lock for itself alone.
+      await db.execute(sql`select pg_advisory_xact_lock_shared(hashtext('announce-duplicates'))`);
+      const theirs = eq(newDuplicates.userId, userId);
+      const recent = gt(newDuplicates.addedAt, after(now, -DUPLICATES_PAUSE_MS));
+      if ((await db.$count(newDuplicates, and(theirs, recent))) > 0) return;
+      const due = await db
+        .delete(newDuplicates)
+        .where(and(theirs, sql`not ${recent}`))
+        .returning();
+      await alertNeighbours(
+        scope,
+        userId,
+        due.map(({ stickerId }) => stickerId),
+      );
+    }),
+  // They wait for each other inside a transaction, where several would use up the connections.
+  { oneAtATime: true },
 );

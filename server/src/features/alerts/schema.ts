@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -34,7 +35,17 @@ export const alerts = pgTable(
     read: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId, table.id), index().on(table.fromUserId)],
+  (table) => [
+    index().on(table.userId, table.id),
+    index().on(table.fromUserId),
+    // In a large city a person has thousands of nearby alerts, which these two skip.
+    index('unread_alerts')
+      .on(table.userId)
+      .where(sql`not ${table.read}`),
+    index('chat_alerts')
+      .on(table.subjectId)
+      .where(sql`${table.type} <> 'nearby'`),
+  ],
 );
 
 /** Spares that wait for their owner to pause. */

@@ -14,7 +14,7 @@ import { planOf } from '../billing/fragments';
 import { isBlocked } from '../blocks/fragments';
 import { catalogFor } from '../catalogs/fragments';
 import { catalogs, stickers } from '../catalogs/schema';
-import { albums, inventoryItems } from '../inventory/schema';
+import { albums } from '../inventory/schema';
 import { homeOf, zonesWithin } from '../zones/fragments';
 import { zones } from '../zones/schema';
 import { isOnSale } from './fragments';
@@ -24,8 +24,7 @@ import { listings } from './schema';
 function isMissing({ userId }: Caller): SQL<boolean> {
   return sql`exists (select from ${albums} where ${albums.userId} = ${userId}
     and ${albums.catalogId} = ${stickers.catalogId} and ${albums.active}
-    and not exists (select from ${inventoryItems} where ${inventoryItems.albumId} = ${albums.id}
-      and ${inventoryItems.stickerId} = ${stickers.id} and ${inventoryItems.copies} > 0))`;
+    and substring(${albums.ownedBits} from ${stickers.position} + 1 for 1) <> B'1')`;
 }
 
 /** Every listing that leaves the server passes here, where blocks and standing are checked. */
@@ -83,7 +82,8 @@ async function matchesText(caller: Caller, text: string): Promise<SQL> {
 
 async function isOnSaleNear(caller: Caller, home: Point, radiusKm: number): Promise<SQL> {
   const zoneIds = (await zonesWithin(caller, home, radiusKm)).map(({ id }) => id);
-  return sql`${users.zoneId} = any(${arrayOf('text', zoneIds)}) and ${isOnSale(caller)}`;
+  // Naming the joined seller puts this costly check after the cheap ones on either table.
+  return sql`${users.zoneId} = any(${arrayOf('text', zoneIds)}) and ${isOnSale(caller, users.id)}`;
 }
 
 export async function searchListings(caller: Caller, search: ListingSearch): Promise<ListingPage> {

@@ -31,6 +31,7 @@ export const listings = pgTable(
       .where(sql`${table.status} = 'active'`),
     index().on(table.sellerId, table.createdAt),
     index().on(table.createdAt, table.id),
+    index().on(table.stickerId, table.createdAt, table.id),
     index().on(table.mediaId),
   ],
 );

@@ -72,6 +72,28 @@ export function isVisibleTo(userId: string): SQL<boolean> {
   return sql`${and(isSocial, ne(users.id, userId), not(isBlocked(userId, users.id)))}`;
 }
 
+/**
+ * The nearest albums that meet a condition and whose owners the caller may see, as
+ * `(km, user_id, owned_bits, spare_bits)`. Each `offset 0` keeps a step apart and in order, so that
+ * no zone is read and no owner looked up beyond the limit.
+ */
+export function nearestAlbums(
+  caller: Caller,
+  near: NearZone[],
+  condition: SQL,
+  limit: number,
+): SQL {
+  const inZone = sql`select user_id, owned_bits, spare_bits from ${albums}
+    where ${albums.zoneId} = near.zone_id and ${condition} and ${isLive(caller)}
+    order by user_id offset 0`;
+  return sql`select km, album.*
+    from (select * from ${nearTable(near)} order by km, zone_id offset 0) near, lateral (
+      select album.* from (${inZone}) album, lateral (select from ${users}
+        where ${users.id} = album.user_id and ${isVisibleTo(caller.userId)} offset 0) owner
+      order by user_id limit ${limit}) album
+    order by km, zone_id, user_id limit ${limit}`;
+}
+
 export interface RankedMatch {
   userId: string;
   distanceKm: number;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { NATIONAL_TEAMS } from '@sticker-trade/core/catalogs/starters';
-import { startAlbum, stickerId } from '../../testing/albums';
+import { addCrowd, startAlbum, stickerId } from '../../testing/albums';
 import { signUp } from '../../testing/people';
 import { signUpTrader, trade } from '../../testing/trades';
 import { useServer } from '../../testing/use-server';
@@ -64,4 +64,17 @@ test('scarcity counts the visible collectors in range, scarcest first', async ()
     seekers: 0,
   });
   expect((await statsOf(child, child.album)).scarcity.collectors).toBe(0);
+});
+
+test('in a crowd, scarcity counts the nearest thousand and says how far they reach', async () => {
+  const town = newTown(server);
+  const me = await collector(await town(), {}, { pro: true });
+  for (const km of [20, 2, 7]) await addCrowd(server, await town(km), 600);
+  const { scarcity } = await statsOf(me, me.album);
+  expect(scarcity).toMatchObject({ radiusKm: 7, collectors: 1000 });
+  expect(scarcity.missing.at(-1)).toEqual({
+    stickerId: stickerId('00'),
+    holders: 1000,
+    seekers: 0,
+  });
 });

@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Catalog } from '@sticker-trade/core/catalogs/catalog';
 import type { Collection } from '@sticker-trade/core/inventory/copies';
 import { countBits, scarcityOf } from '@sticker-trade/core/stats/scarcity';
@@ -7,12 +7,13 @@ import type { Caller } from '../../platform/context';
 import { only, queryRows } from '../../platform/db/database';
 import { isSocial } from '../accounts/fragments';
 import { users } from '../accounts/schema';
-import { isLive } from '../inventory/fragments';
 import { albums } from '../inventory/schema';
-import { isVisibleTo, searcherOf } from '../matches/fragments';
-import { nearTable } from '../zones/fragments';
+import { nearestAlbums, searcherOf } from '../matches/fragments';
 
-/** Counts over the same people whom Matches would consider, in one query. */
+/** Enough to tell what is scarce, and it keeps the count as quick in a large city as in a town. */
+const MOST_COLLECTORS = 1000;
+
+/** Counts over the nearest of the people whom Matches would consider, in one query. */
 export async function scarcityNearby(
   caller: Caller,
   catalog: Catalog,
@@ -24,19 +25,22 @@ export async function scarcityNearby(
 
   const bytes = 1 + (Math.max(0, ...catalog.stickers.map(({ position }) => position)) >> 3);
   // The binary form of a bit string is its length in four bytes, then its bits.
-  const packed = (bits: SQLWrapper): SQL =>
+  const packed = (bits: SQL): SQL =>
     sql`coalesce(string_agg(substring(bit_send(${bits}::${sql.raw(`bit(${bytes * 8})`)}) from 5), ''), '')`;
-  const { owned, spare } = only(
-    await queryRows<Record<'owned' | 'spare', Uint8Array>>(
+  const nearest = nearestAlbums(caller, near, eq(albums.catalogId, catalog.id), MOST_COLLECTORS);
+  const { owned, spare, farthestKm } = only(
+    await queryRows<{ owned: Uint8Array; spare: Uint8Array; farthestKm: number }>(
       caller.db,
-      sql`select ${packed(albums.ownedBits)} as owned, ${packed(albums.spareBits)} as spare
-        from ${nearTable(near)}
-        join ${users} on ${users.zoneId} = near.zone_id and ${isVisibleTo(caller.userId)}
-        join ${albums} on ${albums.userId} = ${users.id} and ${albums.catalogId} = ${catalog.id}
-        where ${isLive(caller)}`,
+      sql`select ${packed(sql`owned_bits`)} as owned, ${packed(sql`spare_bits`)} as spare,
+          max(km) as "farthestKm"
+        from (${nearest}) album`,
     ),
   );
   const collectors = owned.length / bytes;
   const counts = { collectors, owners: countBits(owned, bytes), holders: countBits(spare, bytes) };
-  return { radiusKm, collectors, ...scarcityOf(catalog.stickers, collection, counts) };
+  return {
+    radiusKm: collectors === MOST_COLLECTORS ? Math.max(1, farthestKm) : radiusKm,
+    collectors,
+    ...scarcityOf(catalog.stickers, collection, counts),
+  };
 }

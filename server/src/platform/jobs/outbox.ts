@@ -16,6 +16,8 @@ export interface Handler {
   run: (scope: Scope, payload: unknown) => Promise<void>;
   /** How often a job that throws is tried again before it is dropped. */
   retries: number;
+  /** Whether a process leaves other jobs of this kind waiting while it runs one. */
+  oneAtATime?: boolean;
   /** Set for work that recurs. */
   everyMs?: number;
 }
@@ -29,9 +31,9 @@ export function defineJob<Payload extends object>(kind: string): Job<Payload> {
 export function handle<Payload>(
   { kind }: Job<Payload>,
   run: (scope: Scope, payload: Payload) => Promise<void>,
-  { retries = 10 } = {},
+  { retries = 10, oneAtATime = false } = {},
 ): Handler {
-  return { kind, retries, run: (scope, payload) => run(scope, payload as Payload) };
+  return { kind, retries, oneAtATime, run: (scope, payload) => run(scope, payload as Payload) };
 }
 
 /** Work that one of the processes runs at each interval. */

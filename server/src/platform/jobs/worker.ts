@@ -25,13 +25,24 @@ export async function createWorker(context: Context, handlers: Handler[]): Promi
     await enqueue(scopeOf(context), { kind }, {}, { key: kind, ifWaiting: 'keep' });
   }
   let stopping = false;
+  const busy = new Set<Handler>();
+  let lastClaim: Promise<unknown> = Promise.resolve();
 
-  /** Runs one due job, and tells whether there was one. */
+  async function claimNext(): Promise<[Handler, Claim] | undefined> {
+    const free = handlers.filter((handler) => !busy.has(handler));
+    const claim = await claimJob(context, free);
+    const handler = free.find(({ kind }) => kind === claim?.kind);
+    if (handler?.oneAtATime) busy.add(handler);
+    return claim && handler && [handler, claim];
+  }
+
+  /** Runs one due job, and tells whether there was one. Lanes claim in turn, to see what is busy. */
   async function runNext(): Promise<boolean> {
-    const claim = await claimJob(context, handlers);
-    const handler = handlers.find(({ kind }) => kind === claim?.kind);
-    if (claim && handler) await runJob(context, handler, claim);
-    return claim !== undefined;
+    const claiming = lastClaim.then(claimNext, claimNext);
+    lastClaim = claiming;
+    const next = await claiming;
+    if (next) await runJob(context, ...next).finally(() => busy.delete(next[0]));
+    return next !== undefined;
   }
 
   async function drain(): Promise<void> {
