@@ -12,7 +12,9 @@ export function ImportOptions({ reading, answers, answer, unanswered }: Reading)
   const { t } = useTranslation('lists');
   const { format, counts, amounts } = reading;
   const isTyped = format === 'text' || format === 'figuritas-text';
-  const canChoose = isTyped && (counts === 'spares' || answers.counts !== undefined);
+  const canChoose = isTyped
+    ? counts === 'spares' || answers.counts !== undefined
+    : format === 'table' && counts !== null;
   const lacksCounts = !counts && [...amounts.values()].some(({ copies }) => copies > 1);
   return (
     <>
@@ -38,7 +40,7 @@ export function ImportOptions({ reading, answers, answer, unanswered }: Reading)
               <RadioRow
                 key={meaning}
                 title={t(`counts.${meaning}Choice`)}
-                value={(answers.counts ?? 'spares') === meaning}
+                value={(answers.counts ?? counts) === meaning}
                 onChange={() => answer({ counts: meaning })}
               />
             ))}

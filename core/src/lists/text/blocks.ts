@@ -68,7 +68,8 @@ export function settleDoubts(blocks: readonly Block[]): Unread[] {
     const isAlone = block.stickers.size === 0;
     isSummary ||= isAlone && next !== undefined;
     if (doubtful.value === stickers.size || doubtful.value === copiesIn(block)) continue;
-    if (isAlone ? isSummary : next && next.position < doubtful.sticker.position)
+    const takesTeamAbove = /^\D/.test(doubtful.sticker.number);
+    if (isAlone ? isSummary : takesTeamAbove || (next && next.position < doubtful.sticker.position))
       unclear.push(doubtful.unread);
     else mention(block, doubtful.sticker);
   }

@@ -15,9 +15,15 @@ export function habitsOf(lines: readonly { quiet: string; tokens: Token[] }[]): 
   const listings = lines.filter(({ tokens }) => tokens.every(({ kind }) => kind !== 'word'));
   return {
     dashesSeparate: listings.some(({ quiet }) => /\d ?- ?\d{1,4} ?- ?\d/.test(quiet)),
-    bracketsHoldLists: listings.some(({ quiet }) => /\(\d{1,4} ?, ?\d/.test(quiet)),
+    bracketsHoldLists: listings.some(({ quiet }) => /\( ?\d{1,4} ?(?:,|y|e|and) ?\d/i.test(quiet)),
   };
 }
+
+type Heading = Extract<Token, { kind: 'heading' }>;
+
+const LONGEST_CLAUSE = 60;
+/** "MEX2,repetida,2", from a sheet without the header that says what the last cell counts. */
+const ROW_WITH_COUNT = 'team,number,separator,heading,separator,number';
 
 interface Place {
   text: string;
@@ -58,6 +64,32 @@ function isAmongCommas({ kindAt }: Place): boolean {
   return [1, -1].some((side) => kindAt(2 * side) === 'separator' && kindAt(3 * side) === 'number');
 }
 
+const TO_THE_READER =
+  /\b(?:si (?:les?|a|alguien)|your?|tus?|tienes|tengas?|tiver|você|vc|cu[aá]les|quais|te(?= $))(?!\p{L})(?!.*\b(?:i|my|we|our|mis?|me|eu|minhas)\b)[^,.!?]*$/iu;
+const OF_THE_WRITER =
+  /^(?:me |i\b|puedo|doy|ofrezco|cambio|vendo|compro|tengo|tenho|busco|necesito|preciso)/i;
+
+/**
+ * In "tell me what you need", the list is not the writer's. In "MEX 1, 2 y tengo repetidas", unlike
+ * the row "MEX 1, repetida", the heading does not speak of the stickers before it.
+ */
+function headingAt(heading: Heading, { kindAt, text }: Place, before: string): Heading {
+  if (TO_THE_READER.test(before) && !OF_THE_WRITER.test(text) && kindAt(-1) !== 'heading')
+    return { ...heading, list: undefined, weak: true, opensClause: true };
+  const goesOn = kindAt(1) === 'word';
+  const isRow = /^\D*\d+ ?[,;|]\D*$/.test(before);
+  return {
+    ...heading,
+    opensClause: kindAt(-1) === 'separator' ? goesOn || !isRow : heading.weak && goesOn,
+  };
+}
+
+/** In "MEX - 3 - 7", the second dash may do no more than the first. */
+function isBetweenLikeDashes({ kindAt }: Place, gap: (step: number) => string): boolean {
+  const kinds = [-2, -1, 1, 2, 3].map(kindAt).join();
+  return kinds === 'team,through,through,number,' && gap(-2) === gap(0);
+}
+
 export function inContext(tokens: readonly Token[], line: string, habits: Habits): Token[] {
   const firstNumber = tokens.findIndex(({ kind }) => kind === 'number');
   const firstTeam = tokens.findIndex(({ kind }) => kind === 'team');
@@ -65,6 +97,7 @@ export function inContext(tokens: readonly Token[], line: string, habits: Habits
   const namesBadge =
     tokens.some((token) => token.kind === 'team' && teamByCode(token.prefix ?? '')) &&
     !tokens.some((token) => token.kind === 'number' && Number(token.digits) === 1);
+  const isRowWithCount = tokens.map(({ kind }) => kind).join() === ROW_WITH_COUNT;
 
   return tokens.flatMap((token, at): Token | Token[] => {
     const { start, end } = token;
@@ -84,16 +117,23 @@ export function inContext(tokens: readonly Token[], line: string, habits: Habits
           ? { kind: 'word', start, end }
           : token;
       }
+      case 'heading':
+        return headingAt(token, place, line.slice(Math.max(0, start - LONGEST_CLAUSE), start));
       case 'except':
         return place.kindAt(-1) === 'heading' ? { kind: 'word', start, end } : token;
       case 'badge':
         return namesBadge && !isAfterSticker(place)
           ? { kind: 'number', digits: '1', start, end }
           : [];
-      case 'number':
-        return isCountAfterColon(place)
-          ? { kind: 'count', value: parseInt(token.digits), start, end }
+      case 'number': {
+        if (isCountAfterColon(place))
+          return { kind: 'count', value: parseInt(token.digits), start, end };
+        const gap = (step: number): string =>
+          line.slice(tokens[at + step]?.end, tokens[at + step + 2]?.start);
+        return isRowWithCount || (!habits.dashesSeparate && isBetweenLikeDashes(place, gap))
+          ? { ...token, isUnclear: true }
           : token;
+      }
       case 'count':
         return habits.bracketsHoldLists && place.kindAt(-1) === 'team'
           ? { kind: 'number', digits: String(token.value), start, end }

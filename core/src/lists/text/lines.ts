@@ -1,4 +1,5 @@
 import type { CatalogIndex } from '../catalog-index';
+import type { ListName } from '../reading';
 import { habitsOf, inContext } from './context';
 import { hasLink, noiseRemover, tidy } from './noise';
 import { phrasesOf, type Phrase } from './phrases';
@@ -16,6 +17,14 @@ export interface Line {
   /** As in "MEX 3, 4 me faltan", whose heading speaks for its own line alone. */
   headingsTrail: boolean;
   saysRestIsOwned: boolean;
+  /** The list that an emoji suggests, where no word says more. */
+  hint: ListName | undefined;
+}
+
+function hintOf(text: string, tokens: readonly Token[]): ListName | undefined {
+  const isSilent = has(tokens, 'number') ? !has(tokens, 'heading') : !/[\p{L}\d]/u.test(text);
+  if (!isSilent || has(tokens, 'word')) return undefined;
+  return /^[🔁🔄♻]/u.test(text) ? 'duplicates' : text.startsWith('❌') ? 'missing' : undefined;
 }
 
 function has(tokens: readonly Token[], kind: Token['kind']): boolean {
@@ -44,8 +53,10 @@ export function linesOf(text: string, index: CatalogIndex): Line[] {
   return (
     split
       .map(({ quiet, tokens, ...line }) => ({ ...line, tokens: inContext(tokens, quiet, habits) }))
+      .map((line) => ({ ...line, hint: hintOf(line.text, line.tokens) }))
+      .filter(({ tokens, hint }) => tokens.length > 0 || hint)
       // An advert's "let's swap!" is no heading.
-      .filter(({ text, tokens }) => tokens.length > 0 && (!hasLink(text) || has(tokens, 'number')))
+      .filter(({ text, tokens }) => !hasLink(text) || has(tokens, 'number'))
       .map(({ tokens, ...line }, at, lines) => ({
         ...line,
         ...arrange(withoutTeamTally({ ...line, tokens }, lines[at + 1]?.tokens ?? [], index)),

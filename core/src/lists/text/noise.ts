@@ -18,7 +18,9 @@ const MONTH =
 const WEEKDAY =
   'lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado|domingo|' +
   '(?:mon|tues|wednes|thurs|fri|satur|sun)day|feira|d[ií]a';
-const HOUR = String.raw`\d{1,2}(?:\.\d\d)? ?(?:[ap]\.? ?m\b|h(?:rs?|s|oras|\d\d)?\b)`;
+const HOUR = String.raw`\d{1,2}(?:\.\d\d)? ?(?:[ap]\.? ?m\b|h(?:rs?|s|oras|\d\d)?\b|o['’]?clock|(?:de la|da) (?:mañana|manhã|tarde|noche|noite))`;
+/** In "MEX 3, 4 cada una a $5", the price is still to come. */
+const EACH = String.raw`(?:c/u|cada|each)(?! (?:u[nm][ao]? )?(?:a |en |por )?(?:r?\$|£|\d))`;
 
 /** Numbers that are not stickers. */
 const NOISE = [
@@ -26,21 +28,24 @@ const NOISE = [
   String.raw`\b(?:usa|eua|can) m[eé]x (?:can|usa) (?:20)?26\b`,
   String.raw`\b(?:somos|we are|mundial|copa|cup|fifa) 26\b`,
   String.raw`\b20\d\d[/-](?:20)?\d\d\b(?:[/-]\d\d\b)?|\b(?:champions|league|liga|mx|temporada|season) 2\d[/-]2\d\b`,
-  String.raw`\b(?:grupo|group) [a-l]\b`,
+  String.raw`\b(?:grupo|group) (?:[a-l]\b|\d{1,2}\b(?! ?[,\d]))`,
+  // In "Rep. Checa", the first word is not short for "repetidas"
+  String.raw`\brep(?:[uú]blica?)?\.? ?(?:d(?:em[a-zá]*)?\b\.? ?)?(?:del? |d[oa] |of (?:the )?)?(?=congo|t?checa|[ck]orei?a)`,
   // Page labels
-  String.raw`\b(?:p[aá]g(?:ina|e)?s?|pgs?|pp|p\.)\.? ?\d{1,3}(?: ?[-–/] ?\d{1,3})?`,
+  String.raw`\b(?:p[aá]g(?:ina|e)?s?|pgs?|pp|p\.|hoja|folha)\.? ?\d{1,3}(?: ?[-–/] ?\d{1,3})?`,
 
   // Tallies
   String.raw`\b${MONEY} ?%|\b\d{1,3}[.,]\d ?%`,
   String.raw`[([] ?\d{1,4} ?(?:/|de|of) ?\d{1,4} ?[)\]]|\b\d{1,4}/\d{1,4}(?= ?:)`,
   String.raw`\b(?=\d)(?<=\btotal(?: de)?(?: [a-z]{1,12})? ?:? ?)\d{1,4}\b`,
-  String.raw`\b(?=\d)(?<!\d(?:,| y| e| and) ?)\d{1,4} (?:en total|in total|no total|estampas|cromos|figuritas|figurinhas|l[aá]minas|stickers|sobres|packets|packs|pacotes|left)\b`,
+  String.raw`\b(?=\d)(?<!\d(?:,| y| e| and) ?)\d{1,4} (?:(?:en |in |no )?total(?! ?:? ?\d)|estampas|cromos|figuritas|figurinhas|l[aá]minas|stickers|left)\b`,
+  String.raw`\b\d{1,4} (?:unique|different|[uú]nic[ao]s|distint[ao]s|diferentes|sobres|packets|packs|pacot(?:es|inhos))\b`,
   String.raw`\b\d{1,3} ?(?:minutos|minutes|mins?|d[ií]as|days|años|anos|years|cuadras|km)\b`,
   // Prices and rates
-  String.raw`\b\d{1,2}p\b|\b(?:precio|preço|price|hora|vendo (?:a|en))s?:? ${MONEY}(?: o ${MONEY})?(?![:\d])|^[1-3]x1 (?=[a-z])`,
-  String.raw`^\d ?(?:x|por|for) ?(?=r?\$|£|€)`,
-  String.raw`(?:r?\$|£|\bs/\.?) ?${MONEY}|\b${MONEY} ?(?:[€$](?! ?\d)|(?:pesos?|mxn|usd|euros?|reais|soles|d[oó]lares|dollars?|cents?|centavos|c/u|cada|each)\b)|€ ?${MONEY}`,
-  String.raw`\b(?:cambio|troco|swap|trade) \d ?(?:x|por|for) ?\d\b`,
+  String.raw`\b\d{1,2}p\b|\b(?:precio|preço|price|hora|pago|(?:vendo|l[ao]s (?:compro|pago|dejo)) (?:a|en))s?:? ${MONEY}(?: o ${MONEY})?(?![:\d])|^[1-3]x1 (?=[a-z])`,
+  String.raw`(?:^|(?<=each or ))\d{1,2} ?(?:x|por|for) ?(?=r?\$|£|€|\d+ (?:pesos|reais))|\b1 real\b(?! [abd-z])`,
+  String.raw`(?:r?\$|£|\bs/\.?) ?${MONEY}|\b${MONEY} ?(?:[€$](?! ?\d)|(?:pesos?|mxn|usd|euros?|reais|soles|d[oó]lares|dollars?|cents?|centavos|varos|pence|quid|${EACH})\b)|€ ?${MONEY}`,
+  String.raw`\b(?:cambio|doy|troco|dou|swap|trade|give) \d ?(?:x|por|for) ?(?:\d|cada|each)\b`,
   // Times and dates
   String.raw`\b(?:de|das|from) \d{1,2} ?(?:a|às|to|-) ?(?:${TIME}|${HOUR})`,
   String.raw`\b(?:${WEEKDAY}|actualizad[ao]|atualizad[ao]|updated)(?: al| el| em| on)?:? (?:${DATE}|\d{1,2}\b(?![:.]\d| ?[ap]\.? ?m\b| de ))|\(al ${DATE}\)`,
@@ -50,12 +55,12 @@ const NOISE = [
   String.raw`\b(?:av|avenida|calle|calzada|blvd|rua)\.? (?:[^\d\s,:]{1,20} ){0,3}#?\d{1,5}\b`,
   // Phone numbers
   String.raw`\b(?:tel[eé]fono|telefone|tel|celular|cel|phone|call|whats(?:app)?|wpp|wsp|zap)\b[ .:]{0,3}[+(]?\d[\d ()-]{5,20}`,
-  String.raw`\+\d{1,3}[ (-]{0,2}(?:\d )?\d{2,}[ )-]{0,2}\d{3,}[\d -]{0,12}|\d{7,}`,
+  String.raw`\+\d{1,3}[ (-]{0,2}(?:\d )?\d{2,}[ )-]{0,2}\d{3,}[\d -]{0,12}|\d{7,}|\b0\d{4} \d{3} ?\d{3}\b`,
 ];
-/** A list's own numbering, a short date and a rate. Among plain numbers, these may be stickers. */
-const BESIDE_TEAMS = String.raw`^\d{1,3}[.)] (?=[^\d\s])|\b\d{1,2}[/-]\d{1,2}[/-]2[5-9]\b|^[1-3]x1$`;
+/** A list's own numbering, a short date or time, and a rate. Among plain numbers, these may be stickers. */
+const BESIDE_TEAMS = String.raw`^(?!00)\d{1,3}(?:\.-|[.)]) ?(?=[^\d\s])|\b\d{1,2}[/-]\d{1,2}[/-]2[5-9]\b|^(?:[1-3]\d/0\d|\d{1,2}\.(?:00|30|45)|[1-3]x1)$`;
 /** Four digits make a phone number or a year, unless the album's own numbers go that high. */
-const FOUR_DIGITS = String.raw`(?:\(\d{2,3}\) ?|\b\d{2,3}[ -])?\b\d{3,5}[ -]\d{4}\b|\b(?:19|20)\d\d\b`;
+const FOUR_DIGITS = String.raw`(?:\(\d{2,3}\) ?|\b\d{2,3}[ -])?\b(?:9[ .](?=\d{4}))?\d{3,5}[ -]\d{4}\b|\b(?:19|20)\d\d\b`;
 
 /** A short piece in quotes is kept whole: it may be a number such as "PG 3". */
 const QUOTED_NUMBER = '"[^"]{1,20}"';

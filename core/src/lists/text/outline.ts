@@ -29,6 +29,12 @@ export function turnFrom(outline: Outline, from: Block, { kind }: Turn): Block {
   return block;
 }
 
+/** Under "Needs", the end of "ENG 1, happy to swap" may or may not make it a duplicate. */
+export function blockOfAfterthought(outline: Outline, { list }: Heading): Block {
+  const above = outline.block === outline.blocks[0] ? list : outline.block.list;
+  return openBlock(outline, list === above ? list : undefined);
+}
+
 /** A weak heading in a sentence may be only talk, so the stickers below it are asked about. */
 export function blockUnder(outline: Outline, heading: Heading, isTalk: boolean): Block {
   const { list, weak, beforeColon } = heading;

@@ -22,6 +22,7 @@ export interface Item extends Span {
   /** As in "2 MEX 5", where it may be a count, the line's own number or the last team's sticker. */
   leadsTeam?: boolean;
   isTicked?: boolean;
+  isUnclear?: boolean;
   mayBeTally?: boolean;
 }
 
@@ -40,6 +41,8 @@ export interface Heading extends Span {
   kind: 'heading';
   list: ListName | undefined;
   weak: boolean;
+  /** It does not speak of the stickers before it. */
+  opensClause?: boolean;
   beforeColon: boolean;
 }
 
@@ -100,6 +103,8 @@ function wholeTeam({ start, end }: Span): Item {
 /** Groups a line's tokens into headings, labels and items. */
 export function phrasesOf(tokens: readonly Token[]): Phrase[] {
   const phrases: Phrase[] = [];
+  // "2x MEX 3 3x ARG 4"
+  const countsLead = tokens[0]?.kind === 'count' && tokens[1]?.kind === 'team';
   let prefix: string | undefined;
   for (let at = 0; at < tokens.length; at++) {
     const [before, token] = [tokens[at - 1], tokens[at]];
@@ -128,11 +133,11 @@ export function phrasesOf(tokens: readonly Token[]): Phrase[] {
       if (endsThere) phrases.push(wholeTeam(token));
     } else if (token.kind === 'number' || token.kind === 'sticker') {
       const lead = before?.kind === 'team' ? tokens[at - 2] : undefined;
-      const leads = lead?.kind === 'count' && (tokens[at - 3]?.kind ?? 'separator') === 'separator';
+      const leads = lead?.kind === 'count' && (countsLead || tokens[at - 3]?.kind === 'separator');
       const to = token.kind === 'number' ? rangeEnd(tokens, at, prefix) : undefined;
       const last = to === undefined ? undefined : tokens[to];
       at = to ?? at;
-      const count = tokens[at + 1]?.kind === 'count' ? tokens[++at] : leads ? lead : undefined;
+      const count = leads ? lead : tokens[at + 1]?.kind === 'count' ? tokens[++at] : undefined;
       phrases.push({
         kind: 'item',
         first: token.kind === 'number' ? token.digits : token.sticker,
@@ -149,6 +154,7 @@ export function phrasesOf(tokens: readonly Token[]): Phrase[] {
               .map(({ kind }) => kind)
               .join(),
           ),
+        isUnclear: [token, last].some((end) => end?.kind === 'number' && end.isUnclear),
         isTicked: tokens[at + 1]?.kind === 'tick',
         start,
         end: tokens[at]?.end ?? token.end,

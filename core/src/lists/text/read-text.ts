@@ -10,7 +10,7 @@ import {
 } from '../reading';
 import { claimsOf, mention, newBlock, settleDoubts, startsOver, type Block } from './blocks';
 import { linesOf, type Line } from './lines';
-import { blockUnder, openBlock, turnFrom, type Outline } from './outline';
+import { blockOfAfterthought, blockUnder, openBlock, turnFrom, type Outline } from './outline';
 import { isTeam, WHOLE_TEAM, type Item, type Label } from './phrases';
 import { stickersOf } from './resolve';
 
@@ -46,7 +46,7 @@ function readItem(reader: Reader, block: Block, item: Item): UnreadReason | null
   if ((item.count ?? 0) > MAX_COPIES) return 'bad-count';
   if (!block.list) return 'no-heading';
   if (item.leadsTeam && item.first !== '00' && !index.plain) return 'unclear';
-  if (item.isTicked && block.list === 'missing') return 'unclear';
+  if (item.isUnclear || (item.isTicked && block.list === 'missing')) return 'unclear';
   reader.mentions += stickers.length;
   if (reader.mentions > MOST_MENTIONS) return 'too-many';
   for (const sticker of stickers) mention(block, sticker, item.count);
@@ -69,9 +69,13 @@ function readLine(reader: Reader, line: Line): void {
   // The numbers in and after a sentence, such as "a 3 cuadras", are not the last team's.
   const [first] = phrases;
   const goesOn =
-    first?.kind === 'item' ? !first.beforeWord : first?.kind === 'heading' && !first.weak;
+    first?.kind === 'item'
+      ? !first.beforeWord
+      : first?.kind === 'heading' && !first.weak && reader.teamIsTitle;
   const isAside = isTalk && !(hasItems && goesOn);
   if (isAside || (index.plain && !reader.teamIsTitle)) reader.prefix = index.plain ? '' : undefined;
+
+  if (line.hint && line.hint !== reader.block.list) reader.block = openBlock(reader, undefined);
 
   const failures: Unread[] = [];
   let { block } = reader;
@@ -79,7 +83,12 @@ function readLine(reader: Reader, line: Line): void {
   phrases.forEach((phrase, at) => {
     const before = phrases[at - 1];
     if (phrase.kind === 'heading') {
-      block = blockUnder(reader, phrase, isTalk);
+      const endsList =
+        line.headingsTrail || (hasItems && at === phrases.length - 1 && !phrase.beforeColon);
+      block =
+        endsList && (hasWords || phrase.weak)
+          ? blockOfAfterthought(reader, phrase)
+          : blockUnder(reader, phrase, isTalk);
       if (!line.headingsTrail) reader.block = block;
       if (index.plain && phrases[0]?.kind !== 'label') reader.prefix = '';
     } else if (phrase.kind === 'label') {

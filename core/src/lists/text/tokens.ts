@@ -6,7 +6,8 @@ import { EVERYDAY_WORDS, KEYWORDS, LONG_HEADINGS, spellingsOf, type Keyword } fr
 
 type Meaning =
   | Keyword
-  | { kind: 'number'; digits: string }
+  /** An unclear number may well be no sticker, as in "1st class" or "and 15 more". */
+  | { kind: 'number'; digits: string; isUnclear?: boolean }
   | { kind: 'count'; value: number }
   /** A number of a shape that only this catalog has. */
   | { kind: 'sticker'; sticker: Sticker }
@@ -21,21 +22,27 @@ type Match = [meaning: Meaning | undefined, length: number];
 const QUOTED = /"((?:[^"]|""){1,80})"/y;
 const CHUNK = /[^\s,;:()]{1,40}/y;
 const FLAG = /[\u{1F1E6}-\u{1F1FF}]{2}|\u{1F3F4}[\u{E0061}-\u{E007F}]+/uy;
+/** What other apps show in place of a flag, for stickers of no team. */
+const SECTION_MARK = /^[🏆🌎📜🥤🏴](?= ?:? ?\d+(?:$| ?[,(]))/uy;
 const UNITS = 'veces|vezes|times|c[oó]pias?|copies|unidad(?:es?)?|uds|piezas?|pza?s?|pcs';
 const BRACKETED_COUNT = new RegExp(
   String.raw`[([] ?(?:tengo |tenho |have )?[x×*+]? ?(\d+) ?(?:[x×]|${UNITS}|un|(?:rep|dup|falt|spare|extra)[a-z]*|missing)?\.? ?[)\]]`,
   'iy',
 );
-const COUNT_AFTER = /(?:[x×*] ?|\+|(?:tengo|tenho|have) (?=\d$))(\d+)/iy;
+/** In "3*4*12" and "1+2+3", the signs only separate. */
+const COUNT_AFTER =
+  /(?:[x×] ?|(?<!\d ?[*+] ?\d+ ?)(?:\* ?|\+)(?!\d+ ?[*+] ?\d|\d+ m(?:ore|[aá]i?s)\b)|(?:tengo|tenho|have) (?=\d$))(\d+)/iy;
 /** Away from its sticker, as in "ARG 17 Messi x2". */
 const COUNT_APART = /[x×] ?(\d+)/iy;
 const TIMES = new RegExp(
-  String.raw`(\d+)(?:[x×](?![\d\p{L}])|[x×](?=\p{L}{2})| ?(?:${UNITS})\b)`,
+  String.raw`(\d+)(?:[x×](?![\d\p{L}])|[x×](?=\p{L}{2})|(?<=^\d) [x×](?= \p{L})| ?(?:${UNITS})\b)`,
   'iuy',
 );
-const NUMBER = /(\d+)([a-z]*)/iy;
+const NUMBER = /(\d+)(\p{L}*)/uy;
+const AND_MORE = / (?:more|m[aá]s|mais|others)\b(?!.{0,20}\d)/iy;
+const NUMBER_NEXT = / ?\d/y;
 const WORD = /[\p{L}\p{M}]+/uy;
-const NEXT_WORD = /[ .'’-]{1,2}[\p{L}\p{M}]+/uy;
+const NEXT_WORD = /(?:[ .'’-]{1,2}| ?& ?)[\p{L}\p{M}]+/uy;
 const THROUGH = /[\p{Pd}−]|\.{2,3}(?=\d)/uy;
 /** Before more words, a tick is their bullet. */
 const TICK = /[✅✔✓☑](?! ?\p{L})/uy;
@@ -79,12 +86,19 @@ function count(
 function number(line: string, start: number, index: CatalogIndex): Match | undefined {
   const [, digits, letters = ''] = at(NUMBER, line, start) ?? [];
   if (digits === undefined) return undefined;
-  const whole = index.suffixes.has(letters.toUpperCase()) ? digits + letters : digits;
-  return [{ kind: 'number', digits: whole }, whole.length];
+  const whole = digits + letters;
+  if (index.suffixes.has(letters.toUpperCase()))
+    return [{ kind: 'number', digits: whole }, whole.length];
+  const [key, end] = [nameKey(letters), start + whole.length];
+  const kind = KEYWORDS.get(key)?.kind;
+  const standsApart =
+    !letters || index.prefixes.has(key) || kind === 'heading' || kind === 'separator';
+  const isUnclear = standsApart ? at(AND_MORE, line, end) !== null : !at(NUMBER_NEXT, line, end);
+  return [{ kind: 'number', digits, isUnclear }, digits.length];
 }
 
 function flag(line: string, start: number, index: CatalogIndex): Match | undefined {
-  const found = at(FLAG, line, start)?.[0];
+  const found = (at(FLAG, line, start) ?? at(SECTION_MARK, line, start))?.[0];
   if (!found) return undefined;
   const prefix = index.prefixes.get(nameKey(CODES_BY_FLAG.get(found) ?? ''));
   return [

@@ -4,7 +4,7 @@ import type { ListName } from '../reading';
 
 export type Keyword =
   /** A weak heading is a word of ordinary talk too, such as "tengo". */
-  | { kind: 'heading'; list: ListName | undefined; weak: boolean }
+  | { kind: 'heading'; list: ListName | undefined; weak: boolean; opensClause?: boolean }
   | { kind: 'exchange' | 'except' }
   | { kind: 'separator' | 'through' | 'all' | 'badge' | 'rest-owned' | 'filler' | 'word' };
 
@@ -16,8 +16,8 @@ function heading(list: ListName | undefined, weak = false): Keyword {
 const PHRASES: [Keyword, string][] = [
   [
     heading('missing'),
-    `falta, faltan, faltante, faltantes, faltas, faltando, faltaría, faltarían, necesito, nesecito, nesesito, necesitamos, busco, buscamos, buscando, buscadas, no tengo, no la tengo, no las tengo, no tenemos, nola, nolas, me sirve, me sirven, me interesan, alguien tiene, alguien que tenga, quién tiene, por conseguir, por obtener, me puedes dar,
-     missing, need, needs, needed, needing, wanted, wants, wishlist, looking for, don't have, do not have, haven't got, not owned, not collected, anyone have, anyone got, anybody have, who has, I'm after, you can give,
+    `falta, faltan, me falta, me faltan, faltn, fatan, flatan, me urge, me urgen, faltante, faltantes, faltas, faltando, faltaría, faltarían, necesito, nesecito, nesesito, necesitamos, busco, buscamos, buscando, buscadas, no tengo, no la tengo, no las tengo, no tenemos, nola, nolas, me sirve, me sirven, me interesan, alguien tiene, alguien que tenga, quién tiene, por conseguir, por obtener, me puedes dar,
+     missing, need, needs, needed, needing, wanted, wants, wishlist, required, still to get, to find, looking for, don't have, do not have, haven't got, not owned, not collected, anyone have, anyone got, anybody have, who has, I'm after, you can give,
      faltam, preciso, precisamos, precisando, procuro, procurando, não tenho, alguém tem, quem tem`,
   ],
   [
@@ -27,7 +27,7 @@ const PHRASES: [Keyword, string][] = [
   [
     heading('duplicates'),
     `repetida, repetidas, repetido, repetidos, repe, repes, duplicada, duplicadas, duplicado, duplicados, sobra, sobran, sobrantes, dobles, ofrezco, tengo de más, puedo dar, puedo cambiar, quiero cambiar, intercambiables, para dar, para cambio, para cambiar, para intercambio, para intercambiar, alguien necesita, quién necesita,
-     duplicate, duplicates, duplicated, dupe, dupes, dups, doubles, swaps, swapsies, spare, spares, repeated, repeats, for trade, to trade, for swap, to swap, can offer, I can give, want to trade, want to swap, anyone need, who needs,
+     duplicate, duplicates, duplicated, dupe, dupes, dups, doubles, swaps, swops, swapsies, spare, spares, repeated, repeats, for trade, to trade, for swap, to swap, can offer, I can give, want to trade, want to swap, anyone need, who needs,
      sobrando, sobram, ofereço, para troca, para trocar, pra troca, pra trocar, tenho a mais, posso dar, posso trocar, quero trocar, alguém precisa`,
   ],
   [
@@ -42,7 +42,7 @@ const PHRASES: [Keyword, string][] = [
      owned, collected, already have, already got, don't need, do not need, no longer need,
      já tenho, colada, coladas, não preciso, não falta, não faltam`,
   ],
-  [heading('owned', true), 'tengo, tenemos, have, haves, got, own, tenho, temos'],
+  [heading('owned', true), 'tengo, tenemos, have, haves, got, gots, own, tenho, temos'],
   // These stickers may be on their way in or on their way out.
   [heading(undefined, true), 'apartadas, reservadas, en camino, reserved, pending, on hold'],
   [
@@ -54,7 +54,7 @@ const PHRASES: [Keyword, string][] = [
   [{ kind: 'exchange' }, 'a cambio de, in exchange for, in return for, em troca de'],
   [{ kind: 'except' }, 'menos, excepto, salvo, except, except for, apart from, exceto'],
   [{ kind: 'separator' }, 'y, and, or, e, ou'],
-  [{ kind: 'through' }, 'a, al, hasta, to, through, thru, ao, até'],
+  [{ kind: 'through' }, 'a, al, hasta, to, through, thru, ao, até, até a'],
   [{ kind: 'all' }, 'todas, todos, all'],
   [{ kind: 'badge' }, 'escudo, badge, crest'],
   [{ kind: 'word' }, 'tengo que, tenemos que, al menos, por lo menos, tenho que, pelo menos'],

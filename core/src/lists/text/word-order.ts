@@ -27,6 +27,7 @@ export function teamsFirst(phrases: Phrase[]): Phrase[] {
 /** Turns "MEX 3, 4 me faltan" round. A line in the usual order gives nothing. */
 export function headingsFirst(phrases: readonly Phrase[]): Phrase[] | undefined {
   const [first, last] = [phrases.find(({ kind }) => kind !== 'label'), phrases.at(-1)];
-  const trail = first?.kind === 'item' && last?.kind === 'heading' && !last.beforeColon;
+  const trail =
+    first?.kind === 'item' && last?.kind === 'heading' && !last.beforeColon && !last.opensClause;
   return trail ? putFirst('heading', phrases) : undefined;
 }
