@@ -22,6 +22,17 @@ interface City {
 const SAME_PLACE_KM = 10;
 const UNKNOWN_POPULATION = 1000;
 const STATE_NAMES = { 'MX.09': 'CDMX', 'MX.15': 'Estado de México' };
+/** What people call cities, where GeoNames does not know it. By state and name. */
+const SHORT_NAMES: Record<string, string[]> = {
+  [`MX.09 ${MEXICO_CITY}`]: ['DF', 'Distrito Federal'],
+  'MX.01 Aguascalientes': ['Ags'],
+  'MX.11 Guanajuato': ['Gto'],
+  'MX.22 Santiago de Querétaro': ['Qro'],
+  'MX.24 San Luis Potosí': ['SLP'],
+  'AR.07 Buenos Aires': ['CABA', 'Capital Federal', 'Bs As'],
+  'BR.21 Rio de Janeiro': ['RJ'],
+  'BR.27 São Paulo': ['SP'],
+};
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -58,13 +69,13 @@ function placeOf(
     .filter((candidate) => distanceKm(point, candidate) <= SAME_PLACE_KM)
     .sort((a, b) => b.population - a.population);
   const name = shownName(city);
-  const isCapital = name === MEXICO_CITY;
+  const shortNames = SHORT_NAMES[`${city.country}.${city.admin1} ${name}`] ?? [];
   return {
     ...point,
     name,
     approximate: false,
     population: fact?.population ?? UNKNOWN_POPULATION,
-    otherNames: [...(fact?.otherNames ?? []), ...(isCapital ? ['DF', 'Distrito Federal'] : [])],
+    otherNames: [...(fact?.otherNames ?? []), ...shortNames],
   };
 }
 
