@@ -10,7 +10,7 @@ import {
 import type { ColumnNames } from '@sticker-trade/core/catalogs/checklist-columns';
 import { SIZE_LIMITS } from '@sticker-trade/core/limits/limits';
 import { OperatorError } from '../../platform/operator-error';
-import { checkFile, refuseEncoding } from '../../platform/operator-file';
+import { checkFile, textOf } from '../../platform/operator-file';
 
 type Table = string[][];
 
@@ -22,18 +22,9 @@ export interface FileOptions {
 const SEPARATORS = [',', ';', '\t', '|'];
 const MAX_UNPACKED_BYTES = 5 * SIZE_LIMITS.importBytes;
 
-function decode(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return refuseEncoding();
-  }
-}
-
 /** The separator is the one under which the header names the most columns. */
 function parseText(bytes: Buffer, names: ColumnNames): Table {
-  if (bytes.includes(0)) refuseEncoding();
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  const text = textOf(bytes).replace(/\r\n?/g, '\n');
   const [best] = SEPARATORS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(text, { delimiter, preview: ROWS_ABOVE_HEADER });
     const width = data.reduce((cells, row) => cells + row.length, 0);

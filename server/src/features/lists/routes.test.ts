@@ -82,7 +82,7 @@ test('list read prints the reading, or one line on what is wrong', async () => {
   });
   expect(await read('', 'nope')).toMatchObject({
     status: 1,
-    error: 'error: There is no catalog "nope".\n',
+    error: 'error: There is no catalog nope. See: catalog list\n',
   });
   expect((await read(' '.repeat(204_801))).error).toContain('200 KB');
   expect((await read(Buffer.from('México 3', 'latin1'))).error).toContain('UTF-8');
