@@ -1,40 +1,26 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { houseKit } from './kits';
+import { Print, TILE_RATIO } from './print';
 import { Text } from './text';
-import { DISPLAY_FONT, useColors } from './theme';
-import { TONES } from './tones';
+import { DISPLAY_FONT } from './theme';
 
-const KITS = [TONES.primary, TONES.spare, TONES.gold];
-
-/** A person's initials, in a colour that their name always gives. */
-export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
-  const colors = useColors();
+/** A person as a sticker of that height: their initials, in a kit that their name always gives. */
+export function Avatar({ name, size = 48 }: { name: string; size?: number }): ReactElement {
   const initials = name
     .split(/\s+/)
     .flatMap((word) => /^\p{L}/u.exec(word) ?? [])
     .slice(0, 2)
     .join('');
-  const sum = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);
-  const { fill, ink } = KITS[sum % KITS.length] ?? TONES.primary;
+  const kit = houseKit(Array.from(name).reduce((sum, letter) => sum + letter.charCodeAt(0), 0));
+  const lettering = { fontFamily: DISPLAY_FONT, fontSize: size * 0.42, lineHeight: size * 0.56 };
   return (
-    <View
-      aria-hidden
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colors[fill],
-      }}
-    >
-      <Text
-        color={ink}
-        allowFontScaling={false}
-        style={{ fontFamily: DISPLAY_FONT, fontSize: size * 0.45, lineHeight: size * 0.6 }}
-      >
-        {initials.toUpperCase() || '?'}
-      </Text>
+    <View aria-hidden>
+      <Print kit={kit} width={Math.round(size / TILE_RATIO)}>
+        <Text allowFontScaling={false} style={[lettering, { color: kit.ink }]}>
+          {initials.toUpperCase() || '?'}
+        </Text>
+      </Print>
     </View>
   );
 }

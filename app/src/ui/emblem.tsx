@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { FOIL_KIT, PLAIN_KIT } from './kits';
+import { Print } from './print';
 import { makeStyles, RADIUS } from './theme';
 
 /** A sticker between two empty slots, on the centre circle of a pitch. */
@@ -10,13 +12,11 @@ export function Emblem({ icon, gold }: { icon: Glyph; gold?: boolean }): ReactEl
     <View aria-hidden style={styles.pitch}>
       <View style={styles.halfway} />
       <View style={styles.circle} />
-      <View style={[styles.tile, styles.slot, styles.left]} />
-      <View style={[styles.tile, styles.slot, styles.right]} />
-      <View style={[styles.tile, styles.sticker, gold && styles.foil]}>
-        <View style={[styles.line, gold && styles.foilLine]}>
-          <Icon icon={icon} size={30} color={gold ? 'onGold' : 'onTile'} />
-        </View>
-      </View>
+      <View style={[styles.slot, styles.left]} />
+      <View style={[styles.slot, styles.right]} />
+      <Print kit={gold ? FOIL_KIT : PLAIN_KIT} width={68}>
+        <Icon icon={icon} size={30} color={gold ? 'onGold' : 'onTile'} />
+      </Print>
     </View>
   );
 }
@@ -32,8 +32,11 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.round,
     borderColor: colors.hairline,
   },
-  tile: { position: 'absolute', width: 64, height: 80, borderRadius: RADIUS.tile },
   slot: {
+    position: 'absolute',
+    width: 64,
+    height: 80,
+    borderRadius: RADIUS.tile,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: colors.outline,
@@ -45,15 +48,4 @@ const useStyles = makeStyles((colors) => ({
   right: {
     transform: [{ translateX: 46 }, { translateY: 6 }, { rotate: '12deg' }, { scale: 0.85 }],
   },
-  sticker: { padding: 4, backgroundColor: colors.tile },
-  foil: { backgroundColor: colors.gold },
-  line: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: 4,
-    borderColor: colors.tileLine,
-  },
-  foilLine: { borderColor: colors.goldLine },
 }));

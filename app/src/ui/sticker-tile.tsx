@@ -5,10 +5,11 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View, type PressableProps } from 'react-native';
 import { PRESS_ON_SPACE } from '@/platform/page';
 import { Icon } from './icon';
+import { FOIL_KIT, teamKit } from './kits';
+import { Print, TILE_RATIO } from './print';
 import { DISABLED, DISPLAY_FONT, makeStyles, PRESSED, RADIUS } from './theme';
 
-/** A tile's height over its width. */
-export const TILE_RATIO = 1.25;
+const LARGE = 76;
 
 interface StickerTileProps extends Omit<PressableProps, 'style' | 'children'> {
   /** As printed. `MEX 12` is drawn as a small `MEX` over a large `12`. */
@@ -42,34 +43,45 @@ export const StickerTile = memo(function StickerTile({
   const [, prefix, figure = number] = /^(\D+?)[\s-]*(\d.*)$/.exec(number) ?? [];
   const spares = sparesOf(copies);
   const size = { width, height: Math.round(width * TILE_RATIO) };
-  const slot = foil ? styles.foilSlot : styles.slot;
-  const sticker = foil ? styles.foil : styles.sticker;
-  const ink = copies > 0 ? (foil ? styles.onFoil : styles.onSticker) : styles.onSlot;
-  const fontSize = Math.round(width * (figure.length > 3 ? 0.3 : 0.44));
+  const kit = foil ? FOIL_KIT : teamKit(prefix ?? '');
+  const ink = copies > 0 ? { color: kit.ink } : styles.onSlot;
+  const fontSize = Math.round(width * (figure.length > 3 ? 0.3 : caption ? 0.38 : 0.44));
 
+  const words = (
+    <>
+      {prefix ? (
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.prefix, width >= LARGE && styles.largePrefix, ink]}
+        >
+          {prefix}
+        </Text>
+      ) : null}
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[styles.figure, ink, { fontSize, lineHeight: Math.round(fontSize * 1.15) }]}
+      >
+        {figure}
+      </Text>
+      {caption ? (
+        <Text allowFontScaling={false} numberOfLines={1} style={[styles.caption, ink]}>
+          {caption}
+        </Text>
+      ) : null}
+    </>
+  );
   const face = (
     <>
       {spares > 0 && <View style={styles.behind} />}
-      <View style={[styles.face, copies > 0 ? sticker : slot, selected && styles.selected]}>
-        {copies > 0 && <View style={[styles.line, foil && styles.foilLine]} />}
-        {prefix ? (
-          <Text allowFontScaling={false} numberOfLines={1} style={[styles.prefix, ink]}>
-            {prefix}
-          </Text>
-        ) : null}
-        <Text
-          maxFontSizeMultiplier={1.2}
-          numberOfLines={1}
-          style={[styles.figure, ink, { fontSize, lineHeight: Math.round(fontSize * 1.15) }]}
-        >
-          {figure}
-        </Text>
-        {caption ? (
-          <Text allowFontScaling={false} numberOfLines={1} style={[styles.caption, ink]}>
-            {caption}
-          </Text>
-        ) : null}
-      </View>
+      {copies > 0 ? (
+        <Print kit={kit} width={width}>
+          {words}
+        </Print>
+      ) : (
+        <View style={[styles.slot, foil && styles.foilSlot]}>{words}</View>
+      )}
       {spares > 0 && <Text maxFontSizeMultiplier={1.2} style={styles.spares}>{`+${spares}`}</Text>}
       {selected && (
         <View style={[styles.mark, styles.tick]}>
@@ -105,52 +117,38 @@ export const StickerTile = memo(function StickerTile({
 });
 
 const useStyles = makeStyles((colors) => ({
-  face: {
+  slot: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
     borderRadius: RADIUS.tile,
     userSelect: 'none',
   },
-  slot: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.outline },
-  foilSlot: {
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: colors.goldInk,
-    backgroundColor: colors.goldSoft,
-  },
-  sticker: { backgroundColor: colors.tile },
-  foil: { backgroundColor: colors.gold },
-  selected: { outlineWidth: 2, outlineOffset: 1, outlineStyle: 'solid', outlineColor: colors.ink },
+  foilSlot: { borderColor: colors.goldInk, backgroundColor: colors.goldSoft },
   behind: {
     ...StyleSheet.absoluteFill,
-    borderRadius: RADIUS.tile,
-    backgroundColor: colors.spare,
-    transform: [{ rotate: '6deg' }],
-  },
-  line: {
-    position: 'absolute',
-    top: 3,
-    right: 3,
-    bottom: 3,
-    left: 3,
     borderWidth: 1,
-    borderRadius: 4,
-    borderColor: colors.tileLine,
+    borderColor: colors.stickerCut,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.stickerBack,
+    transform: [{ rotate: '7deg' }],
   },
-  foilLine: { borderColor: colors.goldLine },
   prefix: { fontFamily: DISPLAY_FONT, fontSize: 12, lineHeight: 14, letterSpacing: 0.5 },
+  largePrefix: { fontSize: 16, lineHeight: 18 },
   figure: { fontFamily: DISPLAY_FONT },
   caption: { maxWidth: '84%', fontSize: 10, lineHeight: 12 },
   onSlot: { color: colors.quiet },
-  onSticker: { color: colors.onTile },
-  onFoil: { color: colors.onGold },
   spares: {
     position: 'absolute',
-    top: -5,
-    right: -4,
+    top: -6,
+    right: -6,
     paddingHorizontal: 5,
-    borderRadius: RADIUS.tile,
+    borderWidth: 1.5,
+    borderColor: colors.card,
+    borderRadius: RADIUS.card,
     overflow: 'hidden',
     fontFamily: DISPLAY_FONT,
     fontSize: 14,

@@ -1,6 +1,6 @@
 import type { Sticker } from '@sticker-trade/core/catalogs/catalog';
 import type { SectionGroup } from '@sticker-trade/core/inventory/sections';
-import { TILE_RATIO } from '@/ui/sticker-tile';
+import { TILE_RATIO } from '@/ui/print';
 import { SPACE, TARGET } from '@/ui/theme';
 
 export const GRID_GAP = SPACE.md;
