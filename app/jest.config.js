@@ -1,7 +1,13 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Dependencies that ship only ES modules, which Jest must compile as it does React Native. */
-const ES_MODULES = ['ky', 'nanoid', 'lucide-react-native', '@shopify/flash-list'];
+const ES_MODULES = [
+  'ky',
+  'nanoid',
+  'lucide-react-native',
+  'country-flag-icons',
+  '@shopify/flash-list',
+];
 
 module.exports = {
   testTimeout: 60_000,

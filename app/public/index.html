@@ -35,6 +35,13 @@
       * {
         touch-action: manipulation;
       }
+      @media (hover: hover) {
+        :is(button, a, [role='tab'], [role='radio'], [role='checkbox'], [role='switch']):not(
+            [aria-disabled='true']
+          ):hover {
+          background-image: linear-gradient(#7f7f7f1f, #7f7f7f1f);
+        }
+      }
     </style>
   </head>
   <body>

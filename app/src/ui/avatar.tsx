@@ -12,7 +12,7 @@ export function Avatar({ name, size = 48 }: { name: string; size?: number }): Re
     .flatMap((word) => /^\p{L}/u.exec(word) ?? [])
     .slice(0, 2)
     .join('');
-  const kit = houseKit(Array.from(name).reduce((sum, letter) => sum + letter.charCodeAt(0), 0));
+  const kit = houseKit(name);
   const lettering = { fontFamily: DISPLAY_FONT, fontSize: size * 0.42, lineHeight: size * 0.56 };
   return (
     <View aria-hidden>

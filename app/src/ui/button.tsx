@@ -14,7 +14,7 @@ const KINDS = {
   danger: { fill: 'error', ink: 'onError' },
   dangerText: { ink: 'error' },
   gold: { fill: 'gold', ink: 'onGold' },
-  band: { fill: 'bandControl', ink: 'onBand' },
+  band: { fill: 'onBand', ink: 'band' },
 } as const;
 
 export type ButtonKind = keyof typeof KINDS;

@@ -11,7 +11,7 @@ interface IconProps {
   icon: Glyph;
   size?: number;
   color?: ColorRole;
-  filled?: boolean;
+  fill?: ColorRole;
   /** Only for an icon that says something the text beside it does not. */
   label?: string;
 }
@@ -20,17 +20,17 @@ export function Icon({
   icon: Drawing,
   size = 22,
   color = 'ink',
-  filled,
+  fill,
   label,
 }: IconProps): ReactElement {
-  const tint = useColors()[color];
+  const colors = useColors();
   return (
     <View
       {...(label
         ? { accessible: true, role: 'img', 'aria-label': label }
         : { 'aria-hidden': true })}
     >
-      <Drawing size={size} color={tint} fill={filled ? tint : 'none'} />
+      <Drawing size={size} color={colors[color]} fill={fill ? colors[fill] : 'none'} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import { teamByCode } from '@sticker-trade/core/catalogs/teams';
+import { TEAMS } from '@sticker-trade/core/catalogs/teams';
 import Color from 'color';
-import { PALETTES } from './palette';
+import { PALETTES, type Colors } from './palette';
 
 /** How a sticker is printed. Print is the same in both themes. */
 export interface Kit {
@@ -17,21 +17,25 @@ const READABLE = 4.5;
 const YELLOW = 1.8;
 /** Below this, a shirt takes dark numbers: darkening it for white ones would change its colour. */
 const PALE = 3.2;
+const WASH = 0.1;
 
 export const PLAIN_KIT: Kit = { fill: tile, trim: '#6FD99A', ink: white };
 export const FOIL_KIT: Kit = { fill: gold, trim: '#B98A0B', ink: onGold };
 
-/** For what has no colours of its own: people, and the covers of albums. */
-const HOUSE_KITS: readonly Kit[] = [
-  PLAIN_KIT,
-  { fill: '#B0224B', trim: '#F9B4C6', ink: white },
-  { fill: '#1B3A86', trim: '#8FC1FF', ink: white },
-  { fill: '#0B6B78', trim: '#8FE0DA', ink: white },
-  { fill: '#63358F', trim: '#D5B8F5', ink: white },
-];
+/** For what has no colours of its own: people, the covers of albums, and other albums' sections. */
+export const HOUSE_KITS = {
+  green: PLAIN_KIT,
+  crimson: { fill: '#B0224B', trim: '#F9B4C6', ink: white },
+  navy: { fill: '#1B3A86', trim: '#8FC1FF', ink: white },
+  teal: { fill: '#0B6B78', trim: '#8FE0DA', ink: white },
+  violet: { fill: '#63358F', trim: '#D5B8F5', ink: white },
+} satisfies Record<string, Kit>;
 
-export function houseKit(place: number): Kit {
-  return HOUSE_KITS[place % HOUSE_KITS.length] ?? PLAIN_KIT;
+/** The same name always gives the same kit. */
+export function houseKit(name: string): Kit {
+  const kits = Object.values(HOUSE_KITS);
+  const sum = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return kits[sum % kits.length] ?? PLAIN_KIT;
 }
 
 function kitOf([main, second]: readonly [string, string]): Kit {
@@ -43,13 +47,15 @@ function kitOf([main, second]: readonly [string, string]): Kit {
   return { fill, trim, ink: white };
 }
 
-const teamKits = new Map<string, Kit>();
+const TEAM_KITS = new Map(TEAMS.map(({ code, colours }) => [code, kitOf(colours)]));
 
-/** The team's colours, or the pitch's for a code that is no team's. */
-export function teamKit(code: string): Kit {
-  const team = teamByCode(code);
-  if (!team) return PLAIN_KIT;
-  const kit = teamKits.get(code) ?? kitOf(team.colours);
-  teamKits.set(code, kit);
-  return kit;
+export function sectionKit(code: string): Kit {
+  return TEAM_KITS.get(code) ?? houseKit(code);
+}
+
+/** The paper of a section's page, washed with its kit. */
+export function pageColor(code: string, { card }: Colors): string {
+  return Color(card)
+    .mix(Color(sectionKit(code).fill), WASH)
+    .hex();
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { PixelRatio, View, type ViewProps, type ViewStyle } from 'react-native';
 import { makeStyles, SPACE } from './theme';
 
 interface FlowProps extends ViewProps {
@@ -9,6 +9,11 @@ interface FlowProps extends ViewProps {
   wrap?: boolean;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
+  /**
+   * In a row that wraps: grows, and takes a line of its own rather than be narrower than this.
+   * Large text raises it.
+   */
+  basis?: number;
 }
 
 export function Column({
@@ -17,6 +22,7 @@ export function Column({
   justify,
   wrap,
   grow,
+  basis,
   style,
   ...props
 }: FlowProps): ReactElement {
@@ -26,6 +32,7 @@ export function Column({
     justifyContent: justify,
     flexWrap: wrap ? 'wrap' : undefined,
     flex: grow ? 1 : undefined,
+    ...(basis && { flexGrow: 1, flexShrink: 1, flexBasis: basis * PixelRatio.getFontScale() }),
   };
   return <View {...props} style={[flow, style]} />;
 }

@@ -1,6 +1,6 @@
 import { TEAMS } from '@sticker-trade/core/catalogs/teams';
 import Color from 'color';
-import { FOIL_KIT, houseKit, teamKit } from './kits';
+import { FOIL_KIT, HOUSE_KITS, pageColor, sectionKit } from './kits';
 import { PALETTES } from './palette';
 import { TONES } from './tones';
 
@@ -35,10 +35,24 @@ test.each(['light', 'dark'])(
 );
 
 test('numbers keep a contrast of 4.5 on every kit', () => {
-  const kits = [FOIL_KIT, ...TEAMS.flatMap(({ code }, place) => [teamKit(code), houseKit(place)])];
+  const kits = [
+    FOIL_KIT,
+    ...Object.values(HOUSE_KITS),
+    ...TEAMS.map(({ code }) => sectionKit(code)),
+  ];
   expect(kits.filter(({ ink, fill }) => contrast(ink, fill) < 4.5)).toEqual([]);
 });
 
+test.each(['light', 'dark'])("text and slots read on every team's page in %s", (scheme) => {
+  const colors = PALETTES[scheme];
+  const faint = TEAMS.map(({ code }) => pageColor(code, colors)).filter(
+    (page) =>
+      contrast(colors.outline, page) < 3 ||
+      ['quiet', 'goldInk'].some((ink) => contrast(colors[ink], page) < 4.5),
+  );
+  expect(faint).toEqual([]);
+});
+
 test('a team that plays in yellow is printed in its second colour, so that gold means foil', () => {
-  expect(teamKit('COL')).toMatchObject({ fill: '#003893', trim: '#FCD116' });
+  expect(sectionKit('COL')).toMatchObject({ fill: '#003893', trim: '#FCD116' });
 });

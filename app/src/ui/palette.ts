@@ -13,7 +13,7 @@ const light = {
   quiet: '#4C5E53',
   hairline: '#D3DDD2',
   /** The edge of a field or an empty slot: 3:1 on paper and card. */
-  outline: '#75877B',
+  outline: '#718377',
   primary: '#0E6B3A',
   onPrimary: '#FFFFFF',
   primarySoft: '#D5EDDC',
@@ -62,7 +62,7 @@ const dark: Colors = {
   ink: '#E8F1EA',
   quiet: '#A5B8AB',
   hairline: '#2A3B30',
-  outline: '#6B8072',
+  outline: '#72877A',
   primary: '#6FD99A',
   onPrimary: '#05301A',
   primarySoft: '#17402A',

@@ -9,7 +9,7 @@ export const TILE_RATIO = 1.25;
 interface PrintProps {
   kit: Kit;
   width: number;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The face of a sticker: a kit's colours inside an unprinted margin. A foil catches the light. */

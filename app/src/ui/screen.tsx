@@ -147,7 +147,7 @@ function WhileInFront({ title, bottom }: { title: string; bottom: number }): Rea
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.paper },
   column: { width: '100%', alignSelf: 'center' },
-  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: SPACE.xs },
+  header: { minHeight: 64, flexDirection: 'row', alignItems: 'center', padding: SPACE.xs },
   titles: { paddingVertical: SPACE.xs },
   indent: { paddingLeft: SPACE.md },
   innerTitle: { fontSize: 24, lineHeight: 30 },

@@ -18,7 +18,7 @@ export function Rating({ average, count }: { average: number; count: number }): 
   const figure = formatNumber(average, 1);
   return (
     <Row gap="xs" accessible role="img" aria-label={t('rating', { average: figure, count })}>
-      <Icon icon={Star} size={16} color="goldInk" filled />
+      <Icon icon={Star} size={16} color="goldInk" fill="gold" />
       <Text variant="label">{figure}</Text>
       <Text variant="small" color="quiet">{`(${formatNumber(count)})`}</Text>
     </Row>
@@ -39,7 +39,7 @@ export function Stars({
       key={place}
       icon={Star}
       size={size}
-      filled={place <= value}
+      fill={place <= value ? 'gold' : undefined}
       color={place <= value ? 'goldInk' : 'outline'}
     />
   );

@@ -5,22 +5,21 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View, type PressableProps } from 'react-native';
 import { PRESS_ON_SPACE } from '@/platform/page';
 import { Icon } from './icon';
-import { FOIL_KIT, teamKit } from './kits';
+import { FOIL_KIT, sectionKit } from './kits';
 import { Print, TILE_RATIO } from './print';
-import { DISABLED, DISPLAY_FONT, makeStyles, PRESSED, RADIUS } from './theme';
+import { DISABLED, DISPLAY_FONT, makeStyles, RADIUS } from './theme';
 
 const LARGE = 76;
 
 interface StickerTileProps extends Omit<PressableProps, 'style' | 'children'> {
-  /** As printed. `MEX 12` is drawn as a small `MEX` over a large `12`. */
-  number: string;
+  /** The number `MEX 12` is drawn as a small `MEX` over a large `12`, in its section's kit. */
+  sticker: { number: string; sectionCode?: string; foil?: boolean };
   /** 0 draws an empty slot, 1 a sticker, and more a pile with its count of spares. */
   copies: number;
   /** What a screen reader says: the code, the player and the state. */
   label?: string;
   /** A line under the number, such as the player's surname. */
   caption?: string;
-  foil?: boolean;
   /** Given, the tile is a checkbox. */
   selected?: boolean;
   reserved?: boolean;
@@ -29,11 +28,10 @@ interface StickerTileProps extends Omit<PressableProps, 'style' | 'children'> {
 
 /** Built from bare views and cached styles, because an album shows hundreds at once. */
 export const StickerTile = memo(function StickerTile({
-  number,
+  sticker: { number, sectionCode, foil },
   copies,
   label = number,
   caption,
-  foil = false,
   selected,
   reserved,
   width = 56,
@@ -43,8 +41,8 @@ export const StickerTile = memo(function StickerTile({
   const [, prefix, figure = number] = /^(\D+?)[\s-]*(\d.*)$/.exec(number) ?? [];
   const spares = sparesOf(copies);
   const size = { width, height: Math.round(width * TILE_RATIO) };
-  const kit = foil ? FOIL_KIT : teamKit(prefix ?? '');
-  const ink = copies > 0 ? { color: kit.ink } : styles.onSlot;
+  const kit = foil ? FOIL_KIT : sectionKit(sectionCode ?? prefix ?? '');
+  const ink = copies > 0 ? { color: kit.ink } : foil ? styles.onFoilSlot : styles.onSlot;
   const fontSize = Math.round(width * (figure.length > 3 ? 0.3 : caption ? 0.38 : 0.44));
 
   const words = (
@@ -109,7 +107,7 @@ export const StickerTile = memo(function StickerTile({
       aria-checked={selected}
       aria-label={label}
       {...props}
-      style={({ pressed }) => [size, pressed && PRESSED, props.disabled && DISABLED]}
+      style={({ pressed }) => [size, pressed && styles.pressed, props.disabled && DISABLED]}
     >
       {face}
     </Pressable>
@@ -127,7 +125,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.tile,
     userSelect: 'none',
   },
-  foilSlot: { borderColor: colors.goldInk, backgroundColor: colors.goldSoft },
+  foilSlot: { borderColor: colors.goldInk },
+  pressed: { transform: [{ scale: 0.92 }, { rotate: '-2deg' }] },
   behind: {
     ...StyleSheet.absoluteFill,
     borderWidth: 1,
@@ -141,6 +140,7 @@ const useStyles = makeStyles((colors) => ({
   figure: { fontFamily: DISPLAY_FONT },
   caption: { maxWidth: '84%', fontSize: 10, lineHeight: 12 },
   onSlot: { color: colors.quiet },
+  onFoilSlot: { color: colors.goldInk },
   spares: {
     position: 'absolute',
     top: -6,

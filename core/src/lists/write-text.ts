@@ -1,5 +1,5 @@
 import type { Catalog, Sticker } from '../catalogs/catalog';
-import { teamByCode } from '../catalogs/teams';
+import { teamByCode, TEAMS } from '../catalogs/teams';
 import { sparesOf, type Collection } from '../inventory/copies';
 import { nameKey, partsOf } from './catalog-index';
 import { KEYWORDS } from './text/vocabulary';
@@ -75,6 +75,11 @@ export function stickerLines(
     const label = [prefix, teamByCode(prefix)?.flag].filter(Boolean).join(' ');
     return (label && `${label}: `) + withRanges(entries);
   });
+}
+
+/** For showing a list on screen, where some computers have no flag emoji. */
+export function withoutFlags(text: string): string {
+  return TEAMS.reduce((plain, { flag }) => plain.replaceAll(` ${flag}`, ''), text);
 }
 
 /** Missing and duplicates for a chat. With both parts, it reads back as the same collection. */

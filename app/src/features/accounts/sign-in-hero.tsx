@@ -20,12 +20,12 @@ export function SignInHero(): ReactElement {
   return (
     <Column gap="xs">
       <View aria-hidden style={styles.hand}>
-        {HAND.map(({ turn, drop, ...sticker }) => (
+        {HAND.map(({ turn, drop, copies, ...sticker }) => (
           <View
             key={sticker.number}
             style={[styles.paper, { transform: [{ translateY: drop }, { rotate: `${turn}deg` }] }]}
           >
-            <StickerTile {...sticker} width={66} />
+            <StickerTile {...{ sticker, copies }} width={66} />
           </View>
         ))}
       </View>

@@ -1,6 +1,7 @@
 import type { Me } from '@sticker-trade/core/accounts/profile';
 import { TRADES_FOR_BADGE } from '@sticker-trade/core/plans/plans';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '@/i18n/format';
@@ -10,10 +11,21 @@ import { Column, Divider, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 
-function Figure({ value, label }: { value: string; label: string }): ReactElement {
+function Figure({
+  value,
+  label,
+  starred,
+}: {
+  value: string;
+  label: string;
+  starred?: boolean;
+}): ReactElement {
   return (
     <Column accessible gap="none" align="center" style={{ flexGrow: 1 }}>
-      <Text variant="display">{value}</Text>
+      <Row gap="xs">
+        <Text variant="display">{value}</Text>
+        {starred && <Icon icon={Star} size={24} color="goldInk" fill="gold" />}
+      </Row>
       <Text variant="small" color="quiet">
         {label}
       </Text>
@@ -28,9 +40,8 @@ export function StandingFigures({ person }: { person: Figures }): ReactElement {
   return (
     <Row wrap>
       <Figure
-        value={
-          person.ratingCount > 0 ? `${formatNumber(person.ratingAvg, 1)}★` : t('common:unrated')
-        }
+        value={person.ratingCount > 0 ? formatNumber(person.ratingAvg, 1) : t('common:unrated')}
+        starred={person.ratingCount > 0}
         label={t('profile.ratings', { count: person.ratingCount })}
       />
       <Figure

@@ -46,7 +46,7 @@ function HolderList(): ReactElement {
       {sticker && (
         <Row gap="lg">
           <Column aria-hidden>
-            <StickerTile number={sticker.number} copies={1} foil={sticker.foil} width={64} />
+            <StickerTile sticker={sticker} copies={1} width={64} />
           </Column>
           <Column grow gap="xs">
             <Text variant="heading">{`${sticker.number} ${sticker.playerName}`.trim()}</Text>

@@ -6,15 +6,14 @@ import { useMe } from '@/features/accounts/use-me';
 import { LegalLinks } from '@/features/legal/legal-links';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { RowGroup } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
 import { goBack, Screen } from '@/ui/screen';
-import { StickerTile } from '@/ui/sticker-tile';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { RadioRow } from '@/ui/toggle-rows';
 import { Benefits } from './benefits';
+import { PlanChoice } from './plan-choice';
+import { ProHero } from './pro-hero';
 import { ProStatus } from './pro-status';
 import { useCheckout, useShop } from './use-billing';
 
@@ -22,17 +21,12 @@ function LimitMet({ limit }: { limit?: PlanLimit }): ReactElement {
   const { t } = useTranslation('billing');
   const hasFreeWay = limit === 'scansPerMonth' || limit === 'openChats' || limit === 'activeAlbums';
   return (
-    <Row gap="lg" testID="paywall">
-      <Column aria-hidden>
-        <StickerTile number="PRO" copies={1} foil width={64} />
-      </Column>
-      <Column grow gap="xs">
-        <Text variant="heading">
-          {limit ? t(`limits.${limit}`, PLAN_LIMITS[limit]) : t('pitch')}
-        </Text>
-        {hasFreeWay && <Text color="quiet">{t(`freeWays.${limit}`)}</Text>}
-      </Column>
-    </Row>
+    <Column testID="paywall">
+      <ProHero
+        title={limit ? t(`limits.${limit}`, PLAN_LIMITS[limit]) : t('pitch')}
+        note={hasFreeWay ? t(`freeWays.${limit}`) : undefined}
+      />
+    </Column>
   );
 }
 
@@ -75,8 +69,7 @@ export function PaywallScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('title')} footer={footer}>
-      <LimitMet limit={limit} />
+    <Screen title={t('title')} hero={<LimitMet limit={limit} />} footer={footer}>
       {outcome && outcome !== 'pro' && outcome !== 'cancelled' && (
         <Banner
           tone={outcome === 'storeFailed' ? 'error' : 'primary'}
@@ -86,19 +79,7 @@ export function PaywallScreen(): ReactElement {
       <QueryView query={shop}>
         {({ plans, seller, instructions }) => (
           <Column gap="sm">
-            {plans.length > 0 && (
-              <RowGroup role="radiogroup" aria-label={t('choosePlan')}>
-                {plans.map(({ id, period, priceText }) => (
-                  <RadioRow
-                    key={id}
-                    title={t(`period.${period}`)}
-                    subtitle={t(`price.${period}`, { price: priceText })}
-                    value={id === plan?.id}
-                    onChange={() => choose(id)}
-                  />
-                ))}
-              </RowGroup>
-            )}
+            {plan && <PlanChoice plans={plans} chosenId={plan.id} onChoose={choose} />}
             {(instructions !== null || plans.length === 0) && (
               <Banner
                 message={
@@ -107,17 +88,19 @@ export function PaywallScreen(): ReactElement {
                 }
               />
             )}
-            <Button
-              kind="text"
-              label={t('restore')}
-              loading={checkout.isPending && checkout.variables === null}
-              disabled={checkout.isPending}
-              onPress={() => run(null)}
-            />
           </Column>
         )}
       </QueryView>
       <Benefits first={limit} />
+      {shop.data && (
+        <Button
+          kind="text"
+          label={t('restore')}
+          loading={checkout.isPending && checkout.variables === null}
+          disabled={checkout.isPending}
+          onPress={() => run(null)}
+        />
+      )}
       <LegalLinks />
     </Screen>
   );

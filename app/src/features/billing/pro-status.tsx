@@ -1,14 +1,12 @@
-import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useMe } from '@/features/accounts/use-me';
 import { formatDate } from '@/i18n/format';
 import { Button } from '@/ui/button';
-import { RowGroup } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Benefits } from './benefits';
+import { ProHero } from './pro-hero';
 import { useEntitlement } from './use-billing';
 
 /** Drawn from the saved profile, so it also shows with no connection. */
@@ -20,10 +18,7 @@ export function ProStatus(): ReactElement {
     ? t(renews ? 'active.renews' : 'active.until', { date: formatDate(proUntil) })
     : t('active.noEnd');
   return (
-    <Screen title={t('yourPlan')}>
-      <RowGroup>
-        <ListRow icon={Crown} title={t('active.title')} subtitle={term} />
-      </RowGroup>
+    <Screen title={t('yourPlan')} hero={<ProHero title={t('active.title')} note={term} />}>
       {managementUrl ? (
         <Button
           kind="outline"

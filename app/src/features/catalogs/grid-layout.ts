@@ -8,22 +8,29 @@ export const GRID_MARGIN = SPACE.lg;
 const NARROWEST_TILE = 52;
 const WIDEST_TILE = 84;
 const MOST_COLUMNS = 10;
+/** With fewer tiles to a section than this, headings would take more room than they do. */
+const SPARSE = 4;
 
-/** A section's heading or, with `stickers`, one row of its tiles. */
+/** A section's heading or, with `stickers`, one row of tiles. A packed row has no section. */
 export interface GridLine {
   key: string;
-  group: SectionGroup;
+  group?: SectionGroup;
   stickers?: Sticker[];
   offset: number;
   length: number;
 }
 
+interface GridOptions {
+  width: number;
+  fontScale: number;
+  noteHeight: number;
+  packsSparse: boolean;
+}
+
 /** Every line's height is known beforehand, so a jump to any team lands exactly and at once. */
 export function layOutGrid(
   groups: readonly SectionGroup[],
-  width: number,
-  fontScale: number,
-  noteHeight: number,
+  { width, fontScale, noteHeight, packsSparse }: GridOptions,
 ): { lines: GridLine[]; tileWidth: number } {
   const room = width - 2 * GRID_MARGIN + GRID_GAP;
   const narrowest = NARROWEST_TILE * Math.min(Math.max(fontScale, 1), 1.3);
@@ -38,11 +45,19 @@ export function layOutGrid(
     lines.push({ ...line, offset });
     offset += line.length;
   };
-  for (const group of groups) {
-    add({ key: group.section.code, group, length: headingHeight });
-    for (let first = 0; first < group.stickers.length; first += columns) {
-      const stickers = group.stickers.slice(first, first + columns);
-      add({ key: `${group.section.code}/${first}`, group, stickers, length: rowHeight });
+  const addRows = (all: Sticker[], group?: SectionGroup): void => {
+    for (let first = 0; first < all.length; first += columns) {
+      const stickers = all.slice(first, first + columns);
+      const length = rowHeight + (first + columns < all.length ? 0 : SPACE.sm);
+      add({ key: `${group?.section.code ?? ''}/${first}`, group, stickers, length });
+    }
+  };
+  const tiles = groups.flatMap(({ stickers }) => stickers);
+  if (packsSparse && tiles.length < SPARSE * groups.length) addRows(tiles);
+  else {
+    for (const group of groups) {
+      add({ key: group.section.code, group, length: headingHeight });
+      addRows(group.stickers, group);
     }
   }
   return { lines, tileWidth };

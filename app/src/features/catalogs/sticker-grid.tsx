@@ -14,7 +14,8 @@ import {
 } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { arrowKeyProps } from '@/platform/arrow-keys';
-import { makeStyles, SPACE } from '@/ui/theme';
+import { pageColor } from '@/ui/kits';
+import { makeStyles, SPACE, useColors } from '@/ui/theme';
 import { GRID_GAP, GRID_MARGIN, layOutGrid, type GridLine } from './grid-layout';
 
 /** Room under the last row, so that a toast never hides it for good. */
@@ -37,6 +38,8 @@ interface StickerGridProps extends Renderers {
   empty?: ReactElement;
   /** Room under each tile for a line of text. */
   noteHeight?: number;
+  /** Drops the headings and fills the rows when the sections have only a few tiles each. */
+  packsSparse?: boolean;
   ref?: Ref<StickerGridHandle>;
 }
 
@@ -48,6 +51,7 @@ export function StickerGrid({
   header,
   empty,
   noteHeight = 0,
+  packsSparse = false,
   ref,
 }: StickerGridProps): ReactElement {
   const styles = useStyles();
@@ -56,8 +60,8 @@ export function StickerGrid({
   const [width, setWidth] = useState(window.width);
   const [headerHeight, setHeaderHeight] = useState(0);
   const { lines, tileWidth } = useMemo(
-    () => layOutGrid(groups, width, window.fontScale, noteHeight),
-    [groups, width, window.fontScale, noteHeight],
+    () => layOutGrid(groups, { width, fontScale: window.fontScale, noteHeight, packsSparse }),
+    [groups, width, window.fontScale, noteHeight, packsSparse],
   );
   // The list counts its header as the first line.
   const headings = useMemo(
@@ -71,7 +75,7 @@ export function StickerGrid({
     return {
       toTop: () => scrollTo(0),
       jumpTo: (code) => {
-        const line = lines.find(({ group }) => group.section.code === code);
+        const line = lines.find(({ group }) => group?.section.code === code);
         if (line) scrollTo(headerHeight + line.offset);
       },
     };
@@ -127,11 +131,14 @@ const Line = memo(function Line({
   renderHeading,
 }: Renderers & { line: GridLine; tileWidth: number }): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
+  const backgroundColor = group && pageColor(group.section.code, colors);
   return (
-    <View style={[stickers ? styles.row : styles.heading, { height: length }]}>
+    <View style={[stickers ? styles.row : styles.heading, { height: length, backgroundColor }]}>
       {stickers?.map((sticker) => (
         <Fragment key={sticker.id}>{renderTile(sticker, tileWidth)}</Fragment>
-      )) ?? renderHeading(group)}
+      )) ??
+        (group && renderHeading(group))}
     </View>
   );
 });
@@ -143,7 +150,8 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
     paddingLeft: GRID_MARGIN,
     paddingRight: SPACE.xs,
-    backgroundColor: colors.paper,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
   },
   row: {
     flexDirection: 'row',

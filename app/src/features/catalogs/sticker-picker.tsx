@@ -2,11 +2,11 @@ import type { Catalog, Sticker } from '@sticker-trade/core/catalogs/catalog';
 import { groupBySection } from '@sticker-trade/core/inventory/sections';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Flag } from '@/ui/flag';
 import { Row } from '@/ui/layout';
 import { StickerTile } from '@/ui/sticker-tile';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
-import { SectionMark } from './section-mark';
 import { StickerGrid } from './sticker-grid';
 import { captionOf, useCatalogNames } from './use-names';
 
@@ -46,13 +46,14 @@ export function StickerPicker({
 
   return (
     <StickerGrid
+      packsSparse
       groups={groups}
       header={header ? <View style={styles.header}>{header}</View> : null}
       empty={empty}
       noteHeight={hasNotes ? Math.ceil(NOTE_HEIGHT * scale) : 0}
       renderHeading={(group) => (
         <Row style={styles.heading}>
-          <SectionMark code={group.section.code} />
+          <Flag code={group.section.code} />
           <Text
             variant="heading"
             role="heading"
@@ -74,9 +75,8 @@ export function StickerPicker({
         return (
           <View style={{ width }}>
             <StickerTile
-              number={sticker.number}
+              sticker={sticker}
               copies={ticked ? 1 : 0}
-              foil={sticker.foil}
               caption={captionOf(sticker)}
               label={[stickerLabel(sticker), note].filter(Boolean).join(', ')}
               width={width}
@@ -106,7 +106,7 @@ export function StickerPicker({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.xs },
+  header: { gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.md },
   heading: { paddingRight: SPACE.md },
   name: { flex: 1 },
   note: { marginTop: 2, marginHorizontal: -SPACE.xs },

@@ -2,13 +2,14 @@ import type { Chat } from '@sticker-trade/core/chats/chat';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatAgo } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { CountBadge, Tag, VerifiedBadge } from '@/ui/badges';
+import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { makeStyles, SPACE } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { SPACE } from '@/ui/theme';
 import { partnerName } from './partner-name';
 
 const PROMPT_TONES = {
@@ -20,7 +21,6 @@ const PROMPT_TONES = {
 } as const;
 
 export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation('chats');
   const { lastMessage: last, stage, prompt, unread } = chat;
   const readOnly = chat.readOnly && stage !== 'request-received';
@@ -29,7 +29,7 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactEle
     last?.senderId === chat.partner.userId ? text : text && t('preview.mine', { text });
 
   return (
-    <Touchable style={styles.row} onPress={() => router.push(`/chats/${chat.id}`)}>
+    <Card style={styles.row} onPress={() => router.push(`/chats/${chat.id}`)}>
       <Avatar name={chat.partner.displayName} size={48} />
       <Column gap="xs" grow>
         <Row gap="xs">
@@ -69,22 +69,18 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactEle
           </Row>
         )}
       </Column>
-    </Touchable>
+    </Card>
   );
 });
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    borderBottomWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
+    padding: SPACE.md,
+    marginBottom: SPACE.sm,
   },
   name: { flexShrink: 1 },
   time: { marginLeft: 'auto', paddingLeft: SPACE.xs },
   preview: { flex: 1 },
-}));
+});

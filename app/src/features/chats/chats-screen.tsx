@@ -19,6 +19,7 @@ import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { ShowMore } from '@/ui/show-more';
 import { EmptyState } from '@/ui/states';
+import { SPACE } from '@/ui/theme';
 import { ChatRow } from './chat-row';
 import { CHAT_LIST_KEY, chatsApi, useInbox } from './chats-api';
 
@@ -59,6 +60,7 @@ function ChatList(): ReactElement {
           ) : (
             <FlashList
               data={chats}
+              contentContainerStyle={{ padding: SPACE.lg }}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <ChatRow chat={item} />}
               maintainVisibleContentPosition={{ disabled: true }}

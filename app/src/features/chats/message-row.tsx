@@ -111,7 +111,7 @@ function ListingSummary({ listing }: { listing: ListingCard }): ReactElement {
       style={useStyles().listing}
       onPress={() => router.push(`/listings/${listing.listingId}`)}
     >
-      <StickerTile number={listing.number} copies={1} width={48} />
+      <StickerTile sticker={listing} copies={1} width={48} />
       <Column gap="none" grow>
         <Text variant="caption" color="quiet">
           {listing.name || t('preview.listing')}

@@ -2,20 +2,19 @@ import type { CatalogSummary } from '@sticker-trade/core/catalogs/catalog';
 import type { Album } from '@sticker-trade/core/inventory/albums';
 import { percentOf, progressOf } from '@sticker-trade/core/inventory/progress';
 import Lock from 'lucide-react-native/icons/lock';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { catalogQuery } from '@/features/catalogs/use-catalog';
 import { useCatalogNames } from '@/features/catalogs/use-names';
 import { Tag } from '@/ui/badges';
 import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
-import { makeStyles, RADIUS } from '@/ui/theme';
+import { SPACE } from '@/ui/theme';
+import { AlbumCover } from './album-cover';
 import { useInventoryState } from './use-inventory';
 
 interface AlbumCardProps {
@@ -26,7 +25,6 @@ interface AlbumCardProps {
 }
 
 export function AlbumCard({ catalog, album, children }: AlbumCardProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation('album');
   const name = useCatalogNames().catalogName(catalog);
   const total = catalog.totalStickers;
@@ -37,51 +35,36 @@ export function AlbumCard({ catalog, album, children }: AlbumCardProps): ReactEl
     album?.active && stickers && held ? progressOf(stickers, held).owned : (album?.owned ?? 0);
 
   return (
-    <Card>
-      <Row gap="lg" align="flex-start">
-        <View style={[styles.cover, album?.active === false && styles.shelved]}>
-          <Icon icon={Trophy} size={26} color="gold" />
-        </View>
-        <Column gap="xs" grow>
-          <Text variant="heading" role="heading" aria-level={3}>
-            {name}
+    <Card style={styles.card}>
+      <AlbumCover catalogId={catalog.id} faded={album?.active === false} />
+      <Column gap="xs" grow>
+        <Text variant="heading" role="heading" aria-level={3}>
+          {name}
+        </Text>
+        <Row wrap>
+          <Text variant="small" color="quiet">
+            {album
+              ? `${percentOf(owned, total)}% · ${owned}/${total}`
+              : t('picker.size', { count: total })}
           </Text>
-          <Row wrap>
-            <Text variant="small" color="quiet">
-              {album
-                ? `${percentOf(owned, total)}% · ${owned}/${total}`
-                : t('picker.size', { count: total })}
-            </Text>
-            {album?.readOnly && <Tag tone="gold" icon={Lock} label={t('picker.readOnly')} />}
-            {album?.active === false && <Tag label={t('picker.aside')} />}
-          </Row>
-          {album && <ProgressBar label={name} value={owned} max={total} />}
-          {catalog.provisional && (
-            <Text variant="caption" color="quiet">
-              {t('picker.provisional')}
-            </Text>
-          )}
-        </Column>
-      </Row>
-      <Row wrap justify="flex-end">
-        {children}
-      </Row>
+          {album?.readOnly && <Tag tone="gold" icon={Lock} label={t('picker.readOnly')} />}
+          {album?.active === false && <Tag label={t('picker.aside')} />}
+        </Row>
+        {album && <ProgressBar label={name} value={owned} max={total} />}
+        {catalog.provisional && (
+          <Text variant="caption" color="quiet">
+            {t('picker.provisional')}
+          </Text>
+        )}
+        <Row wrap style={styles.buttons}>
+          {children}
+        </Row>
+      </Column>
     </Card>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  cover: {
-    width: 56,
-    height: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderLeftWidth: 6,
-    borderColor: colors.band,
-    borderRadius: RADIUS.tile,
-    borderTopLeftRadius: 2,
-    borderBottomLeftRadius: 2,
-    backgroundColor: colors.tile,
-  },
-  shelved: { opacity: 0.5 },
-}));
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: SPACE.lg, padding: SPACE.md },
+  buttons: { marginTop: 'auto', paddingTop: SPACE.xs, rowGap: SPACE.xs },
+});

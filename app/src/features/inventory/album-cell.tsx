@@ -29,9 +29,8 @@ export const AlbumCell = memo(function AlbumCell({
   const copies = useCopies(albumId, sticker.id);
   return (
     <StickerTile
-      number={sticker.number}
+      sticker={sticker}
       copies={copies}
-      foil={sticker.foil}
       caption={captionOf(sticker)}
       label={names.stickerLabel(sticker, copies, reserved)}
       reserved={reserved}

@@ -134,8 +134,7 @@ const styles = StyleSheet.create({
   bar: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.xs,
+    paddingVertical: SPACE.sm,
   },
-  header: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+  header: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 });

@@ -65,6 +65,7 @@ function Shelf({
       <Button
         {...{ kind, onPress }}
         compact
+        style={{ flexGrow: 1, flexShrink: 1 }}
         label={t(`picker.${action}`)}
         aria-label={t('picker.action', { action: t(`picker.${action}`), name })}
         disabled={change.isPending}
@@ -80,17 +81,17 @@ function Shelf({
       <AlbumCard key={catalog.id} catalog={catalog} album={album}>
         {album?.active ? (
           <>
-            {button('putAside', 'text', () => putAside(album))}
+            {button('open', 'primary', () => openAlbum(album))}
             {album.readOnly &&
               button('keep', 'secondary', () => run({ kind: 'keep', id: album.id }))}
-            {button('open', 'primary', () => openAlbum(album))}
+            {button('putAside', 'text', () => putAside(album))}
           </>
         ) : (
           <>
-            {full && button('switchTo', 'text', () => run({ ...start, replace: true }))}
             {button(album ? 'bringBack' : 'start', full ? 'gold' : 'primary', () => {
               if (gate.pass('activeAlbums', activeCount)) run(start);
             })}
+            {full && button('switchTo', 'text', () => run({ ...start, replace: true }))}
           </>
         )}
       </AlbumCard>

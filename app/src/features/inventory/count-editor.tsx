@@ -85,7 +85,7 @@ export function CountEditor({
     >
       <Row gap="xl" wrap style={styles.body}>
         <StickerTile
-          {...{ number: sticker.number, foil: sticker.foil, copies, reserved }}
+          {...{ sticker, copies, reserved }}
           caption={captionOf(sticker)}
           label={stickerLabel(sticker, copies)}
           width={96}

@@ -6,8 +6,8 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SectionMark } from '@/features/catalogs/section-mark';
 import { useCatalogNames } from '@/features/catalogs/use-names';
+import { Flag } from '@/ui/flag';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
@@ -40,7 +40,7 @@ export const TeamLine = memo(function TeamLine({
       onPress={() => onPress(group)}
       style={[styles.line, opensIndex ? styles.fill : styles.entry]}
     >
-      <SectionMark code={group.section.code} />
+      <Flag code={group.section.code} />
       <Text variant={opensIndex ? 'heading' : 'body'} numberOfLines={1} style={styles.name}>
         {name}
       </Text>
@@ -74,8 +74,8 @@ export function TeamHeading({
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  entry: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  line: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  entry: { paddingHorizontal: SPACE.lg },
   fill: { flex: 1 },
   name: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import type { Catalog } from '@sticker-trade/core/catalogs/catalog';
-import { stickerLines } from '@sticker-trade/core/lists/write-text';
+import { stickerLines, withoutFlags } from '@sticker-trade/core/lists/write-text';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileText from 'lucide-react-native/icons/file-text';
 import Image from 'lucide-react-native/icons/image';
@@ -21,7 +21,7 @@ interface ListInputProps {
 export function ListInput({ label, catalog, source }: ListInputProps): ReactElement {
   const { t } = useTranslation('lists');
   const sample = (...places: number[]): string =>
-    stickerLines(places.flatMap((at) => catalog.stickers[at] ?? [])).join('\n');
+    withoutFlags(stickerLines(places.flatMap((at) => catalog.stickers[at] ?? [])).join('\n'));
   return (
     <>
       <Field

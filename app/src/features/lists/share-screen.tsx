@@ -1,6 +1,6 @@
 import { writeChecklist } from '@sticker-trade/core/lists/write-checklist';
 import { writeCsv } from '@sticker-trade/core/lists/write-csv';
-import { writeText } from '@sticker-trade/core/lists/write-text';
+import { withoutFlags, writeText } from '@sticker-trade/core/lists/write-text';
 import Copy from 'lucide-react-native/icons/copy';
 import Printer from 'lucide-react-native/icons/printer';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -66,7 +66,7 @@ function Share({ album, catalog }: OpenAlbum): ReactElement {
       <Card>
         <Column gap="xs">
           {!text && <Text color="quiet">{t('share.noDuplicates')}</Text>}
-          <FewAtFirst key={choice} items={text.split('\n').filter(Boolean)} first={5}>
+          <FewAtFirst key={choice} items={withoutFlags(text).split('\n').filter(Boolean)} first={5}>
             {(line, at) => (
               <Text key={at} variant={line.startsWith('*') ? 'strong' : 'small'}>
                 {line.replace(/^\*(.*)\*/, '$1')}

@@ -7,13 +7,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdultGate } from '@/features/accounts/adult-gate';
 import { openPaywall, usePlanGate } from '@/features/accounts/use-plan-gate';
-import { SectionMark } from '@/features/catalogs/section-mark';
 import { StickerGrid } from '@/features/catalogs/sticker-grid';
 import { captionOf, useCatalogNames } from '@/features/catalogs/use-names';
 import type { OpenAlbum } from '@/features/inventory/use-albums';
 import { useCollection } from '@/features/inventory/use-inventory';
 import { WithAlbum } from '@/features/inventory/with-album';
 import { deviceCurrency } from '@/platform/device-locale';
+import { Flag } from '@/ui/flag';
 import { Row } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
@@ -64,7 +64,7 @@ function ChooseSpare({ album, catalog }: OpenAlbum): ReactElement {
         }
         renderHeading={({ section }) => (
           <Row>
-            <SectionMark code={section.code} />
+            <Flag code={section.code} />
             <Text variant="heading" role="heading" aria-level={2} numberOfLines={1}>
               {sectionName(section)}
             </Text>
@@ -72,9 +72,8 @@ function ChooseSpare({ album, catalog }: OpenAlbum): ReactElement {
         )}
         renderTile={(spare, width) => (
           <StickerTile
-            number={spare.number}
+            sticker={spare}
             copies={collection.get(spare.id) ?? 0}
-            foil={spare.foil}
             caption={captionOf(spare)}
             label={stickerLabel(spare, collection.get(spare.id))}
             width={width}

@@ -4,7 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AdultGate } from '@/features/accounts/adult-gate';
 import { useMe } from '@/features/accounts/use-me';
 import { openPaywall, usePlanGate } from '@/features/accounts/use-plan-gate';
@@ -24,6 +24,9 @@ import { NoMatches } from './no-matches';
 import { useMatches } from './use-matches';
 import { useRadius } from './use-radius';
 
+const CARD_WIDTH = 380;
+const MAX_COLUMNS = 3;
+
 function Matches(): ReactElement {
   const { t } = useTranslation('matches');
   const { zoneLabel } = useMe();
@@ -39,28 +42,35 @@ function Matches(): ReactElement {
   // Someone whose rank falls between two pages is served twice.
   const matches = [...new Map(listed.map((match) => [match.userId, match])).values()];
 
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.min(MAX_COLUMNS, Math.floor(width / fontScale / CARD_WIDTH) || 1);
+
   const controls = (
-    <Column gap="xs">
-      <Slider
-        label={t('radius')}
-        valueText={t('radiusValue', { km: radius.shownKm })}
-        value={radius.shownKm}
-        min={1}
-        max={radius.maxKm}
-        onChange={radius.set}
-        onBeyondMax={gate.plan === 'free' ? () => openPaywall('radiusKm') : undefined}
-      />
-      <Row wrap>
+    <Row wrap align="flex-end" style={styles.controls}>
+      <Column basis={280}>
+        <Slider
+          label={t('radius')}
+          valueText={t('radiusValue', { km: radius.shownKm })}
+          value={radius.shownKm}
+          min={1}
+          max={radius.maxKm}
+          onChange={radius.set}
+          onBeyondMax={gate.plan === 'free' ? () => openPaywall('radiusKm') : undefined}
+        />
+      </Column>
+      <Row wrap style={styles.chips}>
         <Chip icon={Route} label={t('planner')} onPress={() => router.push('/planner')} />
         <FiltersChip filters={filters} onChange={setFilters} />
       </Row>
-      <Segmented
-        label={t('order.label')}
-        value={sort}
-        options={MATCH_ORDERS.map((value) => ({ value, label: t(`order.${value}`) }))}
-        onChange={setSort}
-      />
-    </Column>
+      <Column basis={280}>
+        <Segmented
+          label={t('order.label')}
+          value={sort}
+          options={MATCH_ORDERS.map((value) => ({ value, label: t(`order.${value}`) }))}
+          onChange={setSort}
+        />
+      </Column>
+    </Row>
   );
   // The states stand under the list, so that the slider stays under the finger while it loads.
   const ending = (
@@ -83,14 +93,21 @@ function Matches(): ReactElement {
       title={t('title')}
       subtitle={zoneLabel?.split(', ', 2).join(', ')}
       scroll={false}
+      width="wide"
       actions={[
         { icon: Bell, label: t('alerts'), badge: unread, onPress: () => router.push('/alerts') },
       ]}
     >
       <FlatList
+        key={columns}
+        numColumns={columns}
         data={matches}
         keyExtractor={(match) => match.userId}
-        renderItem={({ item }) => <MatchRow match={item} />}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <MatchRow match={item} />
+          </View>
+        )}
         ListHeaderComponent={controls}
         ListFooterComponent={ending}
         contentContainerStyle={styles.list}
@@ -113,5 +130,8 @@ export function MatchesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: SPACE.lg, paddingTop: SPACE.md, gap: SPACE.sm },
+  list: { padding: SPACE.md, paddingTop: SPACE.sm },
+  controls: { columnGap: SPACE.xl, rowGap: SPACE.xs, padding: SPACE.xs },
+  chips: { flexShrink: 1, rowGap: 0 },
+  cell: { padding: SPACE.xs },
 });

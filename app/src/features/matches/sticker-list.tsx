@@ -40,9 +40,8 @@ export function StickerList({ catalogId, ids, named }: StickerListProps): ReactE
               .map((sticker) => (
                 <StickerTile
                   key={sticker.id}
-                  number={sticker.number}
+                  sticker={sticker}
                   copies={1}
-                  foil={sticker.foil}
                   caption={captionOf(sticker)}
                   label={stickerLabel(sticker)}
                   width={TILE_WIDTH}

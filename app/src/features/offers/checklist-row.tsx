@@ -8,7 +8,7 @@ import { useCatalogNames } from '@/features/catalogs/use-names';
 import { IconButton } from '@/ui/icon-button';
 import { Column } from '@/ui/layout';
 import { StickerTile } from '@/ui/sticker-tile';
-import { makeStyles, SPACE } from '@/ui/theme';
+import { makeStyles, RADIUS, SPACE } from '@/ui/theme';
 import { CheckboxRow } from '@/ui/toggle-rows';
 
 export type Mark = 'handed' | 'absent';
@@ -29,7 +29,7 @@ export function ChecklistRow({
 }: ChecklistRowProps): ReactElement {
   const { t } = useTranslation('offers');
   const name = useCatalogNames().stickerName(sticker);
-  const { number, foil } = sticker;
+  const { number } = sticker;
   const absent = mark === 'absent';
   return (
     <View style={useStyles().row}>
@@ -40,7 +40,7 @@ export function ChecklistRow({
           value={mark === 'handed'}
           right={
             <View aria-hidden>
-              <StickerTile {...{ number, foil }} copies={leftOut ? 0 : 1} width={40} />
+              <StickerTile sticker={sticker} copies={leftOut ? 0 : 1} width={40} />
             </View>
           }
           onChange={() => onToggle('handed')}
@@ -61,7 +61,10 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: SPACE.xs,
-    borderBottomWidth: 1,
+    marginHorizontal: SPACE.lg,
+    marginBottom: SPACE.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },

@@ -33,12 +33,12 @@ function Tiles({
   stickers: readonly OfferSticker[];
   width: number;
 }): ReactElement[] {
-  return stickers.map(({ id, number, playerName, foil }) => (
+  return stickers.map((sticker) => (
     <StickerTile
-      key={id}
-      {...{ number, foil, width }}
+      key={sticker.id}
+      {...{ sticker, width }}
       copies={1}
-      label={`${number} ${playerName}`.trim()}
+      label={`${sticker.number} ${sticker.playerName}`.trim()}
     />
   ));
 }

@@ -17,7 +17,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Column, Row } from '@/ui/layout';
 import { Menu } from '@/ui/menu';
 import { Text } from '@/ui/text';
-import { makeStyles, SPACE } from '@/ui/theme';
+import { makeStyles, RADIUS, SPACE } from '@/ui/theme';
 import { useOfferActions } from './offer-actions';
 import { OfferFailure } from './offer-failure';
 import { OfferSummary, StatusTag } from './offer-summary';
@@ -145,7 +145,10 @@ function useNotes(offer: TradeOffer, name: string, now: number): string[] {
     status === 'proposed' && offer.replacesId !== null && t('note.correction'),
     meetAt !== null && t('note.meet', { time: formatDateTime(meetAt) }),
     reservedUntil !== null &&
-      t('note.countdown', { hours: Math.floor(minutes / 60), minutes: minutes % 60 }),
+      t(minutes < 60 ? 'note.lastHour' : 'note.countdown', {
+        hours: Math.floor(minutes / 60),
+        minutes: minutes % 60,
+      }),
     completedBy.length === 1 &&
       t(completedBy.includes(myId) ? 'note.youMarked' : 'note.theyMarked', { name }),
   ].filter((note) => note !== false);
@@ -156,9 +159,12 @@ const useStyles = makeStyles((colors) => ({
     flexGrow: 0,
     flexShrink: 0,
     maxHeight: '65%',
-    borderBottomWidth: 1,
+    margin: SPACE.sm,
+    marginBottom: 0,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  content: { gap: SPACE.sm, padding: SPACE.md },
 }));

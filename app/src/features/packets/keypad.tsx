@@ -6,10 +6,10 @@ import Delete from 'lucide-react-native/icons/delete';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SectionMark } from '@/features/catalogs/section-mark';
 import { haptics } from '@/platform/haptics';
 import { watchTypedKeys } from '@/platform/typed-keys';
 import { Button } from '@/ui/button';
+import { Flag } from '@/ui/flag';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -86,7 +86,7 @@ export function Keypad({ stickers, onEnter }: KeypadProps): ReactElement {
               style={[styles.target, { width }]}
             >
               <View style={styles.key}>
-                {teamByCode(label) && <SectionMark code={label} />}
+                {teamByCode(label) && <Flag code={label} />}
                 <Text variant="title" maxFontSizeMultiplier={1.4}>
                   {label}
                 </Text>

@@ -30,9 +30,8 @@ export function Verdict({ last, onUndo }: { last?: Opened; onUndo: () => void })
       {last ? (
         <>
           <StickerTile
-            number={last.sticker.number}
+            sticker={last.sticker}
             copies={last.change.after}
-            foil={last.sticker.foil}
             caption={captionOf(last.sticker)}
             label={stickerLabel(last.sticker)}
             width={96}

@@ -77,7 +77,7 @@ function Planner({ album, catalog }: OpenAlbum): ReactElement {
                   onChange={setWanted}
                   onBeyondMax={plan === 'free' ? () => openPaywall('plannerPartners') : undefined}
                 >
-                  <Text variant="strong" center>
+                  <Text variant="strong" center style={{ flex: 1 }}>
                     {t('upTo', { count: partners })}
                   </Text>
                 </Stepper>

@@ -59,7 +59,7 @@ export function ResultRow({
             {photo && copy ? (
               <Crop photo={photo} outline={copy.outline} {...PICTURE} />
             ) : (
-              <StickerTile number={number} copies={1} foil={sticker.foil} width={PICTURE.width} />
+              <StickerTile sticker={sticker} copies={1} width={PICTURE.width} />
             )}
           </View>
           <Column gap="xs" grow>

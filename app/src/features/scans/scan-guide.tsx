@@ -35,7 +35,7 @@ export function ScanGuide({ catalog: { stickers } }: { catalog: Catalog }): Reac
           return (
             <View key={rotate} style={{ transform: [{ rotate }] }}>
               {sticker && (
-                <StickerTile number={sticker.number} copies={1} foil={index === 1} width={68} />
+                <StickerTile sticker={{ ...sticker, foil: index === 1 }} copies={1} width={68} />
               )}
             </View>
           );

@@ -27,11 +27,13 @@ export function Bar({ left, figure, ...bar }: BarProps): ReactElement {
     <Row gap="md">
       {left}
       <Column gap="xs" grow>
-        <Row>
+        <Row wrap justify="space-between" style={styles.words}>
           <Text variant="small" style={styles.label}>
             {bar.label}
           </Text>
-          <Text variant="label">{figure}</Text>
+          <Text variant="label" style={styles.label}>
+            {figure}
+          </Text>
         </Row>
         <ProgressBar {...bar} />
       </Column>
@@ -81,7 +83,8 @@ export function MonthColumns({ months }: { months: Stats['tradesByMonth'] }): Re
 }
 
 const useStyles = makeStyles((colors) => ({
-  label: { flex: 1 },
+  words: { rowGap: 0 },
+  label: { flexShrink: 1 },
   month: { flex: 1, alignItems: 'center', gap: 2 },
   column: { width: '100%', height: 3, borderRadius: 3, backgroundColor: colors.well },
   filled: { backgroundColor: colors.primary },

@@ -54,12 +54,7 @@ export function ScarcityCard({
               <Bar
                 key={stickerId}
                 left={
-                  <StickerTile
-                    number={sticker.number}
-                    foil={sticker.foil}
-                    copies={side === 'spares' ? 1 : 0}
-                    width={40}
-                  />
+                  <StickerTile sticker={sticker} copies={side === 'spares' ? 1 : 0} width={40} />
                 }
                 label={stickerName(sticker) || sticker.number}
                 figure={t('scarce.counts', { holders, seekers })}

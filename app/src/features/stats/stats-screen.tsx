@@ -6,7 +6,6 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openPaywall, usePlanGate } from '@/features/accounts/use-plan-gate';
-import { SectionMark } from '@/features/catalogs/section-mark';
 import { useCatalogNames } from '@/features/catalogs/use-names';
 import { AlbumProgress } from '@/features/inventory/album-totals';
 import type { OpenAlbum } from '@/features/inventory/use-albums';
@@ -17,7 +16,8 @@ import { apiClient, json } from '@/platform/api';
 import { Avatar } from '@/ui/avatar';
 import { OfflineBanner } from '@/ui/banner';
 import { Card, Section } from '@/ui/card';
-import { Row } from '@/ui/layout';
+import { Flag } from '@/ui/flag';
+import { Column, Row } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
@@ -51,6 +51,7 @@ function AlbumStats({ album, catalog }: OpenAlbum): ReactElement {
     <Screen
       title={t('title')}
       subtitle={catalogName(catalog)}
+      width="wide"
       band={
         <Row>
           <AlbumProgress album={album} catalog={catalog} />
@@ -94,54 +95,58 @@ function Charts({ catalog, stats }: { catalog: Catalog; stats: Stats }): ReactEl
         {t('packets.method', { size: packets.size, count: packets.gained })}
       </Text>
 
-      <Section title={t('sections')}>
-        <Card>
-          <GrowingList items={sections}>
-            {({ code, owned, total }) => (
-              <Bar
-                key={code}
-                left={<SectionMark code={code} />}
-                label={sectionName(
-                  catalog.sections.find((each) => each.code === code) ?? { code, name: code },
+      <Row wrap gap="lg" align="flex-start">
+        <Column gap="lg" basis={360}>
+          <Section title={t('sections')}>
+            <Card>
+              <GrowingList items={sections}>
+                {({ code, owned, total }) => (
+                  <Bar
+                    key={code}
+                    left={<Flag code={code} />}
+                    label={sectionName(
+                      catalog.sections.find((each) => each.code === code) ?? { code, name: code },
+                    )}
+                    figure={`${owned}/${total}`}
+                    value={owned}
+                    max={total}
+                    color={owned === total ? 'gold' : 'primary'}
+                  />
                 )}
-                figure={`${owned}/${total}`}
-                value={owned}
-                max={total}
-                color={owned === total ? 'gold' : 'primary'}
-              />
-            )}
-          </GrowingList>
-        </Card>
-      </Section>
+              </GrowingList>
+            </Card>
+          </Section>
 
-      <Section title={t('scarce.title')}>
-        <ScarcityCard catalog={catalog} scarcity={stats.scarcity} />
-      </Section>
-
-      <Section title={t('months')}>
-        <Card>
-          <MonthColumns months={stats.tradesByMonth} />
-        </Card>
-      </Section>
-
-      <Section title={t('partners')}>
-        <Card>
-          {topPartners.length === 0 && <Text color="quiet">{t('noPartners')}</Text>}
-          {topPartners.map(({ collector, trades }) => {
-            const name = collector.deleted ? t('common:deletedUser') : collector.displayName;
-            return (
-              <Bar
-                key={collector.userId}
-                left={<Avatar name={name} size={36} />}
-                label={name}
-                figure={t('trades', { count: trades })}
-                value={trades}
-                max={topPartners[0]?.trades ?? trades}
-              />
-            );
-          })}
-        </Card>
-      </Section>
+          <Section title={t('months')}>
+            <Card>
+              <MonthColumns months={stats.tradesByMonth} />
+            </Card>
+          </Section>
+        </Column>
+        <Column gap="lg" basis={360}>
+          <Section title={t('scarce.title')}>
+            <ScarcityCard catalog={catalog} scarcity={stats.scarcity} />
+          </Section>
+          <Section title={t('partners')}>
+            <Card>
+              {topPartners.length === 0 && <Text color="quiet">{t('noPartners')}</Text>}
+              {topPartners.map(({ collector, trades }) => {
+                const name = collector.deleted ? t('common:deletedUser') : collector.displayName;
+                return (
+                  <Bar
+                    key={collector.userId}
+                    left={<Avatar name={name} size={36} />}
+                    label={name}
+                    figure={t('trades', { count: trades })}
+                    value={trades}
+                    max={topPartners[0]?.trades ?? trades}
+                  />
+                );
+              })}
+            </Card>
+          </Section>
+        </Column>
+      </Row>
     </>
   );
 }

@@ -9,7 +9,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCatalogNames } from '@/features/catalogs/use-names';
+import { Flag } from '@/ui/flag';
 import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
 import { Text, type TextProps } from '@/ui/text';
 import { DISPLAY_FONT } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -104,14 +106,17 @@ export function AlbumPage({
       {gap && team && (
         <View style={[cell(gap), styles.centred]}>
           {gap.span > 1 ? (
-            <Print aria-hidden points={22 * unit}>
-              {team.flag}
-            </Print>
+            <Flag code={team.code} width={30 * unit} />
           ) : (
             <>
               <Print points={5 * unit}>{t('group', { group: team.group })}</Print>
-              {TEAMS.filter(({ group }) => group === team.group).map(({ code, flag }) => (
-                <Print key={code} points={4.2 * unit} color="quiet">{`${flag} ${code}`}</Print>
+              {TEAMS.filter(({ group }) => group === team.group).map(({ code }) => (
+                <Row key={code} gap="xs" style={{ width: 15 * unit }}>
+                  <Flag code={code} width={5 * unit} />
+                  <Print points={4.2 * unit} color="quiet">
+                    {code}
+                  </Print>
+                </Row>
               ))}
             </>
           )}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { captionOf } from '@/features/catalogs/use-names';
 import { Photo } from '@/features/photos/photo';
+import { FOIL_KIT, sectionKit } from '@/ui/kits';
 import { Text } from '@/ui/text';
 import { DISPLAY_FONT, makeStyles } from '@/ui/theme';
 
@@ -19,14 +20,15 @@ export function Slot({ sticker, owned, url, size }: SlotProps): ReactElement {
   const styles = useStyles();
   const unit = Math.min(size.width, size.height * 0.75);
   const [, code = '', digits = sticker.number] = /^(\D+?)[\s-]*(\d+)$/.exec(sticker.number) ?? [];
-  const onSticker = sticker.foil ? 'onGold' : 'onTile';
+  const kit = sticker.foil ? FOIL_KIT : sectionKit(sticker.sectionCode);
   const line = (text: string | undefined, share: number): ReactElement | null =>
     text ? (
       <Text
-        color={owned ? onSticker : 'quiet'}
+        color="quiet"
         numberOfLines={1}
         allowFontScaling={false}
         style={{
+          ...(owned && { color: kit.ink }),
           fontFamily: DISPLAY_FONT,
           fontSize: unit * share,
           lineHeight: unit * share * 1.15,
@@ -36,7 +38,7 @@ export function Slot({ sticker, owned, url, size }: SlotProps): ReactElement {
       </Text>
     ) : null;
   const print = (
-    <View style={[styles.print, owned && (sticker.foil ? styles.foil : styles.plain)]}>
+    <View style={[styles.print, owned && { backgroundColor: kit.fill }]}>
       {line(code, 0.2)}
       {line(digits, digits.length > 3 ? 0.28 : 0.46)}
       {line(captionOf(sticker), 0.17)}
@@ -69,6 +71,4 @@ const useStyles = makeStyles((colors) => ({
     boxShadow: `0 1px 2px ${colors.scrim}`,
   },
   print: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  plain: { backgroundColor: colors.tile },
-  foil: { backgroundColor: colors.gold },
 }));

@@ -8,7 +8,7 @@ export const billing = {
     activeAlbums: 'The free plan has one active album',
     radiusKm: 'The free plan searches up to {{free}} km',
     alertsPerMonth: 'The free plan has one nearby alert a month',
-    plannerPartners: 'The free plan plans trades with {{free}} collectors',
+    plannerPartners: 'The free planner picks {{free}} collectors',
     listings: 'Selling duplicates is part of PRO',
     reservations: 'Reserving a meet-up is part of PRO',
     virtualAlbum: 'The Virtual Album is part of PRO',
@@ -16,9 +16,9 @@ export const billing = {
     matchFilters: 'Match filters are part of PRO',
   },
   freeWays: {
-    scansPerMonth: 'Or keep tapping stickers in. Free scans come back on the 1st.',
-    openChats: 'Or close a chat to make room.',
-    activeAlbums: 'Or put your album aside. It keeps everything.',
+    scansPerMonth: 'Tapping stickers in is always free. Your scans come back on the 1st.',
+    openChats: 'Get PRO, or close a chat to make room.',
+    activeAlbums: 'Get PRO, or put your album aside. It keeps everything.',
   },
   benefitsTitle: 'With PRO',
   benefits: {

@@ -23,6 +23,7 @@ export const offers = {
     youMarked: 'Waiting for {{name}} to confirm',
     theyMarked: '{{name}} marked it complete',
     meet: 'Meet {{time}}',
+    lastHour: '{{minutes}} min left',
     countdown: '{{hours}} h {{minutes}} min left',
   },
   action: {

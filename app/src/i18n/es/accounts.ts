@@ -60,8 +60,8 @@ export const accounts: Translation<typeof english> = {
     why: 'Los cambios, los chats, las alertas y el mercado te ponen en contacto con gente que quizá no conoces. Mientras no marques esta casilla, no los ves ni te ven. Tu álbum, el escáner y las listas funcionan igual.',
   },
   profile: {
-    ratings_one: '{{count}} reseña',
-    ratings_other: '{{count}} reseñas',
+    ratings_one: '{{count}} calificación',
+    ratings_other: '{{count}} calificaciones',
     trades_one: 'cambio',
     trades_other: 'cambios',
     partners_one: 'persona',

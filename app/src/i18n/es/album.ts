@@ -33,7 +33,7 @@ export const album: Translation<typeof english> = {
   tools: {
     packets: 'Abrir sobres',
     import: 'Importar lista',
-    share: 'Compartir la mía',
+    share: 'Compartir mi lista',
     swap: 'Cambiar en persona',
     virtualAlbum: 'Álbum virtual',
     stats: 'Estadísticas',
@@ -61,7 +61,7 @@ export const album: Translation<typeof english> = {
   complete: '¡Llenaste el álbum!',
   editor: {
     spares: 'Repetidas',
-    hint: 'Además de la de tu álbum, de 0 a 99.',
+    hint: 'De 0 a 99, sin contar la del álbum.',
     markMissing: 'Me falta',
     markOwned: 'La tengo',
     sell: 'Vender',
@@ -71,7 +71,7 @@ export const album: Translation<typeof english> = {
     banner: 'Este álbum es de solo lectura en el plan gratis. No se pierde nada.',
     action: 'Elegir álbum',
   },
-  longPressHint: 'Mantén una estampa para editar su cantidad',
+  longPressHint: 'Deja presionada una estampa para editarla',
   unsent_one: 'Sin conexión: {{count}} cambio guardado aquí',
   unsent_other: 'Sin conexión: {{count}} cambios guardados aquí',
   notSaved: 'Este dispositivo no pudo guardarlo. Libera espacio e inténtalo de nuevo.',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const market: Translation<typeof english> = {
   title: 'Mercado',
-  within: 'Hasta a {{km}} km de tu zona',
+  within: 'A {{km}} km o menos de tu zona',
   noMoney: 'Esta app no maneja dinero. El pago lo acuerdan directamente, fuera de la app.',
   search: 'Código o equipo',
   onlyMissing: 'Solo las que me faltan',

@@ -26,6 +26,7 @@ export const offers: Translation<typeof english> = {
     youMarked: 'Falta que {{name}} confirme',
     theyMarked: '{{name}} ya lo marcó como hecho',
     meet: 'Se ven el {{time}}',
+    lastHour: 'Quedan {{minutes}} min',
     countdown: 'Quedan {{hours}} h {{minutes}} min',
   },
   action: {
@@ -35,7 +36,7 @@ export const offers: Translation<typeof english> = {
     decline: 'Rechazar',
     withdraw: 'Retirar',
     complete: 'Ya cambiamos',
-    checklist: 'Lista',
+    checklist: 'Revisar',
     reserve: 'Apartar',
     release: 'Quitar apartado',
     change: 'Modificar el cambio',
