@@ -96,6 +96,7 @@ describe('the built command, from an empty data folder', () => {
     [{ HOST: '0.0.0.0' }, 'PUBLIC_URL'],
     [{ PUBLIC_URL: 'https://stickers.example' }, 'SMTP_URL'],
     [{ PORT: 'eighty' }, 'PORT'],
+    [{ TRUSTED_PROXIES: 'caddy' }, 'TRUSTED_PROXIES'],
   ])('will not start with %o, and names %s in one line', async (env, name) => {
     const { status, error } = await runProcess(['serve'], { DATA_DIR, ...env }, FROM_BUNDLE);
     expect(status).toBe(1);

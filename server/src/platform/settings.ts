@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
+import proxyAddress from 'proxy-addr';
 import * as v from 'valibot';
 import phoneApp from '@sticker-trade/core/accounts/phone-app.json' with { type: 'json' };
 import { isLoopbackName } from './http/addresses';
@@ -32,6 +33,15 @@ const flag = v.pipe(
   v.transform((value) => value === 'true' || value === '1'),
 );
 
+function areAddressRanges(ranges: string[]): boolean {
+  try {
+    proxyAddress.compile(ranges);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const environmentSchema = v.object({
   PORT: v.optional(port, '3000'),
   HOST: text,
@@ -41,7 +51,14 @@ const environmentSchema = v.object({
   ),
   DATABASE_URL: url('postgres', 'postgresql'),
   PUBLIC_URL: url('https', 'http'),
-  TRUSTED_PROXIES: v.optional(v.string(), 'loopback,uniquelocal'),
+  TRUSTED_PROXIES: v.pipe(
+    v.optional(v.string(), 'loopback,uniquelocal'),
+    v.transform((list) => list.split(/[\s,]+/).filter(Boolean)),
+    v.check(
+      areAddressRanges,
+      'must be addresses or ranges like 10.0.0.0/8, with commas between them',
+    ),
+  ),
   WEB_DIR: text,
   LOG_LEVEL: v.optional(
     v.picklist(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error'),

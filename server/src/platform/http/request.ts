@@ -1,5 +1,6 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { Context as HonoContext } from 'hono';
+import ipaddr from 'ipaddr.js';
 import proxyAddress from 'proxy-addr';
 import { refuse } from '@sticker-trade/core/errors/failures';
 import { scopeOf, type Caller, type Context } from '../context';
@@ -34,10 +35,19 @@ export function callerOf(c: Call): Caller {
   return scopeOf({ ...c.var.context, userId, signInId });
 }
 
-/** The client's address. Forwarding headers count only as far as they came through our proxies. */
+/** Some proxies forward the client's port too, which changes with every connection. */
+const WITH_PORT = /^(?:\[(.+)\]|([\d.]+)):\d+$/;
+
+/**
+ * Whom a limit by address counts: an IPv4 address, or an IPv6 /64, within which a device picks any
+ * address it likes. Forwarding headers count only as far as they came through our proxies.
+ */
 export function clientAddress(c: Call): string {
-  const trusted = c.var.context.settings.TRUSTED_PROXIES.split(/\s*,\s*/);
-  return proxyAddress(c.env.incoming, trusted);
+  const forwarded = proxyAddress(c.env.incoming, c.var.context.settings.TRUSTED_PROXIES);
+  const [, v6, v4] = WITH_PORT.exec(forwarded) ?? [];
+  const bare = v6 ?? v4 ?? forwarded;
+  if (!ipaddr.isValid(bare)) return 'unknown';
+  return ipaddr.process(bare).toByteArray().slice(0, 8).join('.');
 }
 
 /** The address at which the client sees this server. */
