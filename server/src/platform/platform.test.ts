@@ -54,12 +54,14 @@ describe('a request', () => {
     const replies = [
       await person.patch('/me', Buffer.from('{"theme":'), json),
       await person.patch('/me', { theme: 'mauve' }),
+      await person.patch('/me', Buffer.from('{"theme":"dark"}')),
       await person.get('/nothing-here'),
       await person.patch('/me', { displayName: 'x'.repeat(2 ** 20) }),
     ];
     expect(replies.map(({ body }) => body.error)).toMatchObject([
       { code: 'invalid' },
       { code: 'invalid', issues: [{ path: 'theme' }] },
+      { code: 'invalid', issues: [{ message: expect.stringContaining('Content-Type') }] },
       { code: 'not-found' },
       { code: 'too-large', limit: 'jsonBytes', max: 2 ** 20 },
     ]);

@@ -94,7 +94,19 @@ function validate<Target extends 'json' | 'query' | 'param'>(target: Target) {
     ) as Validator<Target, Schema>;
 }
 
-/** Read the validated value with `c.req.valid('json')`, `'query'` or `'param'`. */
-export const body = validate('json');
+/** Read the validated value with `c.req.valid('query')`, `'param'` or, for `body`, `'json'`. */
 export const query = validate('query');
 export const param = validate('param');
+
+/** Hono takes a body of another type for `{}`, so a write would succeed without what was sent. */
+export function body<Schema extends v.GenericSchema>(schema: Schema): Validator<'json', Schema> {
+  const validated = validate('json')(schema);
+  const guard: Validator<'json', Schema> = async (c, next) => {
+    const isJson = /^application\/json\s*(;|$)/i.test(c.req.header('Content-Type') ?? '');
+    if (!isJson && (await c.req.text()) !== '') {
+      refuseIssues([{ message: 'Send the body with Content-Type: application/json' }]);
+    }
+    return validated(c, next);
+  };
+  return Object.assign(guard, validated);
+}
