@@ -4,6 +4,7 @@ import { pushHandlers } from './features/alerts/push-queue';
 import { sweepOldAlerts } from './features/alerts/sweep';
 import { mailUnread } from './features/alerts/unread-mail';
 import { confirmStoreCustomers } from './features/billing/revenuecat-billing';
+import { sweepDeadLeases } from './features/chats/socket-leases';
 import { sweepEditAnswers } from './features/inventory/edit-answers';
 import { mailReport } from './features/moderation/report-mail';
 import { removePhotoFiles } from './features/photos/store';
@@ -20,6 +21,7 @@ export function createHandlers(): Handler[] {
     keepUpEmbedded,
     sweepExpiredRows,
     sweepEditAnswers,
+    sweepDeadLeases,
     sweepOldScans,
     sweepUnusedPhotos,
     removePhotoFiles,

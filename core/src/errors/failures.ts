@@ -43,7 +43,7 @@ export const FAILURES = {
 
   // Chats and offers
   'chat-closed': kind()(409),
-  'too-many-sockets': kind<{ limit: SizeLimit; max: number }>()(429),
+  'too-many-sockets': kind<{ limit: SizeLimit; max: number; retryAfterSeconds: number }>()(429),
   'request-full': kind<{ holds: 'messages' | 'offers'; max: number }>()(409),
   'offer-pending': kind()(409),
   'offer-stale': kind<{ status: OfferStatus }>()(409),

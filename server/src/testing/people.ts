@@ -1,4 +1,5 @@
 import type { ProfileChange } from '@sticker-trade/core/accounts/profile';
+import { passkeys } from '../features/accounts/schema';
 import { accountFor, startSignIn } from '../features/accounts/sign-ins';
 import { sessionOf } from '../features/accounts/tokens';
 import { newId } from '../platform/ids';
@@ -33,4 +34,14 @@ export async function signUp(
   await person.ok.patch('/me', { displayName: 'Test collector', adult: true, ...profile, zoneId });
   if (pro) await makePro(server, person);
   return { ...person, zoneId };
+}
+
+/** The id of a passkey from "Android" that can be listed and removed, but signs nobody in. */
+export async function addPasskey(server: TestServer, person: { id: string }): Promise<string> {
+  const id = newId();
+  const credential = { credentialId: id, publicKey: 'AA', counter: 0, device: 'Android' };
+  await server.context.db
+    .insert(passkeys)
+    .values({ id, userId: person.id, ...credential, createdAt: server.clock.now() });
+  return id;
 }

@@ -2,14 +2,14 @@ import { eq } from 'drizzle-orm';
 import { after, HOUR } from '@sticker-trade/core/limits/durations';
 import type { Reading } from '@sticker-trade/core/scan/reading';
 import type { Scan } from '@sticker-trade/core/scan/scan';
-import { passkeys, signIns } from '../features/accounts/schema';
+import { signIns } from '../features/accounts/schema';
 import { readScanPhoto } from '../flows/read-scan-photo';
 import { scopeOf } from '../platform/context';
 import { only } from '../platform/db/database';
 import { transact } from '../platform/db/transact';
-import { newId } from '../platform/ids';
 import { stickerId } from './albums';
 import { createClient } from './client';
+import { addPasskey } from './people';
 import { plainPhoto, publish, upload } from './photos';
 import type { TestServer } from './test-server';
 import { agree, openChat, propose, signUpTrader, trade, type Trader } from './trades';
@@ -75,11 +75,7 @@ async function scanBy(server: TestServer, owner: Trader): Promise<Scan> {
 
 async function belongings(server: TestServer, owner: Trader): Promise<Scene['ids']> {
   const { db } = server.context;
-  const passkey = newId();
-  await db.insert(passkeys).values({
-    ...{ id: passkey, userId: owner.id, credentialId: passkey, publicKey: 'AA', counter: 0 },
-    ...{ device: 'Android', createdAt: server.clock.now() },
-  });
+  const passkey = await addPasskey(server, owner);
   await owner.ok.put('/push/device', { channel: 'expo', token: `ExpoPushToken[${passkey}]` });
   const choices = [{ stickerId: stickerId('MEX 9'), as: 'owned' }];
   await owner.ok.post(`/scan/${await idOf(scanBy(server, owner))}/confirm`, { choices });

@@ -1,6 +1,7 @@
 import { alertPath, alertTag } from '@sticker-trade/core/alerts/alert';
 import ky from 'ky';
 import webPush from 'web-push';
+import { faultCode } from '../../platform/log';
 import { failedResponse, PUSH_TIMEOUT_MS, PUSH_TTL_SECONDS } from './push-service';
 import type { Push, PushOutcome, PushService } from './push-service';
 
@@ -49,7 +50,8 @@ async function sendOne(
     if (response.ok) return { status: 'sent' };
     return [404, 410].includes(response.status) ? { status: 'dead' } : failedResponse(response);
   } catch (error) {
-    return { status: 'retry', reason: String(error) };
+    // The message of a timeout quotes the endpoint, which is the device's secret.
+    return { status: 'retry', reason: faultCode(error) ?? (error as Error).name };
   }
 }
 

@@ -2,6 +2,7 @@ import type { WebSocket } from 'ws';
 import { HEARTBEAT_MS, type StreamFrame } from '@sticker-trade/core/chats/stream';
 import { scopeOf, type Context } from '../../platform/context';
 import { RECONNECTED } from '../../platform/db/bus';
+import { logFault } from '../../platform/log';
 import { SIGN_IN_ENDED } from '../accounts/fragments';
 import { eventsAfter } from './messages';
 import { CHAT_CHANGED } from './sequence';
@@ -48,7 +49,7 @@ export function openRooms(context: Context): Rooms {
 
   function inBackground(work: Promise<void>): void {
     const chore = work
-      .catch((err: unknown) => context.log.warn({ err }, 'chat socket chore failed'))
+      .catch((error: unknown) => logFault(context.log, error, 'serving chat sockets'))
       .finally(() => chores.delete(chore));
     chores.add(chore);
   }

@@ -1,10 +1,11 @@
 import { and, eq, lte, not, sql, type SQL } from 'drizzle-orm';
 import { refuse } from '@sticker-trade/core/errors/failures';
-import { after, MINUTE } from '@sticker-trade/core/limits/durations';
+import { after, HOUR, MINUTE, SECOND } from '@sticker-trade/core/limits/durations';
 import { SIZE_LIMITS } from '@sticker-trade/core/limits/limits';
 import type { Caller, Context, Scope } from '../../platform/context';
 import { arrayOf } from '../../platform/db/database';
 import { newId } from '../../platform/ids';
+import { every, type Handler } from '../../platform/jobs/outbox';
 import { isSocial, lockUsers } from '../accounts/fragments';
 import { signIns, users } from '../accounts/schema';
 import { isBlocked } from '../blocks/fragments';
@@ -27,7 +28,8 @@ export async function takeLease(caller: Caller, chatId: string): Promise<string>
   await db.delete(socketLeases).where(and(mine, lte(socketLeases.expiresAt, now)));
   const max = SIZE_LIMITS.socketsPerPerson;
   if ((await db.$count(socketLeases, mine)) >= max) {
-    refuse({ code: 'too-many-sockets', limit: 'socketsPerPerson', max });
+    const retryAfterSeconds = LEASE_MS / SECOND;
+    refuse({ code: 'too-many-sockets', limit: 'socketsPerPerson', max, retryAfterSeconds });
   }
   const id = newId();
   await db
@@ -46,6 +48,11 @@ export async function renewLeases({ db, now }: Scope, leaseIds: readonly string[
 export async function releaseLeases({ db }: Context, leaseIds: readonly string[]): Promise<void> {
   if (leaseIds.length > 0) await db.delete(socketLeases).where(among(leaseIds));
 }
+
+/** A process that is killed releases nothing. */
+export const sweepDeadLeases: Handler = every('sweep-dead-leases', HOUR, async ({ db, now }) => {
+  await db.delete(socketLeases).where(lte(socketLeases.expiresAt, now));
+});
 
 /** Those of the leases whose holder is still signed in and allowed in the chat. */
 export async function standingLeases(

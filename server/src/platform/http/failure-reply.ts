@@ -11,7 +11,9 @@ const PASSING = /^(08...|40...|57P0.|53300|ECONN\w+|EPIPE|ETIMEDOUT)$/;
 
 function failureOf(error: Error, c: Call): Failure {
   if (error instanceof Refusal) return error.failure;
-  if (error instanceof HTTPException && error.status === 400) {
+  // An upload that a weak signal cut off is no fault of the server's.
+  const cutOff = c.env.incoming.destroyed && !c.env.incoming.complete;
+  if (cutOff || (error instanceof HTTPException && error.status === 400)) {
     return { code: 'invalid', issues: [{ path: '', message: error.message }] };
   }
   logFault(c.var.context.log, error, `${c.req.method} ${routePath(c)}`);
@@ -23,6 +25,6 @@ function failureOf(error: Error, c: Call): Failure {
 /** Turns anything thrown into `{error: {code, ...}}`. A reply never holds a fault's details. */
 export function failureReply(error: Error, c: Call): Response {
   const failure = failureOf(error, c);
-  if (failure.code === 'rate-limit') c.header('Retry-After', String(failure.retryAfterSeconds));
+  if ('retryAfterSeconds' in failure) c.header('Retry-After', String(failure.retryAfterSeconds));
   return c.json({ error: failure }, FAILURES[failure.code].status);
 }
