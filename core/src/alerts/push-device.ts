@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { textSchema } from '../wire/fields';
 
 export const PUSH_CHANNELS = ['expo', 'web'] as const;
 export type PushChannel = (typeof PUSH_CHANNELS)[number];
@@ -12,7 +11,8 @@ function keySchema(bytes: number): v.GenericSchema<string> {
 const webPushKeysSchema = v.object({ p256dh: keySchema(65), auth: keySchema(16) });
 export type WebPushKeys = v.InferOutput<typeof webPushKeysSchema>;
 
-const tokenSchema = v.pipe(textSchema, v.minLength(1), v.maxLength(2000));
+/** In ASCII, so that the longest still fits in an index. */
+const tokenSchema = v.pipe(v.string(), v.regex(/^[!-~]+$/, 'Not a push token'), v.maxLength(2000));
 
 /** Where a phone or a browser is reached. A browser's token is its subscription's endpoint. */
 export const pushDeviceSchema = v.variant('channel', [
