@@ -173,6 +173,8 @@ export const PAGE_MATRIX: Row[] = [
   ['GET /.well-known/assetlinks.json', NOBODY],
   ['GET /mail/stop/:id/:key', NOBODY, optOut],
   ['POST /mail/stop/:id/:key', NOBODY, optOut],
+  ['GET /terms', ANYONE],
+  ['GET /privacy', ANYONE],
   ['GET /delete-account', ANYONE],
   ['POST /delete-account', BAD_PROOF],
 ];
