@@ -57,7 +57,7 @@ export async function listSignIns({ db, userId, signInId }: Caller): Promise<Sig
     .select()
     .from(signIns)
     .where(eq(signIns.userId, userId))
-    .orderBy(desc(signIns.lastUsedAt));
+    .orderBy(desc(eq(signIns.id, signInId)), desc(signIns.lastUsedAt));
   return rows.map(({ id, device, createdAt, lastUsedAt }) => ({
     id,
     device,
