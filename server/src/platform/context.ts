@@ -16,7 +16,7 @@ export interface Context {
   mailer: Mailer;
   log: Log;
   /** The signing key that every process on this database shares. */
-  secret: Uint8Array;
+  secret: Buffer;
 }
 
 /** One unit of work, at one instant. Inside a transaction, `db` is that transaction. */

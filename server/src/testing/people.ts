@@ -20,7 +20,7 @@ export async function signIn(server: TestServer, email: string): Promise<Omit<Pe
   const started = await server.transact(async (scope) =>
     startSignIn(scope, await accountFor(scope, email, 'en'), 'Test'),
   );
-  const { token, userId } = await sessionOf(server.context, started);
+  const { token, userId } = sessionOf(server.context, started);
   return { ...createClient(server.url, token), id: userId, email, token };
 }
 

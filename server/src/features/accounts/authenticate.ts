@@ -19,7 +19,7 @@ function tokenOf(c: Call): string | undefined {
 /** Checks the stored sign-in on every call. Each route then says whether it needs one. */
 export const authenticate: MiddlewareHandler<Env> = async (c, next) => {
   const token = tokenOf(c);
-  const signIn = token && (await signInOf(c.var.context, token));
+  const signIn = token && signInOf(c.var.context, token);
   if (signIn) {
     c.set('identity', await identify(c.var.context, signIn.signInId));
     if (!c.var.identity && (await isSuspended(c.var.context, signIn.userId)))

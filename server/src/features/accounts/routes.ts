@@ -64,7 +64,7 @@ export const accountRoutes = new Hono<Env>()
       const signIn = await writePublic(c, (scope) =>
         redeemCode(scope, c.req.valid('json'), deviceName(c)),
       );
-      return c.json(await sessionOf(c.var.context, signIn ?? refuse({ code: 'wrong-code' })));
+      return c.json(sessionOf(c.var.context, signIn ?? refuse({ code: 'wrong-code' })));
     },
   )
   .post(
@@ -86,7 +86,7 @@ export const accountRoutes = new Hono<Env>()
       const signIn = await writePublic(c, (scope) =>
         signInWithPasskey(scope, relyingParty(c), c.req.valid('json'), deviceName(c)),
       );
-      return c.json(await sessionOf(c.var.context, signIn));
+      return c.json(sessionOf(c.var.context, signIn));
     },
   )
   .post(

@@ -1,4 +1,4 @@
-import { errors, jwtVerify, SignJWT } from 'jose';
+import jws from 'jws';
 import type { Session } from '@sticker-trade/core/accounts/sign-in';
 import type { Context } from '../../platform/context';
 
@@ -8,25 +8,17 @@ export interface SignIn {
   signInId: string;
 }
 
-export async function sessionOf(
-  { secret }: Context,
-  { userId, signInId }: SignIn,
-): Promise<Session> {
-  const token = await new SignJWT()
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(userId)
-    .setJti(signInId)
-    .sign(secret);
-  return { token, userId };
+export function sessionOf({ secret }: Context, { userId, signInId }: SignIn): Session {
+  const payload = { sub: userId, jti: signInId };
+  return { token: jws.sign({ header: { alg: 'HS256' }, payload, secret }), userId };
 }
 
-/** The sign-in that a token of ours names. */
-export async function signInOf({ secret }: Context, token: string): Promise<SignIn | undefined> {
-  try {
-    const { payload } = await jwtVerify(token, secret, { algorithms: ['HS256'] });
-    return { userId: payload.sub ?? '', signInId: payload.jti ?? '' };
-  } catch (error) {
-    if (error instanceof errors.JOSEError) return undefined;
-    throw error;
-  }
+/**
+ * The sign-in that a token of ours names. Web Crypto would check it on the thread pool, where every
+ * request would wait behind the photos being encoded.
+ */
+export function signInOf({ secret }: Context, token: string): SignIn | undefined {
+  if (!jws.isValid(token) || !jws.verify(token, 'HS256', secret)) return undefined;
+  const { sub, jti } = jws.decode(token, { json: true })?.payload as Record<'sub' | 'jti', string>;
+  return { userId: sub, signInId: jti };
 }

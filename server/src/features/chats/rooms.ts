@@ -24,7 +24,6 @@ export interface Admission {
 
 interface Guest extends Admission {
   socket: WebSocket;
-  answeredPing: boolean;
 }
 
 interface Room {
@@ -119,34 +118,34 @@ export function openRooms(context: Context): Rooms {
     }),
   ];
 
-  const timers = [
-    setInterval(() => {
-      for (const guest of everyone()) {
-        if (guest.answeredPing) guest.socket.ping();
-        else guest.socket.terminate();
-        guest.answeredPing = false;
-      }
-      tell(
-        everyone().filter(({ socket }) => socket.protocol !== ''),
-        { type: 'heartbeat' },
-      );
-    }, HEARTBEAT_MS),
-    setInterval(() => {
-      const guests = everyone();
-      if (guests.length === 0) return;
-      const leaseIds = guests.map(({ leaseId }) => leaseId);
-      inBackground(renewLeases(scopeOf(context), leaseIds).then(() => dropRevoked(guests)));
-    }, LEASE_RENEWAL_MS),
-  ];
+  const renewal = setInterval(() => {
+    const guests = everyone();
+    if (guests.length === 0) return;
+    const leaseIds = guests.map(({ leaseId }) => leaseId);
+    inBackground(renewLeases(scopeOf(context), leaseIds).then(() => dropRevoked(guests)));
+  }, LEASE_RENEWAL_MS);
+
+  /** Each socket keeps its own time: thousands of pings at once would hold messages up. */
+  function keepAlive(guest: Guest): void {
+    const { socket } = guest;
+    let answered = true;
+    const timer = setInterval(() => {
+      if (!answered) return socket.terminate();
+      answered = false;
+      socket.ping();
+      if (socket.protocol !== '') tell([guest], { type: 'heartbeat' });
+    }, HEARTBEAT_MS).unref();
+    socket.on('pong', () => (answered = true)).on('close', () => clearInterval(timer));
+  }
 
   return {
     join(admission, socket) {
       const { chatId, leaseId } = admission;
-      const guest = { ...admission, socket, answeredPing: true };
+      const guest = { ...admission, socket };
       const room = rooms.get(chatId) ?? { guests: new Set(), reading: false, behind: false };
       rooms.set(chatId, room);
       room.guests.add(guest);
-      socket.on('pong', () => (guest.answeredPing = true));
+      keepAlive(guest);
       socket.on('close', () => {
         if (!room.guests.delete(guest) || !rooms.has(chatId)) return;
         if (room.guests.size === 0) rooms.delete(chatId);
@@ -157,7 +156,7 @@ export function openRooms(context: Context): Rooms {
     },
     async stop() {
       for (const unsubscribe of subscriptions) unsubscribe();
-      for (const timer of timers) clearInterval(timer);
+      clearInterval(renewal);
       inBackground(
         releaseLeases(
           context,
