@@ -1,4 +1,4 @@
-import { prepareBilling } from './features/billing/local-billing';
+import { seedPlans } from './features/billing/local-billing';
 import { seedCatalogs } from './features/catalogs/catalogs';
 import { loadZones } from './features/zones/gazetteer';
 import type { Context } from './platform/context';
@@ -7,5 +7,5 @@ import type { Context } from './platform/context';
 export async function prepare(context: Context): Promise<void> {
   await seedCatalogs(context);
   await loadZones(context);
-  await prepareBilling(context);
+  await seedPlans(context);
 }

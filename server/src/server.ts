@@ -1,4 +1,5 @@
 import { createApi, createPages } from './api';
+import { recordEveryonePro } from './features/billing/everyone-pro';
 import { createHandlers } from './jobs';
 import type { Context } from './platform/context';
 import { listen, type Listener } from './platform/http/listen';
@@ -21,6 +22,8 @@ export async function startServer(context: Context, { runJobs = true } = {}): Pr
   const site = createSite(context, { api, pages: createPages(), observe: metrics?.observe });
   const listener = await listen(site, listenHost(context.settings), PORT);
   if (metrics) stops.push((await listen(metrics.site, METRICS_HOST, Number(METRICS_PORT))).close);
+  // After the port is ours, so that a second server started by mistake changes nothing.
+  await recordEveryonePro(context);
   if (runJobs) stops.push(worker.start());
 
   async function close(): Promise<void> {

@@ -1,12 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { DAY } from '@sticker-trade/core/limits/durations';
 import { readSettings } from '../../platform/settings';
+import { prepare } from '../../prepare';
 import { signUp } from '../../testing/people';
 import { makePro } from '../../testing/plans';
 import { useServer } from '../../testing/use-server';
 import { users } from '../accounts/schema';
 import { planOf, proSince } from './fragments';
-import { prepareBilling } from './local-billing';
+import { recordEveryonePro } from './everyone-pro';
 import { setProUntil } from './periods';
 
 const plan = async (person) => (await person.ok.get('/me')).plan;
@@ -92,15 +93,17 @@ describe('a local server', () => {
     expect(await plan(ana)).toBe('free');
   });
 
-  test('one setting makes everyone PRO, and turning it off is a downgrade', async () => {
+  test('one setting makes everyone PRO, and only a server started without it downgrades them', async () => {
     const ana = await signUp(server);
     const restartWith = (EVERYONE_PRO) =>
-      prepareBilling({
+      recordEveryonePro({
         ...server.context,
         settings: Object.assign(server.context.settings, { EVERYONE_PRO }),
       });
     await restartWith(true);
     const start = server.clock.now();
+    // What a command does first, in a shell that lacks the setting.
+    await prepare({ ...server.context, settings: readSettings({}) });
     server.clock.advance(DAY);
     await restartWith(true);
     expect(await ana.ok.get('/me')).toMatchObject({ plan: 'pro', proUntil: null });
