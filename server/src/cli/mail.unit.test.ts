@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { openMailbox } from '../testing/mailbox';
 import { FROM_BUNDLE, runProcess } from '../testing/process';
 
-test('mail test sends a mail, and quotes a server that refuses it', async () => {
-  const mailbox = await openMailbox();
+test('mail test sends through a local relay with its own certificate, and quotes a refusal', async () => {
+  const mailbox = await openMailbox({ tls: true });
   const send = () =>
     runProcess(
       ['mail', 'test', 'operator@example.test'],

@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
 import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import { SECOND } from '@sticker-trade/core/limits/durations';
+import { isLoopbackName } from './http/addresses';
 import { siteUrl, type Settings } from './settings';
 
 /** Mail is plain text, so that nothing a person typed can become markup. */
@@ -31,8 +32,13 @@ export function createMailer(settings: Settings): Mailer {
       },
     };
   }
+  const { hostname, password } = new URL(settings.SMTP_URL);
+  const onThisMachine = isLoopbackName(hostname);
   const transport = createTransport({
     url: settings.SMTP_URL,
+    // A relay on this machine signs its own certificate. A password never leaves it in the clear.
+    tls: { rejectUnauthorized: !onThisMachine },
+    requireTLS: password !== '' && !onThisMachine,
     connectionTimeout: 10 * SECOND,
     greetingTimeout: 10 * SECOND,
     socketTimeout: 20 * SECOND,

@@ -15,11 +15,11 @@ export interface Mailbox {
   close: () => Promise<void>;
 }
 
-/** A real SMTP server on loopback. */
-export async function openMailbox(): Promise<Mailbox> {
+/** A real SMTP server on loopback. With `tls` it offers STARTTLS on a self-signed certificate. */
+export async function openMailbox({ tls = false } = {}): Promise<Mailbox> {
   const received: Email[] = [];
   const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: tls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, _session, done) {
