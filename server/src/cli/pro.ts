@@ -30,10 +30,10 @@ async function setGrant(scope: Scope, person: string, until: Date): Promise<stri
 export function addProCommands(program: Command, cli: Cli): void {
   const run = (person: string, until: (now: Date) => Date): Promise<void> =>
     printOutcome(cli, (scope) => setGrant(scope, person, until(scope.now)));
-  const pro = program.command('pro').description('Give or take PRO without a store');
+  const pro = program.command('pro').description('give or take PRO without a store');
   pro
     .command('grant')
-    .description('Make someone PRO until the end of a day, replacing an earlier grant')
+    .description('make someone PRO until the end of a day, replacing an earlier grant')
     .argument(...PERSON)
     .requiredOption('--until <day>', 'the last day, as YYYY-MM-DD in UTC')
     .action((person: string, { until }: { until: string }) =>
@@ -41,7 +41,7 @@ export function addProCommands(program: Command, cli: Cli): void {
     );
   pro
     .command('revoke')
-    .description('End a grant now. What the person bought stays')
+    .description('end a grant now; what the person bought stays')
     .argument(...PERSON)
     .action((person: string) => run(person, (now) => now));
 }

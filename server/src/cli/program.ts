@@ -17,7 +17,11 @@ function createProgram(cli: Cli): Command {
     .description(manifest.description)
     .version(manifest.version)
     .exitOverride()
-    .configureOutput({ writeOut: cli.write, writeErr: cli.writeError });
+    .configureOutput({
+      writeOut: cli.write,
+      writeErr: cli.writeError,
+      outputError: (text, write) => write(`${text.trim().replaceAll('\n', ' ')}\n`),
+    });
   addServeCommands(program, cli, runCommand);
   addCatalogCommands(program, cli);
   addZoneCommands(program, cli);
