@@ -10,6 +10,8 @@ export interface Subscription {
   refunded_at?: Date;
   is_sandbox?: boolean;
   entitlement?: string;
+  /** Granted during a store's outage: an entitlement with no purchase behind it. */
+  unvalidated?: boolean;
 }
 
 export interface RevenueCat extends Loopback {
@@ -19,6 +21,8 @@ export interface RevenueCat extends Loopback {
   /** Statuses with which to answer the next requests. */
   failures: number[];
   asked: string[];
+  /** The next replies are made at once, but wait for these before they leave. */
+  delays: Promise<unknown>[];
 }
 
 const NEVER = {
@@ -37,7 +41,7 @@ function subscriberOf(purchase: Subscription | undefined): object {
     management_url: null,
   };
   if (!purchase) return empty;
-  const { entitlement = 'pro', is_sandbox = false, ...dates } = purchase;
+  const { entitlement = 'pro', is_sandbox = false, unvalidated, ...dates } = purchase;
   const { purchase_date, expires_date, grace_period_expires_date = null } = dates;
   const bought = { is_sandbox, purchase_date, store: 'app_store' };
   return {
@@ -56,6 +60,7 @@ function subscriberOf(purchase: Subscription | undefined): object {
           subscriptions: { album_pro: { ...NEVER, ...bought, ...dates, period_type: 'normal' } },
         }
       : { non_subscriptions: { album_pro: [{ id: 'cadba0c81b', ...bought }] } }),
+    ...(unvalidated && { subscriptions: {}, non_subscriptions: {} }),
   };
 }
 
@@ -66,19 +71,22 @@ export async function startRevenueCat(now: () => Date): Promise<RevenueCat> {
     purchases: new Map<string, Subscription>(),
     failures: [] as number[],
     asked: [] as string[],
+    delays: [] as Promise<unknown>[],
   };
-  const app = new Hono().get('/v1/subscribers/:id', (c) => {
+  const app = new Hono().get('/v1/subscribers/:id', async (c) => {
     if (c.req.header('authorization') !== `Bearer ${state.secretKey}`) {
       return c.json({ message: 'Invalid API key' }, 401);
     }
     state.asked.push(c.req.param('id'));
     const status = state.failures.shift();
     if (status) return Response.json({ message: 'Try again later' }, { status });
-    return c.json({
+    const reply = c.json({
       request_date: now(),
       request_date_ms: now().getTime(),
       subscriber: subscriberOf(state.purchases.get(c.req.param('id'))),
     });
+    await state.delays.shift();
+    return reply;
   });
   return { ...state, ...(await serveOnLoopback(app)) };
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { HOUR, MINUTE } from '@sticker-trade/core/limits/durations';
+import { spendRate } from '../../platform/rates';
 import { createClient } from '../../testing/client';
 import { signIn, signUp } from '../../testing/people';
 import { useServer } from '../../testing/use-server';
@@ -76,6 +77,16 @@ test('an address gets five codes an hour', async () => {
   expect(replies.find(({ status }) => status === 429).headers.get('Retry-After')).toBe('3600');
   server.clock.advance(HOUR);
   expect((await start('many@example.test')).status).toBe(200);
+});
+
+test('an IP address gets 600 codes an hour', async () => {
+  server.clock.advance(HOUR);
+  await server.transact(async (scope) => {
+    for (let n = 0; n < 599; n++) await spendRate(scope, 'codesPerIp', '127.0.0.1');
+  });
+  expect((await start('last@example.test')).status).toBe(200);
+  expect((await start('beyond@example.test')).body.error.limit).toBe('codesPerIp');
+  server.clock.advance(HOUR);
 });
 
 test('retried requests send one mail and give one token', async () => {

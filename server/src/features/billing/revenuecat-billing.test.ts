@@ -115,6 +115,29 @@ test('events that repeat or come out of order leave what the store says now', as
   expect(await plan()).toBe('free');
 });
 
+test('a slow answer from before a refund does not bring PRO back', async () => {
+  subscribe(ana);
+  let release;
+  store.delays.push(new Promise((resolve) => (release = resolve)));
+  const restoring = ana.ok.post('/billing/restore');
+  await vi.waitFor(() => expect(store.asked).toContain(ana.id), { timeout: 10_000 });
+  server.clock.advance(MINUTE);
+  amend({ refunded_at: inDays(0) });
+  await webhook('CANCELLATION');
+  release();
+  expect((await restoring).plan).toBe('free');
+});
+
+test("a grant that no store has validated counts for RevenueCat's one day at most", async () => {
+  subscribe(ana, { unvalidated: true });
+  expect((await ana.ok.post('/billing/restore')).plan).toBe('free');
+  amend({ expires_date: inDays(1) });
+  await webhook('TEMPORARY_ENTITLEMENT_GRANT');
+  expect(await plan()).toBe('pro');
+  server.clock.advance(DAY);
+  expect(await plan()).toBe('free');
+});
+
 test('a cancelled subscription lasts to its expiry and no longer', async () => {
   subscribe(ana, { unsubscribe_detected_at: inDays(0) });
   await webhook('CANCELLATION');
