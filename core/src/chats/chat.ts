@@ -14,6 +14,8 @@ export const chatStartSchema = v.object({
 });
 export type ChatStart = v.InferOutput<typeof chatStartSchema>;
 
+export const startedChatSchema = v.object({ id: v.string() });
+
 /** What the chat's offers are waiting for, most pressing first. */
 export const TRADE_PROMPTS = ['answer', 'rate', 'reserved', 'agreed', 'waiting'] as const;
 export type TradePrompt = (typeof TRADE_PROMPTS)[number];

@@ -82,21 +82,21 @@ export async function startChat(
   const km = await kilometresTo(caller, userId);
 
   let chatId = await chatIdWith(caller, userId);
+  const isNew = !chatId;
   if (!chatId) {
     const invited = shareToken && (await isShareLinkOf(caller, userId, shareToken));
     if (!invited) await requireInRange(caller, km);
     chatId = await insertChat(caller, userId);
   }
   const sides = await sidesOf(caller, chatId);
-  const opening = !isOpen(sides);
-  if (opening) {
+  if (!isOpen(sides)) {
     await openChat(caller, sides);
     await spendRate(caller, 'newChats', caller.userId);
   }
   if (listingId && (await chatRow(caller, chatId)).listingId !== listingId) {
     const listing = await listingCard(caller, userId, listingId);
-    // The card that opens a chat leaves the buyer all of a request's messages.
-    if (!opening) await speakIn(caller, sides, 'messages');
+    // Only the card that begins a chat is free, or closing and reopening would send any number.
+    if (!isNew) await speakIn(caller, await sidesOf(caller, chatId), 'messages');
     await postMessage(caller, sides, { type: 'listing', listing });
   }
   return chatId;

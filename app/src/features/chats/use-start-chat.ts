@@ -1,10 +1,9 @@
-import type { ChatDetail, ChatStart } from '@sticker-trade/core/chats/chat';
+import type { ChatStart } from '@sticker-trade/core/chats/chat';
 import type { Swap } from '@sticker-trade/core/offers/even-swap';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { json } from '@/platform/api';
-import { queryClient } from '@/platform/query-client';
-import { chatKey, chatsApi, refreshChats } from './chats-api';
+import { chatsApi, refreshChats } from './chats-api';
 
 interface Start extends ChatStart {
   /** Opens the composer over the chat, filled with this swap. */
@@ -12,13 +11,12 @@ interface Start extends ChatStart {
 }
 
 /** Start trade and Contact: opens the chat with someone, or the Paywall past the plan's limit. */
-export function useStartChat(): UseMutationResult<ChatDetail, Error, Start> {
+export function useStartChat(): UseMutationResult<{ id: string }, Error, Start> {
   return useMutation({
-    mutationFn: ({ userId, listingId, shareToken }: Start): Promise<ChatDetail> =>
+    mutationFn: ({ userId, listingId, shareToken }: Start) =>
       json(chatsApi.chats.$post({ json: { userId, listingId, shareToken } })),
     onSuccess: (chat, { swap }) => {
       void refreshChats();
-      queryClient.setQueryData(chatKey(chat.id), chat);
       router.push(`/chats/${chat.id}`);
       if (!swap) return;
       const params = { give: swap.give.join(), receive: swap.receive.join() };

@@ -6,6 +6,7 @@ import {
   chatStartSchema,
   inboxSchema,
   readMarkSchema,
+  startedChatSchema,
 } from '@sticker-trade/core/chats/chat';
 import {
   eventPageSchema,
@@ -42,12 +43,12 @@ export const chatRoutes = new Hono<Env>()
     route({
       summary: 'Start, find or reopen the chat with someone',
       access,
-      reply: chatDetailSchema,
+      reply: startedChatSchema,
     }),
     body(chatStartSchema),
     async (c) => {
       const chatId = await write(c, (caller) => startChat(caller, c.req.valid('json')));
-      return c.json(await readChat(callerOf(c), chatId));
+      return c.json({ id: chatId });
     },
   )
   .get(
