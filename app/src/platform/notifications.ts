@@ -1,4 +1,10 @@
-import { alertDataSchema, alertPath, alertTag, type Alert } from '@sticker-trade/core/alerts/alert';
+import {
+  ALERT_CHANNEL,
+  alertDataSchema,
+  alertPath,
+  alertTag,
+  type Alert,
+} from '@sticker-trade/core/alerts/alert';
 import type { PushDevice } from '@sticker-trade/core/alerts/push-device';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
@@ -6,7 +12,6 @@ import { Linking, Platform } from 'react-native';
 import * as v from 'valibot';
 import type { NotificationListener, NotificationPermission } from './notification-types';
 
-const CHANNEL = 'default';
 const easSchema = v.object({ eas: v.object({ projectId: v.string() }) });
 
 function permissionOf(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
@@ -14,20 +19,18 @@ function permissionOf(status: Notifications.NotificationPermissionsStatus): Noti
   return status.canAskAgain ? 'undetermined' : 'denied';
 }
 
-export async function notificationPermission(): Promise<NotificationPermission> {
-  return permissionOf(await Notifications.getPermissionsAsync());
-}
-
-export async function askNotificationPermission(
-  channelName: string,
-): Promise<NotificationPermission> {
-  // Android 13 shows its prompt only once the app has a channel.
+/** It makes the channel too: Android 13 asks only once there is one, and older ones never ask. */
+export async function notificationPermission(channelName: string): Promise<NotificationPermission> {
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
+    await Notifications.setNotificationChannelAsync(ALERT_CHANNEL, {
       name: channelName,
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
+  return permissionOf(await Notifications.getPermissionsAsync());
+}
+
+export async function askNotificationPermission(): Promise<NotificationPermission> {
   return permissionOf(await Notifications.requestPermissionsAsync());
 }
 
@@ -46,7 +49,7 @@ export async function showNotification({ title, body, data }: Alert): Promise<vo
   await Notifications.scheduleNotificationAsync({
     identifier: alertTag(data),
     content: { title, body, data },
-    trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
+    trigger: Platform.OS === 'android' ? { channelId: ALERT_CHANNEL } : null,
   });
 }
 

@@ -19,6 +19,8 @@ jest.mock('react-native-passkeys', () => ({
 jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
   scheduleNotificationAsync: jest.fn(async () => 'id'),
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   getLastNotificationResponse: () => null,
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),

@@ -11,7 +11,27 @@ export const BUZZ_GAP_MS = 15 * MINUTE;
 /** How long a request or an offer stays unread before someone without push is mailed. */
 export const UNREAD_MAIL_DELAY_MS = 15 * MINUTE;
 
-export const CHAT_ALERT_TYPES = ['request', 'message', 'photo', 'offer', 'accepted'] as const;
+/** The Android channel that the app makes, and that pushes name. */
+export const ALERT_CHANNEL = 'default';
+
+/** `marked` is the first of the two marks that complete a trade. */
+const OFFER_ALERT_TYPES = [
+  'accepted',
+  'declined',
+  'cancelled',
+  'reserved',
+  'marked',
+  'completed',
+] as const;
+export type OfferAlertType = (typeof OFFER_ALERT_TYPES)[number];
+
+export const CHAT_ALERT_TYPES = [
+  'request',
+  'message',
+  'photo',
+  'offer',
+  ...OFFER_ALERT_TYPES,
+] as const;
 export type ChatAlertType = (typeof CHAT_ALERT_TYPES)[number];
 
 export const alertDataSchema = v.variant('type', [

@@ -19,8 +19,11 @@ export const newOfferSchema = v.pipe(
   v.object({
     give: sideSchema,
     receive: sideSchema,
-    /** An accepted or reserved offer of the same chat, which is cancelled if this is accepted. */
-    replacesId: v.optional(idSchema),
+    /**
+     * An accepted or reserved offer of the same chat, which is cancelled if this is accepted.
+     * Left out, a counter replaces whatever the countered offer did. Null replaces nothing.
+     */
+    replacesId: v.nullish(idSchema),
   }),
   v.check(({ give, receive }) => give.length + receive.length > 0, 'An offer needs a sticker'),
   v.check(
@@ -30,7 +33,17 @@ export const newOfferSchema = v.pipe(
 );
 export type NewOffer = v.InferOutput<typeof newOfferSchema>;
 
-export const reservationSchema = v.object({ meetAt: instantSchema });
+/** ISO 8601, in which seconds may be left out. A time with no offset could be anywhere's. */
+const meetTimeSchema = v.pipe(
+  v.string(),
+  v.regex(
+    /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d(:?\d\d)?)$/,
+    'Expected a time with its offset, such as 2030-06-11T17:30-06:00',
+  ),
+  v.transform((time) => time.replace(/[+-]\d\d$/, '$&:00')),
+);
+
+export const reservationSchema = v.object({ meetAt: meetTimeSchema });
 
 export const offerStickerSchema = v.pick(stickerSchema, [
   'id',

@@ -1,5 +1,6 @@
 import { copiesAfterGiving, copiesAfterReceiving } from '@sticker-trade/core/offers/completion';
 import { swapFor } from '@sticker-trade/core/offers/stock';
+import { notifyOfStep } from '../features/alerts/chat-alerts';
 import { offersWhere, proposedIn, type StoredOffer } from '../features/offers/fragments';
 import { lockOffer, requireStep } from '../features/offers/offers';
 import { countTrade } from '../features/ratings/ratings';
@@ -25,7 +26,10 @@ export async function completeTrade(caller: Caller, offerId: string): Promise<vo
   const status = requireStep(caller, offer, 'complete');
   if (offer.completedBy.includes(caller.userId)) return;
   const completedBy = [...offer.completedBy, caller.userId];
-  if (status !== 'completed') return changeOffer(caller, offer, { status, completedBy });
+  if (status !== 'completed') {
+    await changeOffer(caller, offer, { status, completedBy });
+    return notifyOfStep(caller, offer.chatId, 'marked');
+  }
 
   // A correction still waiting for its answer would otherwise move the same stickers again.
   const [waiting] = await offersWhere(caller, proposedIn(offer.chatId));
@@ -34,4 +38,5 @@ export async function completeTrade(caller: Caller, offerId: string): Promise<vo
   await changeOffer(caller, offer, { status, completedBy, completedAt: caller.now });
   for (const userId of completedBy) await moveStickers(caller, offer, userId);
   await countTrade(caller, offer);
+  await notifyOfStep(caller, offer.chatId, 'completed');
 }

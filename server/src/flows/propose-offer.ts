@@ -41,7 +41,7 @@ export async function proposeOffer(
     toUserId: sides.theirs.userId,
     give,
     receive,
-    replacesId: replacesId ?? waiting?.replacesId ?? null,
+    replacesId: replacesId === undefined ? (waiting?.replacesId ?? null) : replacesId,
   };
   await checkStock(caller, draft);
   const offerId = await insertOffer(caller, draft, await takeSeq(caller, chatId, caller.userId));

@@ -1,5 +1,5 @@
 import type { Message, NewMessage } from '@sticker-trade/core/chats/message';
-import { notifyChat } from '../features/alerts/chat-alerts';
+import { notifyOfMessage } from '../features/alerts/chat-alerts';
 import { lockChat, speakIn, type Sides } from '../features/chats/membership';
 import { insertMessage, sentEarlier, type MessageContent } from '../features/chats/messages';
 import { requireUpload } from '../features/photos/fragments';
@@ -14,7 +14,7 @@ export async function postMessage(
 ): Promise<Message> {
   await spendRate(caller, 'messages', caller.userId);
   const message = await insertMessage(caller, chatId, content);
-  await notifyChat(caller, theirs, content);
+  await notifyOfMessage(caller, theirs, message);
   return message;
 }
 

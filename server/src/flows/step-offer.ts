@@ -1,12 +1,16 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { refuse } from '@sticker-trade/core/errors/failures';
 import { after } from '@sticker-trade/core/limits/durations';
-import { isMeetTimeAllowed, RESERVATION_MS } from '@sticker-trade/core/offers/transitions';
-import { notifyChat } from '../features/alerts/chat-alerts';
+import {
+  AGREED_STATUSES,
+  isMeetTimeAllowed,
+  RESERVATION_MS,
+} from '@sticker-trade/core/offers/transitions';
+import { notifyOfStep } from '../features/alerts/chat-alerts';
 import { requirePlan } from '../features/billing/fragments';
 import { requireOpen, sidesOf, speakIn } from '../features/chats/membership';
 import { takeSeq } from '../features/chats/sequence';
-import { isAgreed, offersWhere, type StoredOffer } from '../features/offers/fragments';
+import { offersWhere, type StoredOffer } from '../features/offers/fragments';
 import { lockOffer, requireStep, updateOffer, type OfferChange } from '../features/offers/offers';
 import { offers } from '../features/offers/schema';
 import { checkStock } from '../features/offers/stock';
@@ -32,27 +36,32 @@ export async function stepOffer(
 ): Promise<void> {
   const offer = await lockOffer(caller, offerId);
   await changeOffer(caller, offer, { status: requireStep(caller, offer, action) });
+  if (action === 'decline') await notifyOfStep(caller, offer.chatId, 'declined');
+  if (action === 'cancel' && AGREED_STATUSES.includes(offer.status)) {
+    await notifyOfStep(caller, offer.chatId, 'cancelled');
+  }
 }
 
 export async function acceptOffer(caller: Caller, offerId: string): Promise<void> {
   const offer = await lockOffer(caller, offerId);
   const status = requireStep(caller, offer, 'accept');
-  const sides = await sidesOf(caller, offer.chatId);
-  await speakIn(caller, sides);
+  await speakIn(caller, await sidesOf(caller, offer.chatId));
   let alreadyOwned = await checkStock(caller, offer);
 
   const [replaced] = offer.replacesId
-    ? await offersWhere(caller, and(eq(offers.id, offer.replacesId), isAgreed))
+    ? await offersWhere(caller, eq(offers.id, offer.replacesId))
     : [];
   if (replaced) {
     // Stickers marked at the meet-up, before the swap was corrected, must not become spares.
     const onTheirWay = new Set([...replaced.give, ...replaced.receive]);
     for (const id of replaced.alreadyOwned) onTheirWay.delete(id);
     alreadyOwned = alreadyOwned.filter((id) => !onTheirWay.has(id));
-    await changeOffer(caller, replaced, { status: requireStep(caller, replaced, 'cancel') });
+    if (AGREED_STATUSES.includes(replaced.status)) {
+      await changeOffer(caller, replaced, { status: 'cancelled' });
+    }
   }
   await changeOffer(caller, offer, { status, alreadyOwned });
-  await notifyChat(caller, sides.theirs, { type: 'accepted' });
+  await notifyOfStep(caller, offer.chatId, 'accepted');
 }
 
 export async function reserveOffer(caller: Caller, offerId: string, meetAt: Date): Promise<void> {
@@ -70,4 +79,5 @@ export async function reserveOffer(caller: Caller, offerId: string, meetAt: Date
     meetAt,
     reservedUntil: after(caller.now, RESERVATION_MS),
   });
+  await notifyOfStep(caller, offer.chatId, 'reserved');
 }

@@ -20,6 +20,8 @@ export interface ExpoService extends Loopback {
   /** By token: the error in its ticket, and the error in its receipt. */
   ticketErrors: Map<string, string>;
   receiptErrors: Map<string, string>;
+  /** Tokens whose receipts are not ready yet. */
+  unready: Set<string>;
 }
 
 const requestError = (status: number, code: string, details?: unknown): Response =>
@@ -29,16 +31,22 @@ const resultOf = (error: string | undefined, ok: object): object =>
   error ? { status: 'error', message: error, details: { error } } : { status: 'ok', ...ok };
 
 /** Expo's push API as its guide describes it. A token that holds "foreign" is another project's. */
-export async function startExpoService(): Promise<ExpoService> {
+export async function startExpoService(accessToken?: string): Promise<ExpoService> {
   const state: Omit<ExpoService, keyof Loopback> = {
     requests: [],
     taken: [],
     failures: [],
     ticketErrors: new Map(),
     receiptErrors: new Map(),
+    unready: new Set(),
   };
   const tokenByTicket = new Map<string, string>();
   const app = new Hono()
+    .use(async (c, next) =>
+      c.req.header('authorization') === (accessToken && `Bearer ${accessToken}`)
+        ? next()
+        : requestError(401, 'UNAUTHORIZED'),
+    )
     .post('/--/api/v2/push/send', async (c) => {
       const messages = await c.req.json<ExpoMessage[]>();
       state.requests.push(messages);
@@ -65,7 +73,7 @@ export async function startExpoService(): Promise<ExpoService> {
       const { ids } = await c.req.json<{ ids: string[] }>();
       if (ids.length > 1000) return requestError(400, 'PUSH_TOO_MANY_RECEIPTS');
       const receipts = [...tokenByTicket]
-        .filter(([id]) => ids.includes(id))
+        .filter(([id, token]) => ids.includes(id) && !state.unready.has(token))
         .map(([id, token]) => [id, resultOf(state.receiptErrors.get(token), {})] as const);
       return c.json({ data: Object.fromEntries(receipts) });
     });
@@ -141,6 +149,7 @@ export async function startBrowserPushService(): Promise<BrowserPushService> {
         const failure = browser.failures.shift();
         if (failure) return failure;
         if (!request.headers.has('ttl')) return 400;
+        if (request.headers.get('content-encoding') !== 'aes128gcm') return 400;
         if (
           !(await isSignedBy(request.headers.get('authorization') ?? '', publicKey, loopback.url))
         )

@@ -24,6 +24,37 @@ export async function signUpTrader(
   return { ...person, album: await startAlbum(person, copies) };
 }
 
+/** Two neighbours: Ana spares MEX 2 and two of MEX 3, and Beto, who is free, ARG 2 and ARG 3. */
+export async function tradingPair(
+  server: TestServer,
+  { pro = false } = {},
+): Promise<{ ana: Trader; beto: Trader }> {
+  const ana = await signUpTrader(server, {
+    displayName: 'Ana',
+    pro,
+    copies: { 'MEX 2': 2, 'MEX 3': 3 },
+  });
+  const beto = await signUpTrader(server, {
+    displayName: 'Beto',
+    zoneId: ana.zoneId,
+    copies: { 'ARG 2': 2, 'ARG 3': 2 },
+  });
+  return { ana, beto };
+}
+
+export function step(
+  person: Client,
+  offer: { id: string },
+  action: string,
+  body?: object,
+): ReturnType<Client['post']> {
+  return person.post(`/offers/${offer.id}/${action}`, body);
+}
+
+export async function statusOf(person: Client, offer: { id: string }): Promise<string> {
+  return ((await person.ok.get(`/offers/${offer.id}`)) as TradeOffer).status;
+}
+
 /** The id of a chat that `to` has not answered. */
 export async function requestChat(from: Client, to: { id: string }): Promise<string> {
   return ((await from.ok.post('/chats', { userId: to.id })) as { id: string }).id;

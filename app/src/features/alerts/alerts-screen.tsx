@@ -4,8 +4,10 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Camera from 'lucide-react-native/icons/camera';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Crown from 'lucide-react-native/icons/crown';
 import Handshake from 'lucide-react-native/icons/handshake';
+import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, type ReactElement } from 'react';
@@ -37,6 +39,11 @@ const ICONS = {
   photo: Camera,
   offer: ArrowLeftRight,
   accepted: Handshake,
+  declined: CircleX,
+  cancelled: CircleX,
+  reserved: Lock,
+  marked: Handshake,
+  completed: Handshake,
 };
 
 function AlertRow({

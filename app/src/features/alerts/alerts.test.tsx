@@ -78,6 +78,9 @@ test('without push, each polled alert that buzzes is shown once', async () => {
       .mocked(Notifications.scheduleNotificationAsync)
       .mock.calls.map(([{ content }]) => content.title);
   await waitFor(() => expect(shown()).toEqual(['MEX 3 is nearby']));
+  const [channel] = jest.mocked(Notifications.setNotificationChannelAsync).mock.lastCall ?? [];
+  const [{ trigger }] = jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall;
+  expect(trigger?.channelId).toBe(channel);
 
   alerts.unshift(alert(4));
   await act(() => queryClient.invalidateQueries({ queryKey: ['alerts'] }));

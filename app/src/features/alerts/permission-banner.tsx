@@ -12,7 +12,7 @@ export function PermissionBanner(): ReactElement | null {
   if (permission === undefined || permission === 'granted') return null;
   const message = t(`permission.${permission}`);
   if (permission === 'undetermined') {
-    const allow = { label: t('permission.allow'), onPress: () => void askPermission(t('title')) };
+    const allow = { label: t('permission.allow'), onPress: () => void askPermission() };
     return <Banner icon={BellRing} message={message} action={allow} />;
   }
   const open = openNotificationSettings;

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { i18n } from '@/i18n/i18n';
 import type { NotificationPermission } from '@/platform/notification-types';
 import { askNotificationPermission, notificationPermission } from '@/platform/notifications';
 import { queryClient } from '@/platform/query-client';
@@ -9,12 +10,12 @@ const KEY = ['notification-permission'];
 export function usePermission(): NotificationPermission | undefined {
   return useQuery({
     queryKey: KEY,
-    queryFn: notificationPermission,
+    queryFn: () => notificationPermission(i18n.t('alerts:title')),
     networkMode: 'always',
     staleTime: 0,
   }).data;
 }
 
-export async function askPermission(channelName: string): Promise<void> {
-  queryClient.setQueryData(KEY, await askNotificationPermission(channelName));
+export async function askPermission(): Promise<void> {
+  queryClient.setQueryData(KEY, await askNotificationPermission());
 }

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { MINUTE, SECOND } from '@sticker-trade/core/limits/durations';
+import { after, MINUTE, SECOND } from '@sticker-trade/core/limits/durations';
 import { startExpoService } from '../../testing/push-services';
-import { openChat, propose, requestChat, signUpTrader } from '../../testing/trades';
+import { agree, openChat, propose, requestChat, signUpTrader } from '../../testing/trades';
 import { useServer } from '../../testing/use-server';
 
 let expo;
@@ -51,6 +51,27 @@ test('requests, messages and offers notify a free person without touching the ca
   });
   await beto.ok.post(`/offers/${offer.id}/accept`);
   expect((await inbox(ana)).alerts).toMatchObject([{ title: 'Beto accepted your offer' }]);
+});
+
+test('the partner hears of each step that changes what they should do', async () => {
+  const { ana, beto } = await pair({ pro: true });
+  const gift = { give: ['MEX 1'] };
+  async function heard(listener, actor, { id }, step, body?) {
+    await actor.ok.post(`/offers/${id}/${step}`, body);
+    return (await listener.ok.get('/alerts')).alerts.filter(({ read }) => !read)[0].title;
+  }
+  const proposed = await propose(ana, beto, gift);
+  await say(beto, proposed.chatId, 'Not today');
+  expect(await heard(ana, beto, proposed, 'decline')).toBe('Beto declined your offer');
+
+  const dropped = await agree(ana, beto, gift);
+  const meetAt = after(server.clock.now(), MINUTE);
+  expect(await heard(ana, beto, dropped, 'reserve', { meetAt })).toBe('Beto reserved your trade');
+  expect(await heard(beto, ana, dropped, 'cancel')).toBe('Ana cancelled your trade');
+
+  const done = await agree(ana, beto, gift);
+  expect(await heard(beto, ana, done, 'complete')).toBe('Ana marked your trade complete');
+  expect(await heard(ana, beto, done, 'complete')).toBe('Your trade with Beto is complete');
 });
 
 test('a message is pushed unless it is read at once, and someone with push is not mailed', async () => {

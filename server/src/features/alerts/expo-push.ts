@@ -1,4 +1,4 @@
-import { alertTag } from '@sticker-trade/core/alerts/alert';
+import { ALERT_CHANNEL, alertTag } from '@sticker-trade/core/alerts/alert';
 import type { ExpoPushMessage } from 'expo-server-sdk';
 import ky from 'ky';
 import * as v from 'valibot';
@@ -51,8 +51,9 @@ function messageOf({ token, alert }: Push): ExpoPushMessage {
     sound: 'default',
     priority: 'high',
     ttl: PUSH_TTL_SECONDS,
+    channelId: ALERT_CHANNEL,
+    // No `collapseId`: Google keeps four of them for a phone, and slows them to one in 3 minutes.
     tag: alertTag(alert.data),
-    collapseId: alertTag(alert.data),
   };
 }
 

@@ -1,9 +1,10 @@
 import { beforeEach, expect, test } from 'vitest';
-import { NATIONAL_TEAMS } from '@sticker-trade/core/catalogs/starters';
+import { LIGA_MX, NATIONAL_TEAMS } from '@sticker-trade/core/catalogs/starters';
 import { DAY, MINUTE, SECOND } from '@sticker-trade/core/limits/durations';
 import { createWorker } from '../../platform/jobs/worker';
 import { addCrowd, startAlbum, stickerId } from '../../testing/albums';
 import { signUp } from '../../testing/people';
+import { makePro } from '../../testing/plans';
 import { useServer } from '../../testing/use-server';
 import { newTown } from '../../testing/zones';
 import { blocks } from '../blocks/schema';
@@ -122,6 +123,31 @@ test('a sticker alerts once a UTC day, and the phone buzzes once in 15 minutes',
     ['MEX 3 is nearby', true],
     ['MEX 1 is nearby', true],
   ]);
+});
+
+test('duplicates that commit out of the order of their times are still announced', async () => {
+  const [ana, beto] = [await collector(0), await collector(1)];
+  await ana.album.set({ 'MEX 1': 2 });
+  server.clock.advance(-5);
+  await addSpares(ana, 'MEX 2');
+  await pass(5);
+  expect(await titles(beto)).toEqual(['MEX 1 and 1 more are nearby']);
+});
+
+test('several albums make one alert, and a read-only one neither alerts nor is alerted', async () => {
+  const people = [];
+  for (let count = 0; count < 3; count += 1) {
+    const person = await collector(0, { pro: true });
+    people.push({ ...person, liga: await startAlbum(person, {}, LIGA_MX) });
+  }
+  const [ana, beto, lapsed] = people;
+  await makePro(server, lapsed, 1);
+  server.clock.advance(DAY - SECOND);
+  await lapsed.liga.set({ 9: 2 });
+  await ana.liga.set({ 7: 2 });
+  await addSpares(ana, 'MEX 1');
+  expect(await titles(beto)).toEqual([expect.stringContaining('and 1 more')]);
+  expect(await titles(lapsed)).toEqual(['MEX 1 is nearby']);
 });
 
 test('an alert is kept for 60 days', async () => {

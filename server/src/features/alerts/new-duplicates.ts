@@ -11,6 +11,11 @@ import { newDuplicates } from './schema';
 
 const ANNOUNCE = defineJob<{ userId: string }>('announce-duplicates');
 
+function announceAfter(scope: Scope, userId: string, addedAt: Date): Promise<void> {
+  const runAt = after(addedAt, DUPLICATES_PAUSE_MS);
+  return enqueue(scope, ANNOUNCE, { userId }, { key: userId, runAt });
+}
+
 /** Notes spares that went from none to some. Each call puts their one announcement off again. */
 export async function noteNewDuplicates(
   scope: Scope,
@@ -25,12 +30,7 @@ export async function noteNewDuplicates(
     select distinct ${userId}::text, id, ${scope.now.toISOString()}::timestamptz
     from unnest(${arrayOf('text', ids)}) as id
     on conflict (user_id, sticker_id) do update set added_at = excluded.added_at`);
-  await enqueue(
-    scope,
-    ANNOUNCE,
-    { userId },
-    { key: userId, runAt: after(scope.now, DUPLICATES_PAUSE_MS) },
-  );
+  await announceAfter(scope, userId, scope.now);
 }
 
 export const announceDuplicates: Handler = handle(
@@ -42,7 +42,9 @@ export const announceDuplicates: Handler = handle(
       await db.execute(sql`select pg_advisory_xact_lock_shared(hashtext('announce-duplicates'))`);
       const theirs = eq(newDuplicates.userId, userId);
       const recent = gt(newDuplicates.addedAt, after(now, -DUPLICATES_PAUSE_MS));
-      if ((await db.$count(newDuplicates, and(theirs, recent))) > 0) return;
+      // Writes can commit in another order than their times, which leaves the job set too early.
+      const [fresh] = await db.select().from(newDuplicates).where(and(theirs, recent)).limit(1);
+      if (fresh) return announceAfter(scope, userId, fresh.addedAt);
       const due = await db
         .delete(newDuplicates)
         .where(and(theirs, sql`not ${recent}`))

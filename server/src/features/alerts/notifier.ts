@@ -1,18 +1,22 @@
 import { sql } from 'drizzle-orm';
-import type { Scope } from '../../platform/context';
+import type { PushDevice } from '@sticker-trade/core/alerts/push-device';
+import type { Done } from '@sticker-trade/core/wire/fields';
+import type { Caller, Scope } from '../../platform/context';
 import { arrayOf, queryRows } from '../../platform/db/database';
+import { registerDevice } from './devices';
 import { queuePushes } from './push-queue';
 import { alerts } from './schema';
 
 export type NewAlert = Omit<typeof alerts.$inferSelect, 'id' | 'read' | 'createdAt'>;
 
-/** Tells many people at once, in the caller's transaction, and gives the ids of their alerts. */
 export interface Notifier {
+  register(caller: Caller, device: PushDevice): Promise<Done>;
+  /** Tells many people at once, in the caller's transaction, and gives the ids of their alerts. */
   send(scope: Scope, list: readonly NewAlert[]): Promise<number[]>;
 }
 
-/** Writes the alerts that the app polls for. */
-const localNotifier: Notifier = {
+/** Writes the alerts that the app polls for, which takes no address. */
+const localNotifier: Pick<Notifier, 'send'> = {
   async send({ db, now }, list) {
     const column = (type: 'text' | 'int' | 'boolean', name: keyof NewAlert) =>
       arrayOf(
@@ -35,6 +39,7 @@ const localNotifier: Notifier = {
 
 /** The local notifier, and then a push to each phone and browser that has registered. */
 export const notifier: Notifier = {
+  register: registerDevice,
   async send(scope, list) {
     const ids = await localNotifier.send(scope, list);
     await queuePushes(scope, ids);

@@ -10,11 +10,14 @@ import { notifier } from './notifier';
 let expo, browsers;
 beforeAll(
   async () =>
-    void ([expo, browsers] = await Promise.all([startExpoService(), startBrowserPushService()])),
+    void ([expo, browsers] = await Promise.all([
+      startExpoService('secret'),
+      startBrowserPushService(),
+    ])),
 );
 afterAll(() => Promise.all([expo.close(), browsers.close()]));
 const server = useServer(() => ({
-  env: { EXPO_PUSH_URL: expo.url, WEB_PUSH_ORIGINS: browsers.url },
+  env: { EXPO_PUSH_URL: expo.url, EXPO_ACCESS_TOKEN: 'secret', WEB_PUSH_ORIGINS: browsers.url },
 }));
 
 let sender;
@@ -70,6 +73,7 @@ test('a phone is pushed the alert in its language, and not one that only waits i
   expect(expo.taken).toMatchObject([
     {
       to: beto.pushToken,
+      channelId: 'default',
       title: 'MEX 1 está cerca',
       body: 'Ana (≤ 2 km) tiene una repetida nueva que te falta.',
       data: { type: 'nearby', stickerId: stickerId('MEX 1') },
@@ -111,6 +115,18 @@ test('a token that its ticket or its receipt calls dead is never used again', as
   await pass(15 * MINUTE);
   await alert(alive, gone, uninstalled);
   expect(expo.requests.at(-1).map(({ to }) => to)).toEqual([alive.pushToken]);
+});
+
+test('a receipt that is not ready after 15 minutes is asked for again', async () => {
+  const late = await phone();
+  expo.receiptErrors.set(late.pushToken, 'DeviceNotRegistered');
+  expo.unready.add(late.pushToken);
+  await alert(late);
+  await pass(15 * MINUTE);
+  expo.unready.clear();
+  await pass(45 * MINUTE);
+  await alert(late);
+  expect(reached()).toEqual([late.pushToken]);
 });
 
 test('receipts that ask to slow down count towards the same three retries', async () => {

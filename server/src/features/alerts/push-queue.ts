@@ -25,6 +25,8 @@ const CHAT_PUSH_DELAY_MS = 3 * SECOND;
 const FIRST_RETRY_MS = 10 * SECOND;
 /** Expo's advice on when to ask for receipts. */
 const RECEIPTS_AFTER_MS = 15 * MINUTE;
+/** Under load a receipt can take half an hour, so a missing one is asked for once more. */
+const LATE_RECEIPTS_AFTER_MS = 45 * MINUTE;
 
 interface Delivery {
   deviceId: string;
@@ -38,8 +40,12 @@ interface Batch {
   deliveries: Delivery[];
 }
 
+interface ReceiptBatch extends Batch {
+  askedBefore?: true;
+}
+
 const SEND = defineJob<Batch>('send-pushes');
-const CHECK_RECEIPTS = defineJob<Batch>('check-push-receipts');
+const CHECK_RECEIPTS = defineJob<ReceiptBatch>('check-push-receipts');
 
 function expoAccount({ settings }: Scope): ExpoAccount {
   return { url: settings.EXPO_PUSH_URL, accessToken: settings.EXPO_ACCESS_TOKEN };
@@ -148,7 +154,7 @@ async function sendBatch(scope: Scope, batch: Batch): Promise<void> {
   await settle(scope, { ...batch, deliveries: pushes }, await service.send(pushes));
 }
 
-async function checkReceipts(scope: Scope, batch: Batch): Promise<void> {
+async function checkReceipts(scope: Scope, { askedBefore, ...batch }: ReceiptBatch): Promise<void> {
   const ids = batch.deliveries.map(({ receiptId = '' }) => receiptId);
   const receipts = await expoReceipts(expoAccount(scope), ids);
   await settle(
@@ -156,6 +162,10 @@ async function checkReceipts(scope: Scope, batch: Batch): Promise<void> {
     batch,
     ids.map((id) => receipts.get(id)),
   );
+  const deliveries = batch.deliveries.filter(({ receiptId = '' }) => !receipts.has(receiptId));
+  if (deliveries.length === 0 || askedBefore) return;
+  const runAt = after(scope.now, LATE_RECEIPTS_AFTER_MS);
+  await enqueue(scope, CHECK_RECEIPTS, { ...batch, deliveries, askedBefore: true }, { runAt });
 }
 
 export const pushHandlers: Handler[] = [

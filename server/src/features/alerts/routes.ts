@@ -11,9 +11,10 @@ import { doneSchema, idParamSchema } from '@sticker-trade/core/wire/fields';
 import { callerOf, type Env } from '../../platform/http/request';
 import { body, param, query, route } from '../../platform/http/route';
 import { write } from '../../platform/http/write';
-import { forgetDevice, registerDevice, webPushAccount } from './devices';
+import { forgetDevice, webPushAccount } from './devices';
 import { holdersOf } from './holders';
 import { listAlerts, markAlertsRead } from './inbox';
+import { notifier } from './notifier';
 
 export const alertRoutes = new Hono<Env>()
   .get(
@@ -54,7 +55,7 @@ export const alertRoutes = new Hono<Env>()
       reply: doneSchema,
     }),
     body(pushDeviceSchema),
-    async (c) => c.json(await write(c, (caller) => registerDevice(caller, c.req.valid('json')))),
+    async (c) => c.json(await write(c, (caller) => notifier.register(caller, c.req.valid('json')))),
   )
   .delete(
     '/push/device',

@@ -37,7 +37,7 @@ async function sendOne(
     const request = webPush.generateRequestDetails(
       { endpoint: token, keys },
       JSON.stringify({ title, body, path: alertPath(data), tag: alertTag(data) }),
-      { vapidDetails: account.vapid, TTL: PUSH_TTL_SECONDS },
+      { vapidDetails: account.vapid, TTL: PUSH_TTL_SECONDS, urgency: 'high' },
     );
     const response = await ky.post(token, {
       headers: request.headers,

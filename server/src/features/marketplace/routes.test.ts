@@ -4,6 +4,7 @@ import { startAlbum, stickerId } from '../../testing/albums';
 import { signUp } from '../../testing/people';
 import { publish, upload } from '../../testing/photos';
 import { makePro } from '../../testing/plans';
+import { agree, propose, trade } from '../../testing/trades';
 import { useServer } from '../../testing/use-server';
 import { newTown } from '../../testing/zones';
 
@@ -164,6 +165,28 @@ test('Sold to a free buyer in a chat is a one-sided offer, which moves the spare
   expect(await seller.album.copies()).toEqual({ 'MEX 5': 1 });
   expect(await buyer.album.copies()).toMatchObject({ 'MEX 5': 1 });
   expect(await seller.statusOf(listing)).toBe('sold');
+});
+
+test('a trade that takes the last spare removes the listing', async () => {
+  const { seller, buyer } = await market({ 'MEX 5': 2 });
+  const listing = await publish(seller, 'MEX 5');
+  await trade(seller, buyer, { give: ['MEX 5'] });
+  expect(await seller.statusOf(listing)).toBe('removed');
+});
+
+test('Sold in a chat neither repeats an offer for that sticker nor replaces another trade', async () => {
+  const { seller, buyer } = await market({ 'MEX 5': 3, 'MEX 6': 2, 'MEX 7': 2 });
+  const { id, chatId } = await agree(buyer, seller, { receive: ['MEX 5', 'MEX 6'] });
+  async function offersAfterSelling(number) {
+    await seller.ok.post(`/listings/${(await publish(seller, number)).id}/sold`, { chatId });
+    return (await buyer.ok.get(`/chats/${chatId}`)).offers;
+  }
+  expect(await offersAfterSelling('MEX 5')).toMatchObject([{ id }]);
+  await propose(buyer, seller, { receive: ['MEX 5'], replacesId: id });
+  expect(await offersAfterSelling('MEX 7')).toMatchObject([
+    { id },
+    { give: [stickerId('MEX 7')], replacesId: null },
+  ]);
 });
 
 test('listings outlive a renewal, go the moment PRO lapses, and stay gone after it', async () => {

@@ -123,6 +123,9 @@ export async function commitmentsOf(
     sql`${offers.fromUserId} = any(${people})`,
     sql`${offers.toUserId} = any(${people})`,
   );
+  // A trade with someone who is now hidden can be neither seen nor finished, so it promises nothing.
+  const binding = sql`(${isHeld(scope)} or not exists (select from ${users}
+    where ${users.id} in (${offers.fromUserId}, ${offers.toUserId}) and not ${users.adult}))`;
   const none = () => ({
     promised: new Map<string, number>(),
     held: new Set<string>(),
@@ -130,7 +133,7 @@ export async function commitmentsOf(
   });
   const byPerson = new Map(userIds.map((userId) => [userId, none()]));
 
-  for (const offer of await offersWhere(scope, and(isAgreed, theirs, among))) {
+  for (const offer of await offersWhere(scope, and(isAgreed, theirs, binding, among))) {
     for (const userId of [offer.fromUserId, offer.toUserId]) {
       const person = byPerson.get(userId);
       if (!person) continue;

@@ -10,7 +10,7 @@ import type { Caller, Scope } from '../../platform/context';
 import { only } from '../../platform/db/database';
 import { newestFirst, pageOf } from '../../platform/db/newest-first';
 import { newId } from '../../platform/ids';
-import { lockUsers } from '../accounts/fragments';
+import { isSocial, lockUsers } from '../accounts/fragments';
 import { users } from '../accounts/schema';
 import {
   describeOffers,
@@ -33,7 +33,7 @@ export async function readOffer(caller: Caller, offerId: string): Promise<TradeO
 
 export async function listAgreedOffers(caller: Caller, cursor?: string): Promise<OfferPage> {
   const paging = newestFirst(offers.createdAt, offers.id, cursor);
-  const isPartner = and(involves(users.id), ne(users.id, caller.userId));
+  const isPartner = and(involves(users.id), ne(users.id, caller.userId), isSocial);
   const fetched = await caller.db
     .select({ id: offers.id, createdAt: offers.createdAt, partnerName: users.displayName })
     .from(offers)

@@ -1,33 +1,29 @@
 import { expect, test } from 'vitest';
-import { after, DAY, HOUR } from '@sticker-trade/core/limits/durations';
 import { endAllDealings } from '../../flows/close-chat';
 import { stickerId } from '../../testing/albums';
-import { agree, offerBody, openChat, propose, signUpTrader, trade } from '../../testing/trades';
+import {
+  agree,
+  offerBody,
+  openChat,
+  propose,
+  signUpTrader,
+  statusOf,
+  step,
+  trade,
+  tradingPair,
+} from '../../testing/trades';
 import { useServer } from '../../testing/use-server';
 
 const server = useServer();
 const SWAP = { give: ['MEX 2'], receive: ['ARG 2'] };
 
-async function pair({ pro = false } = {}) {
-  const ana = await signUpTrader(server, {
-    displayName: 'Ana',
-    pro,
-    copies: { 'MEX 2': 2, 'MEX 3': 3 },
-  });
-  const beto = await neighbour(ana, { 'ARG 2': 2, 'ARG 3': 2 });
-  return { ana, beto };
-}
-const neighbour = ({ zoneId }, copies = {}) =>
-  signUpTrader(server, { displayName: 'Beto', zoneId, copies });
-const step = (person, offer, action, body?) => person.post(`/offers/${offer.id}/${action}`, body);
-const statusOf = async (person, offer) => (await person.ok.get(`/offers/${offer.id}`)).status;
-const inAnHour = () => ({ meetAt: after(server.clock.now(), HOUR).toISOString() });
+const neighbour = ({ zoneId }, copies = {}) => signUpTrader(server, { zoneId, copies });
 const completeBoth = async (offer, ...people) => {
   for (const person of people) await person.ok.post(`/offers/${offer.id}/complete`);
 };
 
 test('a trade applies once both have marked it, and only once', async () => {
-  const { ana, beto } = await pair();
+  const { ana, beto } = await tradingPair(server);
   const offer = await agree(ana, beto, { give: ['MEX 2', 'MEX 3'], receive: ['ARG 2'] });
   await completeBoth(offer, ana, ana);
   expect(await statusOf(ana, offer)).toBe('accepted');
@@ -41,7 +37,7 @@ test('a trade applies once both have marked it, and only once', async () => {
 });
 
 test('completion neither takes an album copy nor invents a spare', async () => {
-  const { ana, beto } = await pair();
+  const { ana, beto } = await tradingPair(server);
   await beto.album.set({ 'MEX 3': 1 });
   const offer = await agree(ana, beto, { give: ['MEX 2', 'MEX 3'] });
   await ana.album.set({ 'MEX 2': 1 });
@@ -52,7 +48,7 @@ test('completion neither takes an album copy nor invents a spare', async () => {
 });
 
 test('only the right member takes each step, and a stranger finds nothing', async () => {
-  const { ana, beto } = await pair();
+  const { ana, beto } = await tradingPair(server);
   const offer = await propose(ana, beto, SWAP);
   for (const action of ['accept', 'decline', 'complete', 'release']) {
     expect((await step(ana, offer, action)).body.error).toEqual({
@@ -67,7 +63,7 @@ test('only the right member takes each step, and a stranger finds nothing', asyn
 });
 
 test('the recipient counters by proposing, and the sender must withdraw first', async () => {
-  const { ana, beto } = await pair();
+  const { ana, beto } = await tradingPair(server);
   const first = await propose(ana, beto, SWAP);
   const counter = await propose(beto, ana, { give: ['ARG 3'], receive: ['MEX 3'] });
   expect(await statusOf(ana, first)).toBe('countered');
@@ -77,7 +73,7 @@ test('the recipient counters by proposing, and the sender must withdraw first', 
 });
 
 test('an offer needs known stickers, each named once', async () => {
-  const { ana, beto } = await pair();
+  const { ana, beto } = await tradingPair(server);
   const path = `/chats/${await openChat(ana, beto)}/offers`;
   const id = stickerId('MEX 2');
   const tooMany = Array.from({ length: 2001 }, (_, n) => String(n));
@@ -93,7 +89,7 @@ test('an offer needs known stickers, each named once', async () => {
 });
 
 test('a shortage names each sticker and its owner, and the offer stays proposed', async () => {
-  const { ana, beto } = await pair();
+  const { ana, beto } = await tradingPair(server);
   const offer = await propose(ana, beto, { give: ['MEX 2', 'MEX 3'], receive: ['ARG 2'] });
   await ana.album.set({ 'MEX 2': 1 });
   await beto.album.set({ 'ARG 2': 0 });
@@ -108,7 +104,7 @@ test('a shortage names each sticker and its owner, and the offer stays proposed'
 });
 
 test('accepting holds nothing, but the composer is told what is promised', async () => {
-  const { ana, beto } = await pair();
+  const { ana, beto } = await tradingPair(server);
   await agree(ana, beto, { give: ['MEX 2', 'MEX 3'] });
   const caro = await neighbour(ana, { 'MEX 3': 1, 'BRA 2': 2 });
   const chatId = await openChat(ana, caro);
@@ -123,49 +119,19 @@ test('accepting holds nothing, but the composer is told what is promised', async
   expect((await ana.ok.get('/offers')).offers).toHaveLength(2);
 });
 
-test("a reservation holds both people's stickers, whatever their count, for 24 hours", async () => {
-  const { ana, beto } = await pair({ pro: true });
-  const caro = await neighbour(ana);
-  const offer = await agree(ana, beto, { give: ['MEX 3'], receive: ['ARG 2'] });
-  const rival = await agree(ana, caro, { give: ['MEX 3'] });
-  const waiting = await propose(ana, caro, { give: ['MEX 3'] });
-  const reserved = await step(ana, offer, 'reserve', inAnHour());
-  expect(reserved.body.reservedUntil).toBe(after(server.clock.now(), DAY).toISOString());
-
-  server.clock.advance(DAY - 1);
-  expect((await step(caro, waiting, 'accept')).body.error.stickers[0].reason).toBe('reserved');
-  expect((await step(ana, rival, 'reserve', inAnHour())).body.error.code).toBe('stickers-short');
-  await expect(propose(caro, beto, { receive: ['ARG 2'] })).rejects.toThrow('reserved');
-
-  server.clock.advance(1);
-  expect(await ana.ok.get(`/offers/${offer.id}`)).toMatchObject({
-    status: 'accepted',
-    reservedUntil: null,
-  });
-  expect((await step(beto, offer, 'release')).status).toBe(409);
-  expect((await step(caro, waiting, 'accept')).status).toBe(200);
-});
-
-test('reserving takes PRO and a time within 24 hours, and either member releases', async () => {
-  const { ana, beto } = await pair({ pro: true });
-  const offer = await agree(ana, beto, SWAP);
-  expect((await step(beto, offer, 'reserve', inAnHour())).body.error).toEqual({
-    code: 'plan-limit',
-    limit: 'reservations',
-  });
-  const at = (ms) => ({ meetAt: after(server.clock.now(), ms).toISOString() });
-  for (const body of [at(-1), at(DAY + 1), { meetAt: 'soon' }]) {
-    expect((await step(ana, offer, 'reserve', body)).status).toBe(400);
-  }
-  expect((await step(ana, offer, 'reserve', at(DAY))).body.status).toBe('reserved');
-  expect((await step(beto, offer, 'release')).body).toMatchObject({
-    status: 'accepted',
-    meetAt: null,
-  });
+test('a correction invents no spare when the old offer was cancelled by hand first', async () => {
+  const { ana, beto } = await tradingPair(server);
+  const old = await agree(ana, beto, { give: ['MEX 2', 'MEX 3'] });
+  await beto.album.set({ 'MEX 3': 1 });
+  const correction = await propose(ana, beto, { give: ['MEX 3'], replacesId: old.id });
+  await step(ana, old, 'cancel');
+  await step(beto, correction, 'accept');
+  await completeBoth(correction, ana, beto);
+  expect((await beto.album.copies())['MEX 3']).toBe(1);
 });
 
 test('accepting a correction cancels the old offer, and what was marked meanwhile is no spare', async () => {
-  const { ana, beto } = await pair();
+  const { ana, beto } = await tradingPair(server);
   const old = await agree(ana, beto, { give: ['MEX 2', 'MEX 3'] });
   await beto.album.set({ 'MEX 3': 1 });
   await propose(ana, beto, { give: ['MEX 2'], replacesId: old.id });
@@ -177,7 +143,7 @@ test('accepting a correction cancels the old offer, and what was marked meanwhil
 });
 
 test('completing an offer withdraws the correction that waited to replace it', async () => {
-  const { ana, beto } = await pair();
+  const { ana, beto } = await tradingPair(server);
   const old = await agree(ana, beto, { give: ['MEX 2', 'MEX 3'] });
   const correction = await propose(ana, beto, { give: ['MEX 3'], replacesId: old.id });
   await completeBoth(old, ana, beto);
@@ -185,7 +151,7 @@ test('completing an offer withdraws the correction that waited to replace it', a
 });
 
 test('closing cancels the proposed offer, and the accepted one is still completed and rated', async () => {
-  const { ana, beto } = await pair();
+  const { ana, beto } = await tradingPair(server);
   const accepted = await agree(ana, beto, SWAP);
   const proposed = await propose(ana, beto, { give: ['MEX 3'] });
   await beto.ok.post(`/chats/${accepted.chatId}/close`);
@@ -194,44 +160,22 @@ test('closing cancels the proposed offer, and the accepted one is still complete
   expect((await step(ana, accepted, 'rating', { stars: 5 })).status).toBe(200);
 });
 
-test('each member rates a completed trade once, and is prompted until they do', async () => {
-  const { ana, beto } = await pair();
-  const first = await trade(ana, beto, SWAP);
-  const second = await agree(ana, beto, { give: ['MEX 3'] });
-  expect((await step(ana, second, 'rating', { stars: 5 })).status).toBe(409);
-  await completeBoth(second, ana, beto);
-  for (const body of [
-    { stars: 0 },
-    { stars: 6 },
-    { stars: 4.5 },
-    { stars: 4, comment: 'x'.repeat(201) },
-  ]) {
-    expect((await step(ana, first, 'rating', body)).status).toBe(400);
-  }
-  await step(ana, first, 'rating', { stars: 5, comment: 'On time' });
-  server.clock.advance(1);
-  await step(ana, second, 'rating', { stars: 2 });
-  expect((await step(ana, first, 'rating', { stars: 1 })).body.error.code).toBe('already-rated');
-
-  expect(await beto.ok.get('/me')).toMatchObject({
-    ratingAvg: 3.5,
-    ratingCount: 2,
-    completedTrades: 2,
-    partnerCount: 1,
-  });
-  expect((await ana.ok.get(`/chats/${first.chatId}`)).prompt).toBeNull();
-  expect(await beto.ok.get(`/chats/${first.chatId}`)).toMatchObject({
-    prompt: 'rate',
-    offers: [{ ratedBy: [ana.id] }, {}],
-  });
-  expect((await beto.ok.get(`/collectors/${beto.id}/ratings`)).ratings).toMatchObject([
-    { stars: 2 },
-    { stars: 5, comment: 'On time', raterName: 'Ana' },
-  ]);
+test('a trade with someone who withdrew the age declaration is unseen, and promises nothing', async () => {
+  const { ana, beto } = await tradingPair(server);
+  const spares = `/chats/${await openChat(ana, await neighbour(ana))}/spares`;
+  await agree(ana, beto, SWAP);
+  const seen = async () => [
+    (await ana.ok.get('/offers')).offers.length,
+    (await ana.ok.get(spares)).mine[0].state,
+  ];
+  await beto.ok.patch('/me', { adult: false });
+  expect(await seen()).toEqual([0, 'free']);
+  await beto.ok.patch('/me', { adult: true });
+  expect(await seen()).toEqual([1, 'promised']);
 });
 
 test('a block hides both people, closes their chat and cancels live offers, until it is lifted', async () => {
-  const { ana, beto } = await pair();
+  const { ana, beto } = await tradingPair(server);
   const accepted = await agree(ana, beto, SWAP);
   const proposed = await propose(ana, beto, { give: ['MEX 3'] });
   await beto.ok.post('/blocks', { userId: ana.id });
@@ -258,7 +202,7 @@ test('a block hides both people, closes their chat and cancels live offers, unti
 });
 
 test("ending someone's dealings cancels live offers and keeps finished trades", async () => {
-  const { ana, beto } = await pair();
+  const { ana, beto } = await tradingPair(server);
   const done = await trade(ana, beto, SWAP);
   const live = await agree(ana, beto, { give: ['MEX 3'] });
   await server.transact((scope) => endAllDealings(scope, ana.id));
