@@ -3,12 +3,14 @@ import { onlineManager } from '@tanstack/react-query';
 import { fakeServer } from '@/testing/render-screen';
 import { API_ADDRESS, NetworkFailure, send } from './api';
 import { queryClient } from './query-client';
+import { SAVED_QUERIES_ROOM } from './saved-queries';
 import { restoreServerClock, serverNow } from './server-clock';
 import { currentSession, endSession, startSession } from './session';
 import { accountStorage } from './storage';
 
 const ANA = { token: 'ana-token', userId: 'ana' };
-const post = () => send(`${API_ADDRESS}/chats`, { method: 'POST', json: { userId: 'beto' } });
+const post = (userId = 'beto') =>
+  send(`${API_ADDRESS}/chats`, { method: 'POST', json: { userId } });
 
 beforeEach(async () => {
   onlineManager.setOnline(true);
@@ -27,6 +29,18 @@ test('a write that got no answer is sent again with the same key, and the next w
   expect(keys[2]).not.toBe(keys[0]);
   expect(requests[1].body).toEqual({ userId: 'beto' });
   expect(requests[1].headers.get('Authorization')).toBe('Bearer ana-token');
+});
+
+test("the person's second try at an unanswered write keeps its key, and another write does not", async () => {
+  onlineManager.setOnline(false);
+  const requests = fakeServer({ 'POST /chats': new TypeError('Network request failed') });
+  await expect(post()).rejects.toBeInstanceOf(NetworkFailure);
+  await expect(post()).rejects.toBeInstanceOf(NetworkFailure);
+  await expect(post('caro')).rejects.toBeInstanceOf(NetworkFailure);
+
+  const [first, second, other] = requests.map(({ headers }) => headers.get('Idempotency-Key'));
+  expect(second).toBe(first);
+  expect(other).not.toBe(first);
 });
 
 test('a refusal is thrown with its data, and is not sent again', async () => {
@@ -88,4 +102,15 @@ test('saved queries return for their own account alone, and signing out keeps on
 
   await endSession({ byChoice: true });
   expect(await accountStorage('ana').entries()).toEqual([['queue', 'one tap']]);
+});
+
+test("copies of the server's data keep to their share of the storage, and the oldest goes first", async () => {
+  const third = 'x'.repeat(SAVED_QUERIES_ROOM / 3);
+  queryClient.setQueryDefaults(['catalog'], { meta: { keepOffline: true } });
+  for (const age of [1, 2, 3])
+    queryClient.setQueryData(['catalog', age], third, { updatedAt: age });
+
+  await startSession(ANA);
+  const kept = queryClient.getQueriesData({ queryKey: ['catalog'] }).map(([[, age]]) => age);
+  expect(kept).toEqual([2, 3]);
 });

@@ -4,10 +4,10 @@ import { onlineManager } from '@tanstack/react-query';
 import type { Hono } from 'hono';
 import { hc } from 'hono/client';
 import ky, { HTTPError, type Options } from 'ky';
-import { newId } from './ids';
 import { SERVER_ADDRESS } from './server-address';
 import { noteServerTime } from './server-clock';
 import { currentSession, endSession } from './session';
+import { keyFor, noteUnanswered } from './write-keys';
 
 export const API_ADDRESS = `${SERVER_ADDRESS}/api`;
 
@@ -26,7 +26,19 @@ export function refusalOf<Code extends FailureCode>(
     : undefined;
 }
 
+/**
+ * Resolves only with the whole of a text reply, so that the timeout and the retries cover its body.
+ * Reading a body that stalls never ends, nor on Android does reading one that was cut.
+ */
+async function fetchWhole(...request: Parameters<typeof fetch>): Promise<Response> {
+  const response = await fetch(...request);
+  const { status, headers } = response;
+  if (!/json|text/.test(headers.get('Content-Type') ?? '')) return response;
+  return new Response((await response.text()) || null, { status, headers });
+}
+
 const transport = ky.create({
+  fetch: fetchWhole,
   timeout: 15 * SECOND,
   retry: {
     limit: 2,
@@ -51,12 +63,21 @@ export async function send(url: string, options: Options = {}): Promise<Response
   const session = currentSession();
   const headers = new Headers(options.headers as HeadersInit | undefined);
   if (session) headers.set('Authorization', `Bearer ${session.token}`);
-  const isWrite = (options.method ?? 'GET').toUpperCase() !== 'GET';
-  if (isWrite && !headers.has('Idempotency-Key')) headers.set('Idempotency-Key', newId());
+  const method = (options.method ?? 'GET').toUpperCase();
+  const write =
+    method !== 'GET' &&
+    !headers.has('Idempotency-Key') &&
+    JSON.stringify([session?.token, method, url, options.body ?? options.json]);
+  const key = write && keyFor(write);
+  if (key) headers.set('Idempotency-Key', key);
+  const unanswered = (message: string, cause?: unknown): NetworkFailure => {
+    if (write && key) noteUnanswered(write, key);
+    return new NetworkFailure(message, { cause });
+  };
 
   const response = await transport(url, { ...options, headers }).catch((cause: unknown) => {
     if (cause instanceof HTTPError) return cause.response;
-    throw options.signal?.aborted ? cause : new NetworkFailure('No answer', { cause });
+    throw options.signal?.aborted ? cause : unanswered('No answer', cause);
   });
   if (currentSession() !== session) throw new NetworkFailure('The reply is for another sign-in');
 
@@ -65,7 +86,7 @@ export async function send(url: string, options: Options = {}): Promise<Response
   if (response.ok) return response;
 
   const failure = await failureIn(response);
-  if (!failure) throw new NetworkFailure(`Status ${response.status}`);
+  if (!failure) throw unanswered(`Status ${response.status}`);
   if (response.status === 401) {
     await endSession({ byChoice: false, suspended: 'suspended' in failure });
   }

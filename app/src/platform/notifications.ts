@@ -79,3 +79,11 @@ export function listenToNotifications({ isOpen, onTap }: NotificationListener): 
   const subscription = Notifications.addNotificationResponseReceivedListener(follow);
   return () => subscription.remove();
 }
+
+/** Takes down what is on show, and gives up the push address until it is next asked for. */
+export async function stopNotifications(): Promise<void> {
+  await Notifications.dismissAllNotificationsAsync();
+  if (v.is(easSchema, Constants.expoConfig?.extra)) {
+    await Notifications.unregisterForNotificationsAsync();
+  }
+}

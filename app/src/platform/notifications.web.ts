@@ -52,3 +52,11 @@ export function listenToNotifications({ onTap }: NotificationListener): () => vo
   navigator.serviceWorker.addEventListener('message', follow);
   return () => navigator.serviceWorker.removeEventListener('message', follow);
 }
+
+export async function stopNotifications(): Promise<void> {
+  const registration = isSupported() && (await navigator.serviceWorker.getRegistration());
+  if (!registration) return;
+  for (const notification of await registration.getNotifications()) notification.close();
+  if ('PushManager' in window)
+    await (await registration.pushManager.getSubscription())?.unsubscribe();
+}

@@ -1,5 +1,6 @@
 import { DAY, SECOND } from '@sticker-trade/core/limits/durations';
-import { dehydrate, hydrate, QueryClient, type DehydratedState } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
+import { keepQueries, SAVED_QUERIES } from './saved-queries';
 import { accountStorage } from './storage';
 
 declare module '@tanstack/react-query' {
@@ -10,8 +11,6 @@ declare module '@tanstack/react-query' {
     mutationMeta: { inlineError?: boolean };
   }
 }
-
-const PREFIX = 'query/';
 
 /** Retries belong to the transport, which keeps a write's idempotency key across them. */
 export const queryClient = new QueryClient({
@@ -29,30 +28,13 @@ function emptyCache(): void {
   queryClient.clear();
 }
 
-/**
- * Replaces the cache with one account's saved queries, and saves theirs from then on. Each is saved
- * alone, so that a small change never rewrites a whole catalog.
- */
+/** Replaces the cache with one account's saved queries, and saves theirs from then on. */
 export async function restoreQueries(userId: string): Promise<void> {
   emptyCache();
-  const storage = accountStorage(userId);
-  for (const [, saved] of await storage.entries(PREFIX)) {
-    hydrate(queryClient, JSON.parse(saved) as DehydratedState);
-  }
-  // What was saved is shown at once, but is never taken for fresh.
-  await queryClient.invalidateQueries({ refetchType: 'none' });
-  stopSaving = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
-    if (!event.query.meta?.keepOffline) return;
-    const state = dehydrate(queryClient, {
-      shouldDehydrateQuery: (query) => query === event.query,
-      shouldDehydrateMutation: () => false,
-    });
-    storage.setItem(PREFIX + event.query.queryHash, JSON.stringify(state)).catch(console.warn);
-  });
+  stopSaving = await keepQueries(queryClient, accountStorage(userId));
 }
 
 export async function forgetQueries(userId: string): Promise<void> {
   emptyCache();
-  await accountStorage(userId).clear(PREFIX);
+  await accountStorage(userId).clear(SAVED_QUERIES);
 }

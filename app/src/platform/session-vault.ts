@@ -13,3 +13,6 @@ export function writeSession(session: string): Promise<void> {
 export function eraseSession(): Promise<void> {
   return deleteItemAsync(KEY);
 }
+
+/** A phone has no other window to sign out in. */
+export const watchSessionErased: (onErased: () => void) => () => void = () => () => undefined;

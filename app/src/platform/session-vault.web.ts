@@ -4,6 +4,8 @@
  */
 const KEY = 'session';
 
+const erasures = new BroadcastChannel('session-erased');
+
 export function readSession(): Promise<string | null> {
   const session = sessionStorage.getItem(KEY) ?? localStorage.getItem(KEY);
   if (session) sessionStorage.setItem(KEY, session);
@@ -17,8 +19,18 @@ export function writeSession(session: string): Promise<void> {
 }
 
 export function eraseSession(): Promise<void> {
+  erasures.postMessage(sessionStorage.getItem(KEY));
   if (localStorage.getItem(KEY) === sessionStorage.getItem(KEY)) localStorage.removeItem(KEY);
   // Empty, not absent: a signed-out window must not turn into another window's person on reload.
   sessionStorage.setItem(KEY, '');
   return Promise.resolve();
+}
+
+/** Tells when another window ends this one's sign-in, of which the server may not have heard. */
+export function watchSessionErased(onErased: () => void): () => void {
+  const listener = ({ data }: MessageEvent<unknown>): void => {
+    if (data === sessionStorage.getItem(KEY)) onErased();
+  };
+  erasures.addEventListener('message', listener);
+  return () => erasures.removeEventListener('message', listener);
 }

@@ -25,6 +25,18 @@ export function currentSession(): Session | null {
   return useSessionStore.getState().session;
 }
 
+/** A hook for something that each sign-in has its own of, so that no account meets another's. */
+export function perSignIn<Value>(make: (session: Session | null) => Value): () => Value {
+  const signedOut = {};
+  const values = new WeakMap<object, Value>();
+  return function useValue() {
+    const session = useSession();
+    const value = values.get(session ?? signedOut) ?? make(session);
+    values.set(session ?? signedOut, value);
+    return value;
+  };
+}
+
 async function enter(session: Session): Promise<void> {
   await restoreQueries(session.userId);
   useSessionStore.setState({ session, leftByChoice: false, suspended: false });

@@ -9,5 +9,9 @@ export function watchDevice(): void {
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
-  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // iOS tells an app nothing of what the connection did while it was in the background.
+    if (state === 'active') NetInfo.refresh().catch(console.warn);
+  });
 }

@@ -21,7 +21,8 @@ import { IconButton } from '@/ui/icon-button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { chatsApi, refreshChats } from './chats-api';
-import { deliverMessage, queueDraft, useOutbox } from './outbox';
+import { deliverMessage } from './outbox';
+import { useDraft } from './use-draft';
 
 /** The message box, or why there is none and what to do about it. */
 export function ChatFooter({ chat }: { chat: ChatDetail }): ReactElement {
@@ -61,8 +62,8 @@ export function ChatFooter({ chat }: { chat: ChatDetail }): ReactElement {
 
 function MessageBox({ chatId }: { chatId: string }): ReactElement {
   const { t } = useTranslation('chats');
-  const outbox = useOutbox(chatId);
-  const draft = useStore(outbox, (state) => state.draft);
+  const draft = useDraft(chatId);
+  const { text } = useStore(draft.store);
   const [choosingPhoto, setChoosingPhoto] = useState(false);
   const photos = useUploadQueue(`chat:${chatId}`, async (attempt) => {
     const media = await uploadMedia(attempt, { purpose: 'chat', chatId });
@@ -70,9 +71,9 @@ function MessageBox({ chatId }: { chatId: string }): ReactElement {
   });
 
   const max = SIZE_LIMITS.messageLength;
-  const length = Array.from(draft.trim()).length;
+  const length = Array.from(text.trim()).length;
   const sendable = length > 0 && length <= max;
-  const send = (): void => void (sendable && queueDraft(outbox));
+  const send = (): void => void (sendable && draft.send());
 
   return (
     <>
@@ -90,9 +91,9 @@ function MessageBox({ chatId }: { chatId: string }): ReactElement {
             {...messageInput(send)}
             label={t('message.label')}
             placeholder={t('message.label')}
-            value={draft}
+            value={text}
             error={length > max ? t('message.tooLong', { max: formatNumber(max) }) : undefined}
-            onChangeText={(text) => outbox.setState({ draft: text })}
+            onChangeText={(typed) => draft.store.setState({ text: typed })}
           />
         </Column>
         <IconButton

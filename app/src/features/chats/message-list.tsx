@@ -45,13 +45,13 @@ export function MessageList({
   const [chosen, setChosen] = useState<Message>();
   const safetyItems = useSafetyItems(onBlocked);
   const list = useRef<FlatList<Message>>(null);
-  const outbox = useOutbox(chat.id);
+  const outbox = useOutbox();
   const { messages, offers } = timeline;
   const isTheirs = ({ senderId }: Message): boolean => senderId === chat.partner.userId;
 
   useEffect(
     () =>
-      outbox.subscribe(({ unsent }, before) => {
+      outbox.state.subscribe(({ unsent }, before) => {
         if (unsent.length > before.unsent.length) list.current?.scrollToOffset({ offset: 0 });
       }),
     [outbox],

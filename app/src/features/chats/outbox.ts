@@ -1,34 +1,31 @@
+import type { Session } from '@sticker-trade/core/accounts/sign-in';
 import type { NewMessage } from '@sticker-trade/core/chats/message';
-import type { StoreApi } from 'zustand';
+import { FAILURES, Refusal, type Failure } from '@sticker-trade/core/errors/failures';
+import { createStore } from 'zustand';
 import { reportFailure } from '@/features/accounts/report-failure';
-import { failureMessage } from '@/i18n/failure-message';
-import { json, NetworkFailure, refusalOf } from '@/platform/api';
+import { json } from '@/platform/api';
 import { newId } from '@/platform/ids';
-import { savedStates } from '@/platform/saved-state';
-import { useSession } from '@/platform/session';
+import { currentSession, perSignIn } from '@/platform/session';
+import { accountStorage, type Storage } from '@/platform/storage';
+import { takeTurns } from '@/platform/turns';
+import type { SavedQueue } from '@/platform/use-sending';
 import { chatsApi, refreshChats } from './chats-api';
 import { applyEvents } from './use-timeline';
 
 export interface Unsent {
+  chatId: string;
   clientId: string;
   body: string;
-  /** Set once a try has failed. One that only lacked a connection goes again by itself. */
-  failure?: { reason: string; offline: boolean };
+  /** Messages go in this order, which no change of the clock can upset. */
+  place: number;
+  /** The server said no, so the message waits for the person. */
+  refusal?: Failure;
 }
 
 interface OutboxState {
-  draft: string;
   unsent: readonly Unsent[];
-}
-
-/** What a person has typed in one chat and the server does not have yet. It survives a restart. */
-export type Outbox = StoreApi<OutboxState>;
-
-const outboxes = savedStates<OutboxState>('outbox/', { draft: '', unsent: [] });
-const sending = new WeakSet<Outbox>();
-
-export function useOutbox(chatId: string): Outbox {
-  return outboxes(useSession(), chatId);
+  /** Why the last try left messages waiting. They go again by themselves. */
+  delayedBy?: unknown;
 }
 
 /** The server takes a `clientId` once, so a message may be sent any number of times. */
@@ -39,47 +36,105 @@ export async function deliverMessage(id: string, content: NewMessage): Promise<v
   applyEvents(id, [{ type: 'message', seq: message.seq, message }]);
 }
 
-function edit(outbox: Outbox, change: (item: Unsent) => Unsent | []): void {
-  outbox.setState(({ unsent }) => ({ unsent: unsent.flatMap(change) }));
+/** An expired sign-in or a server in trouble says nothing about the message itself. */
+function isFinal(error: unknown): error is Refusal {
+  if (!(error instanceof Refusal)) return false;
+  const { code } = error.failure;
+  return !(code in FAILURES) || (code !== 'unauthenticated' && FAILURES[code].status < 500);
 }
 
-export function queueDraft(outbox: Outbox): void {
-  const { draft, unsent } = outbox.getState();
-  outbox.setState({ draft: '', unsent: [...unsent, { clientId: newId(), body: draft.trim() }] });
-}
+/**
+ * One account's messages that the server does not have yet. Each is saved under a key of its own,
+ * so that it survives a restart and no other tab can overwrite it.
+ */
+export class Outbox implements SavedQueue {
+  readonly state = createStore<OutboxState>(() => ({ unsent: [] }));
+  readonly prefix = 'outbox/';
 
-export function forget(outbox: Outbox, clientId: string): void {
-  edit(outbox, (item) => (item.clientId === clientId ? [] : item));
-}
+  private readonly session: Session | null;
+  private readonly storage: Storage;
+  private readonly writing = takeTurns();
+  private readonly sending = takeTurns();
 
-export function retry(outbox: Outbox, which: (item: Unsent) => boolean): void {
-  if (!outbox.getState().unsent.some(which)) return;
-  edit(outbox, (item) => (which(item) ? { ...item, failure: undefined } : item));
-}
-
-export function backToDraft(outbox: Outbox, { clientId, body }: Unsent): void {
-  outbox.setState(({ draft }) => ({ draft: [body, draft].filter(Boolean).join('\n') }));
-  forget(outbox, clientId);
-}
-
-/** Sends what waits, one at a time and in order. */
-export async function drain(outbox: Outbox, chatId: string): Promise<void> {
-  const next = outbox.getState().unsent.find(({ failure }) => !failure);
-  if (!next || sending.has(outbox)) return;
-  const { clientId, body } = next;
-  sending.add(outbox);
-  try {
-    await deliverMessage(chatId, { clientId, body });
-    forget(outbox, clientId);
-  } catch (error) {
-    const failure = { reason: failureMessage(error), offline: error instanceof NetworkFailure };
-    const waits = (item: Unsent): boolean =>
-      item.clientId === clientId || (failure.offline && !item.failure);
-    edit(outbox, (item) => (waits(item) ? { ...item, failure } : item));
-    if (refusalOf(error, 'plan-limit')) reportFailure(error);
-    if (!failure.offline) void refreshChats();
-  } finally {
-    sending.delete(outbox);
+  constructor(session: Session | null) {
+    this.session = session;
+    this.storage = accountStorage(session?.userId ?? '');
+    this.reload().catch(console.warn);
   }
-  return drain(outbox, chatId);
+
+  hasWork(): boolean {
+    return this.next() !== undefined;
+  }
+
+  reload(): Promise<void> {
+    return this.change(() => undefined);
+  }
+
+  /** Rejects when the device cannot save the message. */
+  async add(chatId: string, body: string): Promise<void> {
+    await this.change(() => {
+      const place = (this.state.getState().unsent.at(-1)?.place ?? 0) + 1;
+      return this.save({ chatId, clientId: newId(), body, place });
+    });
+    this.tryNow();
+  }
+
+  async retry(message: Unsent): Promise<void> {
+    await this.change(() => this.save({ ...message, refusal: undefined }));
+    this.tryNow();
+  }
+
+  remove({ clientId }: Unsent): Promise<void> {
+    return this.change(() => this.storage.removeItem(this.prefix + clientId));
+  }
+
+  /** Sends one at a time. A message that gets no answer holds back those after it. */
+  flush(): Promise<void> {
+    return this.sending(async () => {
+      for (let next = this.next(); next && currentSession() === this.session; next = this.next()) {
+        await this.send(next);
+      }
+    });
+  }
+
+  private async send(message: Unsent): Promise<void> {
+    const { chatId, clientId, body } = message;
+    try {
+      await deliverMessage(chatId, { clientId, body });
+      this.state.setState({ delayedBy: undefined });
+      await this.remove(message);
+    } catch (error) {
+      this.state.setState({ delayedBy: isFinal(error) ? undefined : error });
+      if (!isFinal(error)) throw error;
+      await this.change(() => this.save({ ...message, refusal: error.failure }));
+      if (error.failure.code === 'plan-limit') reportFailure(error);
+      void refreshChats();
+    }
+  }
+
+  /** A failure shows beside the message. */
+  private tryNow(): void {
+    this.state.setState({ delayedBy: undefined });
+    this.flush().catch(() => undefined);
+  }
+
+  private next(): Unsent | undefined {
+    return this.state.getState().unsent.find(({ refusal }) => !refusal);
+  }
+
+  private save(message: Unsent): Promise<void> {
+    return this.storage.setItem(this.prefix + message.clientId, JSON.stringify(message));
+  }
+
+  /** What is shown is always what is saved. */
+  private change(write: () => Promise<void> | undefined): Promise<void> {
+    return this.writing(async () => {
+      await write();
+      const saved = await this.storage.entries(this.prefix);
+      const unsent = saved.map(([, text]) => JSON.parse(text) as Unsent);
+      this.state.setState({ unsent: unsent.sort((a, b) => a.place - b.place) });
+    });
+  }
 }
+
+export const useOutbox = perSignIn((session) => new Outbox(session));

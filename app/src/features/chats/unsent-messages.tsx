@@ -1,18 +1,17 @@
 import type { Message } from '@sticker-trade/core/chats/message';
-import { SECOND } from '@sticker-trade/core/limits/durations';
-import { useEffect, type ReactElement } from 'react';
+import { Refusal } from '@sticker-trade/core/errors/failures';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useOnline } from '@/platform/online';
+import { failureMessage } from '@/i18n/failure-message';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Bubble } from './bubble';
-import { backToDraft, drain, retry, useOutbox } from './outbox';
+import { useOutbox, type Unsent } from './outbox';
+import { useDraft } from './use-draft';
 
-const RETRY_MS = 15 * SECOND;
-
-/** Sends the outbox, and shows what is in it until each message appears among `arrived`. */
+/** Shows this chat's part of the outbox, until each message appears among `arrived`. */
 export function UnsentMessages({
   chatId,
   arrived,
@@ -21,46 +20,37 @@ export function UnsentMessages({
   arrived: readonly Message[];
 }): ReactElement {
   const { t } = useTranslation(['chats', 'common']);
-  const outbox = useOutbox(chatId);
-  const unsent = useStore(outbox, (state) => state.unsent);
-  const online = useOnline();
-
-  useEffect(() => void drain(outbox, chatId), [outbox, chatId, unsent]);
-  useEffect(() => {
-    if (!online) return;
-    const again = (): void => retry(outbox, ({ failure }) => failure?.offline === true);
-    const timer = setInterval(again, RETRY_MS);
-    again();
-    return () => clearInterval(timer);
-  }, [outbox, online]);
-
+  const outbox = useOutbox();
+  const draft = useDraft(chatId);
+  const { unsent, delayedBy } = useStore(outbox.state);
+  const failureOf = ({ refusal }: Unsent): unknown => (refusal ? new Refusal(refusal) : delayedBy);
   const shown = unsent.filter(
-    ({ clientId }) => !arrived.some((message) => message.clientId === clientId),
+    (item) => item.chatId === chatId && !arrived.some(({ clientId }) => clientId === item.clientId),
   );
   return (
     <Column gap="xs">
       {shown.map((item) => (
         <Column key={item.clientId} gap="xs" align="flex-end">
-          <Bubble mine caption={item.failure ? '' : t('message.sending')}>
+          <Bubble mine caption={failureOf(item) ? '' : t('message.sending')}>
             <Text>{item.body}</Text>
           </Bubble>
-          {item.failure && (
+          {failureOf(item) !== undefined && (
             <Row gap="none" wrap justify="flex-end">
               <Text variant="small" color="error" role="alert">
-                {t('message.notSent', { reason: item.failure.reason })}
+                {t('message.notSent', { reason: failureMessage(failureOf(item)) })}
               </Text>
               <Row gap="none">
                 <Button
                   compact
                   kind="text"
                   label={t('message.edit')}
-                  onPress={() => backToDraft(outbox, item)}
+                  onPress={() => draft.takeBack(item)}
                 />
                 <Button
                   compact
                   kind="text"
                   label={t('common:retry')}
-                  onPress={() => retry(outbox, (other) => other === item)}
+                  onPress={() => void outbox.retry(item).catch(console.warn)}
                 />
               </Row>
             </Row>

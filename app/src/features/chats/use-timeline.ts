@@ -30,7 +30,11 @@ export function applyEvents(chatId: string, events: readonly ChatEvent[]): void 
   if (events.length === 0) return;
   change(chatId, (timeline) => withEvents(timeline, events));
   const talking = queryClient.getQueryData<ChatDetail>(chatKey(chatId))?.stage === 'talking';
-  if (!talking || events.some(({ type }) => type === 'offer-updated')) void refreshChats();
+  // An event past a gap was left out. The fresh chat's `seq` then sets off the poll that fills it.
+  const reached = queryClient.getQueryData<Timeline>(timelineKey(chatId))?.seq ?? 0;
+  if (!talking || events.some(({ type, seq }) => type === 'offer-updated' || seq > reached)) {
+    void refreshChats();
+  }
 }
 
 interface LiveTimeline {

@@ -21,8 +21,17 @@ import { NetworkFailure, refusalOf } from '@/platform/api';
 import { newId } from '@/platform/ids';
 import { currentSession } from '@/platform/session';
 import { accountStorage, type Storage } from '@/platform/storage';
+import { takeTurns } from '@/platform/turns';
+import type { SavedQueue } from '@/platform/use-sending';
 import { exchange } from './inventory-api';
-import { dropEdits, forgetReplica, loadReplicas, saveEdits, saveRows } from './saved-replicas';
+import {
+  dropEdits,
+  forgetReplica,
+  loadReplicas,
+  SAVED_PREFIX,
+  saveEdits,
+  saveRows,
+} from './saved-replicas';
 
 export interface InventoryState {
   /** An album is here once this device has read it from the server. */
@@ -39,17 +48,19 @@ export type Wanted = Collection | ((collection: Collection) => Collection);
 export const NO_COPIES: Collection = new Map();
 
 /** One account's albums on this device. A change is saved before it is shown, and shown before it is sent. */
-export class InventoryStore {
+export class InventoryStore implements SavedQueue {
   readonly state = createStore<InventoryState>(() => ({
     albums: new Map(),
     setbacks: [],
     arrivals: 0,
   }));
+  readonly prefix = SAVED_PREFIX;
 
   private readonly session: Session | null;
   private readonly storage: Storage;
-  private writing: Promise<unknown> = Promise.resolve();
-  private syncing: Promise<unknown> = Promise.resolve();
+  /** Storage is asynchronous, so changes take turns: a second tap always sees the first. */
+  private readonly inTurn = takeTurns();
+  private readonly syncing = takeTurns();
   private readonly waitingSyncs = new Map<string, Promise<void>>();
 
   constructor(session: Session | null) {
@@ -62,7 +73,10 @@ export class InventoryStore {
     return this.state.getState().albums.get(albumId)?.collection ?? NO_COPIES;
   }
 
-  /** Takes up what is saved, which another browser tab may have changed. */
+  hasWork(): boolean {
+    return unsyncedIn(this.state.getState()) > 0;
+  }
+
   reload(): Promise<void> {
     return this.inTurn(async () => {
       for (const [albumId, replica] of await loadReplicas(this.storage))
@@ -91,29 +105,30 @@ export class InventoryStore {
   sync(albumId: string): Promise<void> {
     const waiting = this.waitingSyncs.get(albumId);
     if (waiting) return waiting;
-    const sync = this.syncing.then(() => {
+    const sync = this.syncing(() => {
       this.waitingSyncs.delete(albumId);
       return this.syncNow(albumId);
     });
     this.waitingSyncs.set(albumId, sync);
-    this.syncing = sync.catch(() => undefined);
     return sync;
   }
 
   /** Resolves once the server has answered every edit made so far, in any tab. */
   async flush(): Promise<void> {
     await this.reload();
-    for (const [albumId, { replica }] of this.state.getState().albums) {
-      if (replica.queue.length > 0) await this.sync(albumId);
-    }
+    const waiting = [...this.state.getState().albums].filter(
+      ([, { replica }]) => replica.queue.length > 0,
+    );
+    // All are started, so that one album's failure never holds back another's edits.
+    await Promise.all(waiting.map(([albumId]) => this.sync(albumId)));
   }
 
   private async syncNow(albumId: string): Promise<void> {
-    await this.writing;
+    const request = await this.inTurn(() => Promise.resolve(syncRequestOf(this.replica(albumId))));
     if (currentSession() !== this.session) throw new NetworkFailure('The sign-in has ended');
     const sentAt = Date.now();
     try {
-      const reply = await exchange(albumId, syncRequestOf(this.replica(albumId)));
+      const reply = await exchange(albumId, request);
       const trip = { sentAt, receivedAt: Date.now() };
       await this.inTurn(() => this.merge(albumId, reply, trip));
     } catch (error) {
@@ -155,13 +170,6 @@ export class InventoryStore {
     this.state.setState(({ albums }) => ({
       albums: new Map(albums).set(albumId, { replica, collection: same ? shown : next }),
     }));
-  }
-
-  /** Storage is asynchronous, so changes take turns: a second tap always sees the first. */
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.writing.then(work);
-    this.writing = result.catch(() => undefined);
-    return result;
   }
 }
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { i18n } from '@/i18n/i18n';
 import { queryClient } from '@/platform/query-client';
-import { useSession } from '@/platform/session';
+import { perSignIn } from '@/platform/session';
 import { toast } from '@/ui/toast';
 import {
   InventoryStore,
@@ -13,16 +13,7 @@ import {
   type Wanted,
 } from './inventory-store';
 
-const SIGNED_OUT = {};
-const stores = new WeakMap<object, InventoryStore>();
-
-/** Each sign-in has its own, so one account's edits are never sent under another's token. */
-export function useInventoryStore(): InventoryStore {
-  const session = useSession();
-  const store = stores.get(session ?? SIGNED_OUT) ?? new InventoryStore(session);
-  stores.set(session ?? SIGNED_OUT, store);
-  return store;
-}
+export const useInventoryStore = perSignIn((session) => new InventoryStore(session));
 
 export function useInventoryState<Value>(select: (state: InventoryState) => Value): Value {
   return useStore(useInventoryStore().state, select);

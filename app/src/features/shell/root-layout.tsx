@@ -8,6 +8,7 @@ import { Background } from './background';
 import { Providers } from './providers';
 import { startApp } from './start-app';
 import { UpdateNotice } from './update-notice';
+import { watchSignOut } from './watch-sign-out';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -25,6 +26,7 @@ export function RootLayout(): ReactElement | null {
       SplashScreen.hide();
     });
   }, []);
+  useEffect(watchSignOut, []);
 
   if (!started) return null;
   return (
