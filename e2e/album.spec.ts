@@ -77,8 +77,11 @@ test('the grid is searched, filtered, jumped through and worked by keyboard', as
   await button(page, 'Save').click();
 
   await page.getByRole('radio', { name: /^Missing/ }).click();
+  await tile(page, 'MEX 20').scrollIntoViewIfNeeded();
   await button(page, 'Search').click();
-  await page.keyboard.type('alemania 13');
+  await page.keyboard.type('alemania');
+  await expect(tile(page, 'GER 1')).toBeInViewport({ ratio: 1 });
+  await page.keyboard.type(' 13');
   await expect(page.getByRole('button', { name: /, missing$/ })).toHaveCount(1);
   await tile(page, 'GER 13').click();
   await expect(button(page, 'GER 13, owned')).toBeVisible();

@@ -12,7 +12,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, Keyboard, useWindowDimensions, View } from 'react-native';
 import { arrowKeyProps } from '@/platform/arrow-keys';
 import { pageColor } from '@/ui/kits';
 import { makeStyles, SPACE, useColors } from '@/ui/theme';
@@ -111,7 +111,8 @@ export function StickerGrid({
         windowSize={5}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // In a browser `keyboardDismissMode` acts on any scroll, even the one that typing causes.
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={styles.content}
         ListEmptyComponent={empty}
         ListHeaderComponent={
