@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useBackButton } from './system-back';
 
 export interface OverlayProps {
   label: string;
@@ -14,13 +15,7 @@ export interface OverlayProps {
  */
 export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useBackButton(onDismiss);
 
   return (
     <Portal>

@@ -12,13 +12,14 @@ export const router = {
 };
 
 export const route = { params: {} };
+export const navigation = { addListener: () => () => undefined, setOptions: jest.fn() };
 
 export const useRouter = () => router;
 export const useLocalSearchParams = () => route.params;
 export const usePathname = () => '/';
 export const useIsFocused = () => true;
 export const useFocusEffect = (effect) => useEffect(effect, [effect]);
-export const useNavigation = () => ({ addListener: () => () => undefined, setOptions: jest.fn() });
+export const useNavigation = () => navigation;
 
 export function Redirect({ href }) {
   useEffect(() => void router.replace(href), [href]);

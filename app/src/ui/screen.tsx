@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describePage } from '@/platform/page';
+import { useOwnBack } from '@/platform/system-back';
 import { Band } from './band';
 import type { Action } from './button';
 import type { Glyph } from './icon';
@@ -122,7 +123,7 @@ export function Screen({
             {children}
           </View>
         )}
-        <WhileInFront title={title} bottom={footer ? 0 : bottom} />
+        <WhileInFront title={title} back={back} bottom={footer ? 0 : bottom} />
       </View>
       {footer ? (
         <View style={[styles.footerBar, { paddingBottom: bottom }]}>
@@ -134,10 +135,15 @@ export function Screen({
 }
 
 /** Apart from the screen, so that a change of focus redraws none of its content. */
-function WhileInFront({ title, bottom }: { title: string; bottom: number }): ReactElement | null {
+function WhileInFront({
+  title,
+  back,
+  bottom,
+}: Pick<ScreenProps, 'title' | 'back'> & { bottom: number }): ReactElement | null {
   const { language } = useTranslation().i18n;
   const focused = useIsFocused();
   const covered = useOpenSheets() > 0;
+  useOwnBack(typeof back === 'function' ? back : undefined);
   useEffect(() => {
     if (focused) describePage(title, language);
   }, [focused, title, language]);

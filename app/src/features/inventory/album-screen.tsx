@@ -10,6 +10,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCatalogNames } from '@/features/catalogs/use-names';
+import { useOwnBack } from '@/platform/system-back';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { IconButton } from '@/ui/icon-button';
@@ -46,6 +47,7 @@ function Album(open: OpenAlbum): ReactElement {
   const locked = useAlbumPreferences((preferences) => preferences.locked);
   const searched = useDeferredValue(query);
   const groups = useShownGroups(open, filter, searched);
+  useOwnBack(query === undefined ? undefined : () => setQuery(undefined));
 
   const showAll = (): void => {
     setFilter('all');
