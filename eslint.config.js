@@ -12,6 +12,19 @@ const IMPORT_RULES_OFF = Object.fromEntries(
     .map((rule) => [rule, 'off']),
 );
 
+const NOT_ON_PHONES = [
+  'BroadcastChannel',
+  'Buffer',
+  'crypto',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'navigator',
+  'sessionStorage',
+  'window',
+];
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.cache', '**/.expo', 'app/android', 'app/ios', 'test-results']),
   { files: ['app/**'], extends: [expo], rules: IMPORT_RULES_OFF },
@@ -58,6 +71,19 @@ export default defineConfig(
           'NewExpression[callee.name="Date"][arguments.length=0]',
           'MemberExpression[object.name="Date"][property.name="now"]',
         ].map((selector) => ({ selector, message: 'Take the time from the injected clock.' })),
+      ],
+    },
+  },
+  {
+    // Node and Chromium run the tests, so only a phone would fail on these.
+    files: ['app/src/**/*.{ts,tsx}', 'core/src/**/*.ts'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}', 'core/src/zones/areas.ts'],
+    rules: {
+      'no-restricted-globals': ['error', ...NOT_ON_PHONES],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+        { property: 'toSorted', message: 'Hermes lacks it.' },
       ],
     },
   },

@@ -81,7 +81,14 @@ const config: ExpoConfig = {
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification.png', color: PITCH }],
-    ['expo-build-properties', { android: { usesCleartextTraffic: server?.protocol === 'http:' } }],
+    [
+      'expo-build-properties',
+      {
+        android: { usesCleartextTraffic: server?.protocol === 'http:' },
+        // Without scenes, an app built with Xcode 27 stops at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
   ],
   extra: projectId ? { eas: { projectId } } : undefined,
 };
