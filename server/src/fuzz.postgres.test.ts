@@ -3,6 +3,7 @@ import { newId } from './platform/ids';
 import { API_MATRIX, PAGE_MATRIX, withIds } from './testing/access-matrix';
 import { FORM, requestsFor } from './testing/fuzz/requests';
 import { createDice } from './testing/fuzz/variants';
+import { signIn, signUp } from './testing/people';
 import { plainPhoto } from './testing/photos';
 import { sendRaw } from './testing/raw-request';
 import { setScene } from './testing/scene';
@@ -17,10 +18,11 @@ const server = useServer({
     WEB_DIR: 'app/public',
     PUBLIC_URL: 'https://stickers.example',
     REVENUECAT_WEBHOOK_AUTH: STORE_KEY,
-    OPERATOR_NAME: 'Test',
-    OPERATOR_EMAIL: 'operator@example.test',
   },
 });
+
+const file = { params: { file: 'index.html' } };
+const WEB_APP = ['GET /:file', 'GET /assets/:file'].map((route) => [route, '', file]);
 
 /** Pages are not in the reference, and all that they take is text. */
 function pageOperation(route) {
@@ -43,26 +45,18 @@ async function targets() {
     const operation = paths[pattern.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()];
     return operation ? [[`${method} /api${pattern}`, operation, example]] : [];
   });
-  const webApp = ['GET /:file', 'GET /assets/:file'].map((route) => [
-    route,
-    '',
-    { params: { file: 'index.html' } },
-  ]);
-  return [
-    ...inApi,
-    ...[...PAGE_MATRIX, ...webApp].map(([route, , example]) => [
-      route,
-      pageOperation(route),
-      example,
-    ]),
-  ];
+  const pages = [...PAGE_MATRIX, ...WEB_APP];
+  return [...inApi, ...pages.map(([route, , example]) => [route, pageOperation(route), example])];
 }
 
 test(
   'no request made from the reference, valid or malformed, gives a 5xx',
-  { timeout: 600_000 },
+  { timeout: 90_000 * Number(FUZZ_EFFORT) },
   async () => {
-    const { owner, ids } = await setScene(server);
+    const { owner, partner, ids } = await setScene(server);
+    const withNoProfile = await signIn(server, 'new@example.test');
+    const withNoAlbum = await signUp(server, { zoneId: owner.zoneId });
+    const otherTokens = [partner, withNoProfile, withNoAlbum].map(({ token }) => token);
     const photo = await plainPhoto();
     // A photo for the new scan would start the real recogniser, which has tests of its own.
     const real = Object.values(ids).filter((id) => id !== ids.newScan);
@@ -72,11 +66,8 @@ test(
 
     for (const [route, operation, example] of await targets()) {
       const Authorization = route.endsWith('revenuecat') ? STORE_KEY : `Bearer ${owner.token}`;
-      for (const request of requestsFor(route, operation, {
-        example: withIds(example, ids),
-        photo,
-        dice,
-      })) {
+      const materials = { example: withIds(example, ids), photo, dice, otherTokens };
+      for (const request of requestsFor(route, operation, materials)) {
         const headers = { Authorization, 'Idempotency-Key': newId(), ...request.headers };
         const send = () => sendRaw(server.url, { ...request, headers });
         const { status } = await (request.method === 'GET' ? send() : undone(server, send));

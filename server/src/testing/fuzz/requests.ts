@@ -15,6 +15,14 @@ interface Parts {
   body?: unknown;
 }
 
+interface Materials {
+  example: Example;
+  photo: Buffer;
+  dice: Dice;
+  /** Of people in another state than the example's sender. */
+  otherTokens: string[];
+}
+
 const HEADER_NAMES = [
   ...['Authorization', 'Idempotency-Key', 'Content-Type', 'Content-Encoding', 'User-Agent', 'Host'],
   ...['Accept-Encoding', 'Accept-Language', 'If-None-Match', 'Origin', 'X-Forwarded-For', 'Range'],
@@ -69,7 +77,7 @@ function toForm(fields: unknown): string {
 export function* requestsFor(
   route: string,
   { parameters = [], requestBody }: Operation,
-  { example, photo, dice }: { example: Example; photo: Buffer; dice: Dice },
+  { example, photo, dice, otherTokens }: Materials,
 ): Generator<RawRequest> {
   const [method = '', pattern = ''] = route.split(' ');
   const [type = 'application/json'] = Object.keys(requestBody?.content ?? {});
@@ -87,7 +95,10 @@ export function* requestsFor(
   }
 
   yield changed({});
-  for (const headers of [...dice.some(HEADERS), ...dice.some(HEADERS)]) yield changed({ headers });
+  for (const token of dice.some(otherTokens)) {
+    yield changed({ headers: { Authorization: `Bearer ${token}` } });
+  }
+  for (const headers of dice.some(HEADERS)) yield changed({ headers });
   for (const { in: place, name, schema } of parameters) {
     const part = place === 'path' ? 'params' : 'query';
     for (const value of variants(schema, example[part]?.[name], dice)) {
