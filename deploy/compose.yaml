@@ -8,6 +8,8 @@ services:
     environment:
       PUBLIC_URL: https://${DOMAIN:?Set DOMAIN in .env}
       DATABASE_URL: postgres://stickers:${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}@database/stickers
+      OPERATOR_NAME: ${OPERATOR_NAME:?Set OPERATOR_NAME in .env}
+      OPERATOR_EMAIL: ${OPERATOR_EMAIL:?Set OPERATOR_EMAIL in .env}
     volumes:
       - photos:/data
       - backups:/backups

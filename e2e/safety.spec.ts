@@ -26,10 +26,8 @@ test('a message with markup stays text, and is reported in two taps and its send
   await expect(page).toHaveURL('/chats');
   const { out } = await server.command('reports', 'list', '--about', beto.id);
   expect(out).toMatch(/^\S+ +\S+ +open +message +scam .*\n$/);
-
-  await page.goto('/blocked');
-  await page.getByRole('button', { name: `Unblock ${name}` }).click();
-  await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
+  expect((await ana.ok.get('/blocks')).blocks).toMatchObject([{ userId: beto.id }]);
+  await expect(page.getByText(name)).toHaveCount(0);
 });
 
 test('someone suspended in the middle of a chat is told so, and how to appeal', async ({
@@ -48,5 +46,8 @@ test('someone suspended in the middle of a chat is told so, and how to appeal', 
     page.getByRole('button', { name: 'How to appeal' }).click(),
   ]);
   await expect(terms.getByText(/To appeal/)).toBeInViewport();
+  expect(await terms.evaluate(() => document.fonts.load('bold 1em Saira Condensed'))).toHaveLength(
+    1,
+  );
   await expectAccessible(terms);
 });

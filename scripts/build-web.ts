@@ -1,4 +1,4 @@
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { copyFile, readFile, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { filesUnder } from './files';
@@ -6,6 +6,9 @@ import { run } from './run';
 import { addServiceWorker } from './service-worker';
 
 export const WEB_DIR = 'dist/web';
+
+const TYPEFACE =
+  'node_modules/@expo-google-fonts/saira-condensed/700Bold/SairaCondensed_700Bold.ttf';
 
 /** Browsers take Brotli only over HTTPS and from localhost, so a gzip copy stands beside it. */
 async function precompress(file: string, quality: number): Promise<void> {
@@ -19,6 +22,8 @@ export async function buildWeb({ quick }: { quick: boolean }): Promise<void> {
   await rm(WEB_DIR, { recursive: true, force: true });
   await run(`npx expo export --platform web --output-dir ../${WEB_DIR}`, { cwd: 'app' });
   await addServiceWorker(WEB_DIR);
+  // The server's own pages cannot know the hash in the name of the app's copy.
+  await copyFile(TYPEFACE, `${WEB_DIR}/headings.ttf`);
   const text = filesUnder(WEB_DIR).filter((file) => /\.(js|css|html|ttf|wasm)$/.test(file));
   await Promise.all(text.map((file) => precompress(file, quick ? 1 : 11)));
 }

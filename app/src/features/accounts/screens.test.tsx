@@ -45,6 +45,13 @@ describe('Sign in', () => {
     expect(currentSession()).toEqual(SESSION);
   });
 
+  test('a suspended person is told so, and stays signed out', async () => {
+    await askForCode({ 'POST /auth/email/verify': new Refusal({ code: 'suspended' }) });
+    type('6-digit code', '123456');
+    expect(await screen.findByText('How to appeal')).toBeOnTheScreen();
+    expect(currentSession()).toBeNull();
+  });
+
   test('a link cannot send someone to another site after signing in', async () => {
     await askForCode({ 'POST /auth/email/verify': SESSION }, { next: '//elsewhere.example' });
     type('6-digit code', '123456');
@@ -132,16 +139,17 @@ describe('Profile and Settings', () => {
     expect(router.push).not.toHaveBeenCalled();
   });
 
-  test('a name that fails to save is told, and stays in its field', async () => {
+  test.each([
+    [{ code: 'storage-full' }, /out of space/],
+    [{ code: 'refused-word', word: 'anita' }, /“anita” isn't allowed/],
+  ])('a name that fails with %j is told once, and stays in its field', async (failure, told) => {
     renderScreen(<SettingsScreen />, {
-      replies: { 'PATCH /me': new Refusal({ code: 'storage-full' }) },
+      replies: { 'PATCH /me': new Refusal(failure) },
     });
     press(/Display name/);
     fireEvent.changeText(await screen.findByDisplayValue('Ana'), 'Anita');
     press('Save');
-    expect(
-      await screen.findByText(/out of space/, { includeHiddenElements: true }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(told, { includeHiddenElements: true })).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Anita')).toBeOnTheScreen();
   });
 

@@ -48,6 +48,28 @@ test('Collector detail lists the stickers of each direction', async () => {
   expect(screen.getByText('They already have all your duplicates.')).toBeOnTheScreen();
 });
 
+test.each([
+  ['collector', 'ana', 'More', 'Block Ana'],
+  ['rating', 'stars', /Beto/, 'Block Beto'],
+])('Block and Report are two taps from a %s', async (kind, id, menu, block) => {
+  const rating = { id: 'stars', raterId: 'beto', raterName: 'Beto', stars: 1, comment: 'Liar' };
+  renderScreen(<CollectorScreen />, {
+    params: { id: 'ana' },
+    replies: {
+      'GET /collectors/ana': { ...ana, albums: [] },
+      'GET /collectors/ana/ratings': {
+        ratings: [{ ...rating, createdAt: '2026-06-01T12:00:00Z' }],
+        next: null,
+      },
+    },
+  });
+  await screen.findByText('Liar');
+  fireEvent.press(screen.getByRole('button', { name: menu }));
+  expect(await screen.findByText(block)).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Report'));
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/report', params: { kind, id } });
+});
+
 test('someone blocked or deleted cannot be traded with', async () => {
   renderScreen(<CollectorScreen />, {
     params: { id: 'ana' },

@@ -84,6 +84,7 @@ function ReportForm({ kind, id }: ReportSubject): ReactElement {
             ? undefined
             : t('report.tooLong', { max: formatNumber(SIZE_LIMITS.reportNoteLength) })
         }
+        style={{ minHeight: 96 }}
         value={note}
         onChangeText={setNote}
       />

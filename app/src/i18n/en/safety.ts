@@ -34,8 +34,7 @@ export const safety = {
     message: 'If something went wrong in it, you can still report it.',
   },
   suspended: {
-    message:
-      'This account was suspended under the terms of use. It cannot sign in, and nobody can see it. Its albums are kept.',
+    message: 'This account was suspended under the terms of use. Your albums are kept.',
     appeal: 'How to appeal',
   },
   legal: {

@@ -37,8 +37,7 @@ export const safety: Translation<typeof english> = {
     message: 'Si pasó algo malo en él, todavía puedes reportarlo.',
   },
   suspended: {
-    message:
-      'Esta cuenta fue suspendida conforme a los términos de uso. No puede entrar y nadie la ve. Sus álbumes se conservan.',
+    message: 'Esta cuenta fue suspendida conforme a los términos de uso. Tus álbumes se conservan.',
     appeal: 'Cómo apelar',
   },
   legal: {

@@ -11,6 +11,7 @@ export const PAGE_STYLE = `
     --ink: #e8f1ea; --quiet: #a5b8ab; --line: #e8f1ea24; --error: #ffb4ab;
   }
 }
+@font-face { font-family: 'Saira Condensed'; font-weight: 700; font-display: swap; src: url(/headings.ttf); }
 * { box-sizing: border-box; }
 body {
   display: flex; flex-direction: column; min-height: 100vh; margin: 0; overflow-wrap: anywhere;
@@ -28,7 +29,7 @@ header a { color: inherit; }
 footer { display: flex; flex-wrap: wrap; column-gap: 1.5rem; border-top: 1px solid var(--line); }
 h1, h2, .brand { font-family: 'Saira Condensed', system-ui, sans-serif; line-height: 1.15; }
 h1 { margin: 0.25rem 0 0; font-size: 2.25rem; }
-h2 { margin: 1.75rem 0 0.5rem; font-size: 1.5rem; }
+h2 { margin: 1.75rem 0 0.5rem; font-size: 1.5rem; scroll-margin-top: 1rem; }
 .brand { font-size: 1.25rem; font-weight: 700; text-decoration: none; }
 a { color: var(--primary); }
 p, ul { margin: 0.75rem 0; }
