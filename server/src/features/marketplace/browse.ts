@@ -1,4 +1,4 @@
-import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 import { found } from '@sticker-trade/core/errors/failures';
 import { stickerSearch } from '@sticker-trade/core/inventory/search';
 import type { Listing, ListingPage, ListingSearch } from '@sticker-trade/core/marketplace/listing';
@@ -28,14 +28,8 @@ function isMissing({ userId }: Caller): SQL<boolean> {
 }
 
 /** Every listing that leaves the server passes here, where blocks and standing are checked. */
-async function selectListings(
-  caller: Caller,
-  home: Point,
-  where: SQL | undefined,
-  cursor?: string,
-): Promise<Listing[]> {
+async function selectListings(caller: Caller, home: Point, where: SQL): Promise<Listing[]> {
   const { catalogId, number, playerName, team, sectionCode } = stickers;
-  const page = newestFirst(listings.createdAt, listings.id, cursor);
   const rows = await caller.db
     .select({
       listing: listings,
@@ -48,9 +42,8 @@ async function selectListings(
     .innerJoin(stickers, eq(stickers.id, listings.stickerId))
     .innerJoin(users, eq(users.id, listings.sellerId))
     .innerJoin(zones, eq(zones.id, users.zoneId))
-    .where(and(where, page.where, isSocial, not(isBlocked(caller.userId, listings.sellerId))))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
+    .where(and(where, isSocial, not(isBlocked(caller.userId, listings.sellerId))))
+    .orderBy(desc(listings.createdAt), desc(listings.id));
   const sellerIds = rows.map(({ listing }) => listing.sellerId);
   const sellers = await collectorsById(caller, sellerIds);
   return rows.map(({ listing: { mediaId, ...listing }, onSale, missing, sticker, zone }) => ({
@@ -80,10 +73,24 @@ async function matchesText(caller: Caller, text: string): Promise<SQL> {
   return sql`${listings.stickerId} = any(${arrayOf('text', ids)})`;
 }
 
-async function isOnSaleNear(caller: Caller, home: Point, radiusKm: number): Promise<SQL> {
+async function isNear(caller: Caller, home: Point, radiusKm: number): Promise<SQL> {
   const zoneIds = (await zonesWithin(caller, home, radiusKm)).map(({ id }) => id);
-  // Naming the joined seller puts this costly check after the cheap ones on either table.
-  return sql`${users.zoneId} = any(${arrayOf('text', zoneIds)}) and ${isOnSale(caller, users.id)}`;
+  return sql`${users.zoneId} = any(${arrayOf('text', zoneIds)})`;
+}
+
+/** `offset 0` puts the costly checks after the ordering, so they stop once the page is full. */
+function isOnPage(caller: Caller, where: SQL | undefined, { mine, cursor }: ListingSearch): SQL {
+  const page = newestFirst(listings.createdAt, listings.id, cursor);
+  const ordered = sql`select ${listings}.* from ${listings}
+    join ${users} on ${users.id} = ${listings.sellerId}
+    left join ${stickers} on ${stickers.id} = ${listings.stickerId}
+    where ${and(where, page.where, isSocial)} order by ${sql.join(page.orderBy, sql`, `)} offset 0`;
+  const checks = and(
+    not(isBlocked(caller.userId, listings.sellerId)),
+    mine === 'true' ? undefined : isOnSale(caller),
+  );
+  return sql`${listings.id} = any(array(
+    select id from (${ordered}) ${listings} where ${checks} limit ${page.limit}))`;
 }
 
 export async function searchListings(caller: Caller, search: ListingSearch): Promise<ListingPage> {
@@ -91,15 +98,13 @@ export async function searchListings(caller: Caller, search: ListingSearch): Pro
   const home = found(await homeOf(caller, userId));
   const radiusKm = clampRadius(await planOf(caller, userId), search.radiusKm);
   const where = and(
-    search.mine === 'true'
-      ? eq(listings.sellerId, userId)
-      : await isOnSaleNear(caller, home, radiusKm),
+    search.mine === 'true' ? eq(listings.sellerId, userId) : await isNear(caller, home, radiusKm),
     search.mine === 'false' ? ne(listings.sellerId, userId) : undefined,
     search.missing === 'true' ? isMissing(caller) : undefined,
     search.stickerId ? eq(listings.stickerId, search.stickerId) : undefined,
     search.text?.trim() ? await matchesText(caller, search.text) : undefined,
   );
-  const fetched = await selectListings(caller, home, where, search.cursor);
+  const fetched = await selectListings(caller, home, isOnPage(caller, where, search));
   const { rows, next } = pageOf(fetched, ({ createdAt, id }) => [new Date(createdAt), id]);
   return { listings: rows, radiusKm, next };
 }

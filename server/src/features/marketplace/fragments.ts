@@ -7,9 +7,9 @@ import { listings } from './schema';
  * Whether a row of `listings` is active. It must date from the seller's current stretch of PRO, so
  * a lapse removes it at that very moment, and subscribing again does not bring it back.
  */
-export function isOnSale(scope: Scope, sellerId: SQLWrapper = listings.sellerId): SQL<boolean> {
+export function isOnSale(scope: Scope): SQL<boolean> {
   return sql`(${listings.status} = 'active'
-    and coalesce(${listings.createdAt} >= ${proSince(scope, sellerId)}, false))`;
+    and coalesce(${listings.createdAt} >= ${proSince(scope, listings.sellerId)}, false))`;
 }
 
 /** Whether the person has anything on sale. */

@@ -154,6 +154,8 @@ function isAfter(cursor: string | undefined, away: SQL): SQL {
 
 /** A shortlist this many times a page nearly always holds a page of people who can be shown. */
 const SHORTLIST_PAGES = 4;
+/** A filter lets few through. Owners are looked up only until the page is full. */
+const MORE_FOR_A_FILTER = 2000;
 
 /**
  * The best matches, exact over everyone in range. Looking people up costs more than comparing their
@@ -183,7 +185,7 @@ export async function rankMatches(
 
   const everyone = candidatesOf(caller, searcher, sort);
   const shortlist = sql`select * from (${everyone}) everyone where ${isAfter(cursor, sql`0`)}
-    order by swap, score, km, id limit ${SHORTLIST_PAGES * limit}`;
+    order by swap, score, km, id limit ${SHORTLIST_PAGES * limit + (filter ? MORE_FOR_A_FILTER : 0)}`;
   const page = await pageFrom(shortlist, sql`away = 0`);
   return page.length === limit ? page : pageFrom(everyone, isAfter(cursor, sql`away`));
 }
