@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { describe, expect, test, vi } from 'vitest';
 import { after, HOUR, MINUTE } from '@sticker-trade/core/limits/durations';
 import { signUp } from '../testing/people';
@@ -65,6 +67,19 @@ describe('a request', () => {
       { code: 'not-found' },
       { code: 'too-large', limit: 'jsonBytes', max: 2 ** 20 },
     ]);
+  });
+
+  test('that is refused unread leaves its connection fit for the next', async () => {
+    const { host, hostname, port } = new URL(server.url);
+    const body = 'x'.repeat(2 ** 20 + 1);
+    let replies = '';
+    const socket = connect(Number(port), hostname).on('data', (text) => (replies += text));
+    socket.write(
+      `POST /api/auth/email/start HTTP/1.1\r\nHost: ${host}\r\nContent-Length: ${body.length}\r\n\r\n${body}` +
+        `GET /api/health HTTP/1.1\r\nHost: ${host}\r\nConnection: close\r\n\r\n`,
+    );
+    await once(socket, 'end');
+    expect(replies.match(/HTTP\/1.1 \d+/g)).toEqual(['HTTP/1.1 413', 'HTTP/1.1 200']);
   });
 });
 

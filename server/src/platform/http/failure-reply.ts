@@ -25,6 +25,8 @@ function failureOf(error: Error, c: Call): Failure {
 /** Turns anything thrown into `{error: {code, ...}}`. A reply never holds a fault's details. */
 export function failureReply(error: Error, c: Call): Response {
   const failure = failureOf(error, c);
+  // The stream of a body that nobody will read stalls its connection, and fails the next request.
+  c.env.incoming.removeAllListeners('data');
   if ('retryAfterSeconds' in failure) c.header('Retry-After', String(failure.retryAfterSeconds));
   return c.json({ error: failure }, FAILURES[failure.code].status);
 }
