@@ -27,9 +27,12 @@ export async function proposeOffer(
   const sides = await lockChat(caller, chatId);
   await requireKnownStickers(caller, [...give, ...receive]);
   await speakIn(caller, sides, 'offers');
-  if (replacesId) await requireReplaceable(caller, chatId, replacesId);
 
   const [waiting] = await offersWhere(caller, proposedIn(chatId));
+  // A correction can be countered for as long as it can be accepted.
+  if (replacesId && replacesId !== waiting?.replacesId) {
+    await requireReplaceable(caller, chatId, replacesId);
+  }
   if (waiting) {
     const status =
       statusAfter(waiting, 'counter', caller.userId) ?? refuse({ code: 'offer-pending' });

@@ -56,7 +56,7 @@ export function ComposeScreen(): ReactElement {
       chat={chat.data}
       spares={spares.data}
       start={base ? swapFor(base, myId) : asked}
-      replacesId={replacesId}
+      replacesId={replacesId ?? null}
     />
   );
 }

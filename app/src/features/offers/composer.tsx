@@ -23,7 +23,8 @@ interface ComposerProps {
   spares: ChatSpares;
   /** Left out, it starts from an even swap. */
   start?: Swap;
-  replacesId?: string;
+  /** Null for a new offer, so that it cancels no trade if it crosses the partner's correction. */
+  replacesId: string | null;
 }
 
 type Selection = Record<Side, ReadonlySet<string>>;

@@ -119,14 +119,13 @@ test('accepting holds nothing, but the composer is told what is promised', async
   expect((await ana.ok.get('/offers')).offers).toHaveLength(2);
 });
 
-test('a correction invents no spare when the old offer was cancelled by hand first', async () => {
+test('a correction is still countered, and invents no spare, after the old offer was cancelled', async () => {
   const { ana, beto } = await tradingPair(server);
   const old = await agree(ana, beto, { give: ['MEX 2', 'MEX 3'] });
   await beto.album.set({ 'MEX 3': 1 });
-  const correction = await propose(ana, beto, { give: ['MEX 3'], replacesId: old.id });
+  await propose(ana, beto, { give: ['MEX 2'], replacesId: old.id });
   await step(ana, old, 'cancel');
-  await step(beto, correction, 'accept');
-  await completeBoth(correction, ana, beto);
+  await completeBoth(await agree(beto, ana, { receive: ['MEX 3'], replacesId: old.id }), ana, beto);
   expect((await beto.album.copies())['MEX 3']).toBe(1);
 });
 
