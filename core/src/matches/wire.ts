@@ -11,7 +11,7 @@ export const MAX_MATCHES_PER_PAGE = 200;
 
 const decimalSchema = v.pipe(
   v.string(),
-  v.regex(/^\d{1,9}(\.\d+)?$/, 'Expected a number that is not negative'),
+  v.regex(/^\d+(\.\d+)?$/, 'Expected a number that is not negative'),
   v.transform(Number),
 );
 const flagSchema = v.pipe(

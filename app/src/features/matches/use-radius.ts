@@ -13,7 +13,7 @@ export interface Radius {
   set: (km: number) => void;
 }
 
-/** The search radius. It is saved to the account, as alerts use it too; a failed save loses only that. */
+/** The search radius. It is saved for alerts and the market; a failed save loses only that. */
 export function useRadius(): Radius {
   const { plan, radiusKm: savedKm } = useMe();
   const maxKm = clampRadius(plan);

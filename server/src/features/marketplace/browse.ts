@@ -96,7 +96,11 @@ function isOnPage(caller: Caller, where: SQL | undefined, { mine, cursor }: List
 export async function searchListings(caller: Caller, search: ListingSearch): Promise<ListingPage> {
   const { userId } = caller;
   const home = found(await homeOf(caller, userId));
-  const radiusKm = clampRadius(await planOf(caller, userId), search.radiusKm);
+  const [saved] = await caller.db
+    .select({ km: users.radiusKm })
+    .from(users)
+    .where(eq(users.id, userId));
+  const radiusKm = clampRadius(await planOf(caller, userId), search.radiusKm ?? saved?.km);
   const where = and(
     search.mine === 'true' ? eq(listings.sellerId, userId) : await isNear(caller, home, radiusKm),
     search.mine === 'false' ? ne(listings.sellerId, userId) : undefined,

@@ -55,7 +55,7 @@ test('a listing needs PRO, a spare, a photo of its own, a short price and an ISO
   expect(second.error).toEqual({ code: 'already-listed', listingId: made.id });
 });
 
-test("people see listings within their own plan's radius, with a distance and no position", async () => {
+test('people see listings within their own radius, with a distance and no position', async () => {
   const { town, seller, buyer } = await market();
   await publish(seller, 'MEX 2');
   const [listing] = (await buyer.ok.get('/listings')).listings;
@@ -68,6 +68,8 @@ test("people see listings within their own plan's radius, with a distance and no
   expect(await far.sees('radiusKm=50')).toEqual([]);
   await makePro(server, far);
   expect(await far.sees()).toEqual(['MEX 2']);
+  await far.ok.patch('/me', { radiusKm: 7 });
+  expect(await far.sees()).toEqual([]);
 });
 
 test('search finds a code or a team in either language, and can keep to what is missing', async () => {
