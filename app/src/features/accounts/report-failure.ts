@@ -8,8 +8,8 @@ import { openPaywall } from './use-plan-gate';
 /** The one way a failed action is told: the Paywall for a plan limit, and a toast for the rest. */
 export function reportFailure(error: unknown): void {
   const planLimit = refusalOf(error, 'plan-limit');
-  // Either refusal shows that the saved profile is out of date.
-  if (planLimit ?? refusalOf(error, 'adult-required')) void refreshMe();
+  // This refusal shows that the saved profile is out of date.
+  if (refusalOf(error, 'adult-required')) void refreshMe();
   if (planLimit) openPaywall(planLimit.limit);
   else toast(failureMessage(error));
 }

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import Purchases from 'react-native-purchases';
-import { renderScreen } from '@/testing/render-screen';
+import { ME, renderScreen } from '@/testing/render-screen';
 import { PaywallScreen } from './paywall-screen';
 
 jest.mock('react-native-purchases', () => ({
@@ -25,6 +25,11 @@ const NOTHING = { plans: [], storeKeys: null, instructions: null };
 const STORE = { ...NOTHING, seller: 'store', storeKeys: { ios: 'key', android: 'key' } };
 const subscribe = async () =>
   fireEvent.press(await screen.findByRole('button', { name: 'Subscribe' }));
+
+test('someone who became PRO elsewhere is not asked to pay', async () => {
+  renderScreen(<PaywallScreen />, { replies: { 'GET /me': { ...ME, plan: 'pro' } } });
+  await waitForElementToBeRemoved(() => screen.getByTestId('paywall'));
+});
 
 test('it names the limit and the price, and a test purchase goes back', async () => {
   const plans = [{ id: 'pro-monthly', period: 'month', price: 49, currency: 'MXN' }];

@@ -1,8 +1,8 @@
 import { PLAN_LIMIT_NAMES, PLAN_LIMITS, type PlanLimit } from '@sticker-trade/core/plans/plans';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '@/features/accounts/use-me';
+import { refreshMe, useMe } from '@/features/accounts/use-me';
 import { LegalLinks } from '@/features/legal/legal-links';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -40,6 +40,8 @@ export function PaywallScreen(): ReactElement {
   const [chosenId, choose] = useState<string>();
   const plan = shop.data?.plans.find(({ id }) => id === chosenId) ?? shop.data?.plans[0];
   const outcome = checkout.data;
+  // PRO may have come from the operator, or from another device, since the plan was saved.
+  useEffect(() => void refreshMe(), []);
 
   function run(planId: string | null): void {
     checkout.mutate(planId, {
