@@ -37,6 +37,16 @@ describe('the demo', () => {
     expect((await ana.ok.get('/listings')).listings).toHaveLength(6);
   });
 
+  test('has a newcomer, and collectors whom only a PRO reaches', async () => {
+    expect(await (await enter('newcomer')).ok.get('/me')).toMatchObject({ zoneId: null });
+    async function farthest(id) {
+      const { matches } = await (await enter(id)).ok.get('/matches?radiusKm=50');
+      return Math.max(...matches.map(({ distanceKm }) => distanceKm));
+    }
+    expect(await farthest('ana')).toBeLessThanOrEqual(5);
+    expect(await farthest('seller')).toBeGreaterThanOrEqual(8);
+  });
+
   test('has free accounts at the scan and chat limits', async () => {
     const ana = await enter('ana');
     expect(await (await enter('noScans')).ok.get('/me')).toMatchObject({
@@ -60,8 +70,9 @@ describe('the demo', () => {
 
     const reservation = await liveOffer(reserver);
     expect((await reserver.ok.get(reservation)).status).toBe('reserved');
-    server.clock.advance(10 * MINUTE);
+    server.clock.advance(2 * MINUTE);
     expect((await reserver.ok.get(reservation)).status).toBe('accepted');
+    expect((await (await enter('reservation')).ok.get(reservation)).status).toBe('reserved');
   });
 });
 
