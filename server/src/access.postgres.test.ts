@@ -65,7 +65,6 @@ function keptFrom(role, ids) {
 
 async function call(person, prefix, route, { params, query, body }) {
   const [method, pattern] = route.split(' ');
-  const isSocket = pattern.endsWith('/stream');
   const request = {
     method,
     path: `${prefix}${pattern.replace(/:(\w+)/g, (_, name) => params[name])}?${new URLSearchParams(query)}`,
@@ -73,11 +72,11 @@ async function call(person, prefix, route, { params, query, body }) {
     headers: {
       'Content-Type': body === PHOTO ? 'image/jpeg' : 'application/json',
       ...(person && { Authorization: `Bearer ${person.token}` }),
-      ...(isSocket && UPGRADE),
+      ...(pattern.endsWith('/stream') && UPGRADE),
     },
   };
   const send = () => sendRaw(server.url, request);
-  return isSocket ? send() : undone(server, send);
+  return method === 'GET' ? send() : undone(server, send);
 }
 
 describe.each(ROLES)('%s', (role) => {

@@ -25,11 +25,12 @@ const cursorSchema = v.pipe(
   v.regex(/^(-?\d{1,9}\.){4}./, 'Expected the next of an earlier page'),
 );
 
-/** A parameter with nothing after its `=` is one left out. */
-function given<Schema extends v.GenericSchema<string, unknown>>(schema: Schema) {
+/** A parameter with nothing after its `=` is one left out. The reference sees only `meaning`. */
+function given<Schema extends v.GenericSchema<string, unknown>>(schema: Schema, meaning: string) {
   return v.optional(
     v.pipe(
       v.string(),
+      v.description(meaning),
       v.transform((text) => text || undefined),
       v.optional<v.GenericSchema<string, v.InferOutput<Schema>>>(schema),
     ),
@@ -37,14 +38,16 @@ function given<Schema extends v.GenericSchema<string, unknown>>(schema: Schema) 
 }
 
 export const matchQuerySchema = v.object({
-  /** Clamped to the plan. Without it, the saved radius counts. */
-  radiusKm: given(decimalSchema),
-  sort: given(v.picklist(MATCH_ORDERS)),
-  minRating: given(v.pipe(decimalSchema, v.maxValue(5))),
-  verifiedOnly: given(flagSchema),
-  sellersOnly: given(flagSchema),
-  limit: given(v.pipe(queryCountSchema, v.minValue(1), v.maxValue(MAX_MATCHES_PER_PAGE))),
-  cursor: given(cursorSchema),
+  radiusKm: given(decimalSchema, 'Clamped to the plan. Without it, the saved radius counts'),
+  sort: given(v.picklist(MATCH_ORDERS), '`swap`, the default, or `score`'),
+  minRating: given(v.pipe(decimalSchema, v.maxValue(5)), 'From 0 to 5 stars'),
+  verifiedOnly: given(flagSchema, '`true` or `false`'),
+  sellersOnly: given(flagSchema, '`true` or `false`'),
+  limit: given(
+    v.pipe(queryCountSchema, v.minValue(1), v.maxValue(MAX_MATCHES_PER_PAGE)),
+    `From 1 to ${MAX_MATCHES_PER_PAGE}, and ${MATCHES_PER_PAGE} by default`,
+  ),
+  cursor: given(cursorSchema, 'The `next` of the page before'),
 });
 export type MatchQuery = v.InferOutput<typeof matchQuerySchema>;
 export type MatchFilters = Pick<MatchQuery, 'minRating' | 'verifiedOnly' | 'sellersOnly'>;

@@ -13,6 +13,7 @@ export const textSchema = v.pipe(
 export function typedText(min: number, max: number): v.GenericSchema<string> {
   return v.pipe(
     textSchema,
+    v.metadata({ minLength: min, maxLength: max }),
     v.trim(),
     v.check((text) => {
       const length = text.length > 2 * max ? Infinity : Array.from(text).length;
@@ -28,6 +29,7 @@ const INVISIBLE = /^[ \p{Default_Ignorable_Code_Point}\u2800]+$/u;
 export function typedLine(min: number, max: number): v.GenericSchema<string> {
   return v.pipe(
     textSchema,
+    v.metadata({ minLength: min, maxLength: max }),
     v.transform((text) =>
       text.replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ').replace(INVISIBLE, ''),
     ),
