@@ -33,11 +33,14 @@ export function reviseSections(
   known: readonly Section[],
 ): { codes: string[]; named: Section[]; faults: string[] } {
   const byName = codesByName(placed, known);
+  // Of the codes that differ only in case, the catalog's stands, or else the file's first.
+  const typed = [
+    ...known.map(({ code }) => code),
+    ...placed.map(({ row }) => row.sectionCode ?? ''),
+  ];
+  const spellings = new Map(typed.reverse().map((code) => [code.toLowerCase(), code]));
   const codes = placed.map(({ row: { sectionCode, sectionName, team = '' }, current }) => {
-    if (sectionCode)
-      return (
-        known.find((s) => s.code.toLowerCase() === sectionCode.toLowerCase())?.code ?? sectionCode
-      );
+    if (sectionCode) return spellings.get(sectionCode.toLowerCase()) ?? sectionCode;
     if (sectionName) return byName.get(sectionName) ?? sectionName;
     return (
       current ?? (sectionCode === '' ? '' : (known.find((s) => s.name === team)?.code ?? team))

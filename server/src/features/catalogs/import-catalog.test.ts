@@ -97,6 +97,13 @@ test('other headers can be mapped, and stickers with no layout go 12 to a page',
   expect((await server.command('catalog', 'list')).out).toMatch(/mapped +13 {2}Copa/);
 });
 
+test('a slip in an id or a section code makes no second catalog or section', async () => {
+  for (const id of ['Liga_MX', 'national-team'])
+    expect((await load(id, 'number\n1')).error).toMatch(/Did you mean (liga-mx|national-teams)\?/);
+  await load('cased', 'number,sectionCode\n1,SOL\n2,sol');
+  expect((await read('cased')).sections.map((s) => s.code)).toEqual(['SOL']);
+});
+
 test('adding, retiring and bringing back cost nobody a count', async () => {
   await load('cup', 'number\n1\n2\n3');
   const first = await read('cup');

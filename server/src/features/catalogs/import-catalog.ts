@@ -38,6 +38,16 @@ function refuseUnknown(id: string, { unknown }: Revision, total: number): never 
   );
 }
 
+/** A slip in an id would put a second album in every collector's picker. */
+function checkNewId(id: string, others: readonly { id: string }[]): void {
+  if (!CATALOG_ID.test(id))
+    throw new OperatorError('A catalog id takes letters, digits and hyphens, as in liga-mx-2026.');
+  const bare = (text: string): string => text.toLowerCase().replace(/[_-]|s$/g, '');
+  const alike = others.find((other) => bare(other.id) === bare(id));
+  if (alike)
+    throw new OperatorError(`Did you mean ${alike.id}? A new catalog needs a more distinct id.`);
+}
+
 async function readStored(db: Db, id: string): Promise<StoredCatalog> {
   const { sortOrder, position, catalogId } = stickers;
   return {
@@ -90,11 +100,7 @@ export function importCatalog(
     // Every change to stickers renews all catalogs, so all are locked, and in one order.
     const all = await db.select().from(catalogs).orderBy(catalogs.id).for('no key update');
     const existing = all.find((catalog) => catalog.id === id);
-    if (!existing && !CATALOG_ID.test(id)) {
-      throw new OperatorError(
-        'A catalog id takes letters, digits and hyphens, as in liga-mx-2026.',
-      );
-    }
+    if (!existing) checkNewId(id, all);
     if (faults.length > 0) refuseFaults('The file has faults.', faults);
     const stored = await readStored(db, id);
     const revision = revise(stored, rows, { ...options, add: options.add ?? !existing });
