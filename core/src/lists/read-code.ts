@@ -23,7 +23,8 @@ export function readCode(text: string, index: CatalogIndex): Findings | undefine
   const lengths = [...pieces.keys()].slice(-LONGEST_FAREWELL).map((at) => at + 1);
   for (const length of [1, ...lengths]) {
     const findings = read(length);
-    if (findings && findings.unread[0]?.reason !== 'damaged') return findings;
+    const reason = findings?.unread[0]?.reason;
+    if (findings && reason !== 'damaged' && reason !== 'receipt') return findings;
   }
   return read(pieces.length);
 }

@@ -22,6 +22,7 @@ const SPELLINGS = {
   'with Windows line ends': (text) => text.replace(/\n/g, '\r\n'),
   'with extra spaces and blank lines': (text) =>
     `\n${text.replace(/ /g, '  ').replace(/\n/g, ' \n\n ')}`,
+  'with spaces around its signs': (text) => text.replace(/[,;|()]/g, ' $& '),
   'in upper case': (text) => text.toUpperCase(),
   'in lower case': (text) => text.toLowerCase(),
 };
@@ -56,6 +57,17 @@ describe('questions', () => {
     expect(
       read(text, NATIONAL_TEAMS, { isMissing: new Map([[idOf('MEX 1'), false]]) }),
     ).toMatchObject({ duplicates: { 'MEX 1': 1 }, unread: [] });
+  });
+
+  it.each([
+    'COL 1\nFaltan MEX 1',
+    'Faltan MEX 1\nCOL 1 ✅',
+    'code,status\nMEX1,missing\nCOL1,maybe',
+  ])('does not count what it could not read in %j among the rest', (text) => {
+    const reading = readList(text, NATIONAL_TEAMS, { restIsOwned: true });
+    const { added } = previewOf(reading, NATIONAL_TEAMS, new Map());
+    expect(added).toHaveLength(978);
+    expect(added.map(({ stickerId }) => stickerId)).not.toContain(idOf('COL 1'));
   });
 
   it('takes typed counts as all copies when told so', () => {

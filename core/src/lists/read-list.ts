@@ -21,7 +21,7 @@ function stronger(a: Amount | undefined, b: Amount): Amount {
 }
 
 function settle(
-  { claims, ...findings }: Findings,
+  { claims, undecided, ...findings }: Findings,
   catalog: Catalog,
   answers: Answers,
 ): ListReading {
@@ -31,6 +31,7 @@ function settle(
     if (amount.copies === 0 && amount.exact) missing.add(id);
     else had.set(id, stronger(had.get(id), amount));
   }
+  const rest = findings.rest ?? (answers.restIsOwned && claims.length > 0 ? AT_LEAST_ONE : null);
   const amounts = new Map<string, Amount>();
   const unread = [...findings.unread];
   for (const { id, number } of catalog.stickers) {
@@ -41,8 +42,8 @@ function settle(
       amounts.set(id, UNKNOWN);
     } else if (isMissing) amounts.set(id, NONE);
     else if (amount) amounts.set(id, amount);
+    else if (rest && undecided?.has(id)) amounts.set(id, UNKNOWN);
   }
-  const rest = findings.rest ?? (answers.restIsOwned && amounts.size > 0 ? AT_LEAST_ONE : null);
   return { ...findings, amounts, rest, unread };
 }
 

@@ -65,6 +65,8 @@ export interface ListReading {
 /** What one format's reader found, before its claims are checked against each other. */
 export interface Findings extends Omit<ListReading, 'amounts'> {
   claims: [stickerId: string, amount: Amount][];
+  /** The stickers named in what was not understood. They are no part of "the rest". */
+  undecided?: ReadonlySet<string>;
 }
 
 /** The findings of a code that is refused whole. */

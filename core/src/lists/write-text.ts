@@ -63,6 +63,7 @@ function withRanges(entries: readonly Entry[]): string {
 export function stickerLines(
   stickers: readonly Sticker[],
   spares: (id: string) => number = () => 0,
+  labelOf: (prefix: string) => string = (prefix) => prefix,
 ): string[] {
   const lines = new Map<string, Entry[]>();
   for (const sticker of stickers) {
@@ -71,10 +72,14 @@ export function stickerLines(
     lines.set(entry.prefix, line);
     line.push(entry);
   }
-  return [...lines].map(([prefix, entries]) => {
-    const label = [prefix, teamByCode(prefix)?.flag].filter(Boolean).join(' ');
-    return (label && `${label}: `) + withRanges(entries);
-  });
+  return [...lines].map(
+    ([prefix, entries]) => (prefix && `${labelOf(prefix)}: `) + withRanges(entries),
+  );
+}
+
+/** Chat apps draw their own flags. A browser may have none, so the app's screens go without. */
+function withFlag(prefix: string): string {
+  return [prefix, teamByCode(prefix)?.flag].filter(Boolean).join(' ');
 }
 
 /** For showing a list on screen, where some computers have no flag emoji. */
@@ -95,7 +100,7 @@ export function writeText(
     const stickers = catalog.stickers.filter(({ id }) =>
       part === 'missing' ? copies(id) === 0 : copies(id) > 1,
     );
-    const lines = stickerLines(stickers, (id) => sparesOf(copies(id)));
+    const lines = stickerLines(stickers, (id) => sparesOf(copies(id)), withFlag);
     return lines.length > 0 ? [[`*${words[part]}* (${stickers.length})`, ...lines].join('\n')] : [];
   });
   return [...sections, ...(parts.includes('missing') ? [words.rest] : [])].join('\n\n');

@@ -64,7 +64,9 @@ export function StickerPicker({
             {sectionName(group.section)}
           </Text>
           <Text variant="heading" color="quiet">
-            {`${group.stickers.filter(({ id }) => selected.has(id)).length}/${group.stickers.length}`}
+            {onToggle
+              ? `${group.stickers.filter(({ id }) => selected.has(id)).length}/${group.stickers.length}`
+              : group.stickers.length}
           </Text>
         </Row>
       )}

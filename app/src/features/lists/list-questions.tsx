@@ -1,4 +1,4 @@
-import { LIST_NAMES, type Unread } from '@sticker-trade/core/lists/reading';
+import { LIST_NAMES } from '@sticker-trade/core/lists/reading';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, RowGroup, Section } from '@/ui/card';
@@ -44,8 +44,11 @@ function Conflicts({ reading, answers, answer, unanswered }: Reading): ReactElem
   );
 }
 
-function NotUnderstood({ unread }: { unread: Unread[] }): ReactElement | null {
+function NotUnderstood({ reading }: Reading): ReactElement | null {
   const { t } = useTranslation('lists');
+  const unread = reading.unread.flatMap(({ reason, ...piece }) =>
+    reason === 'no-heading' || reason === 'both-lists' ? [] : [{ reason, ...piece }],
+  );
   if (unread.length === 0) return null;
   return (
     <Section title={t('unread.title', { count: unread.length })}>
@@ -67,28 +70,42 @@ function NotUnderstood({ unread }: { unread: Unread[] }): ReactElement | null {
   );
 }
 
+function WhichList({ unanswered, answers, answer }: Reading): ReactElement | null {
+  const { t } = useTranslation('lists');
+  const pieces = unanswered.unread.filter(({ reason }) => reason === 'no-heading');
+  if (pieces.length === 0) return null;
+  return (
+    <Section title={t('ask.heading')}>
+      <Card>
+        <FewAtFirst items={pieces} first={3}>
+          {({ text }, at) => (
+            <Text key={at} variant="strong" numberOfLines={3}>
+              {text}
+            </Text>
+          )}
+        </FewAtFirst>
+      </Card>
+      <RowGroup role="radiogroup" aria-label={t('ask.heading')}>
+        {LIST_NAMES.map((heading) => (
+          <RadioRow
+            key={heading}
+            title={t(`ask.${heading}`)}
+            value={answers.heading === heading}
+            onChange={() => answer({ heading })}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
 /** What the list leaves open, and everything in it that was not understood. */
 export function ListQuestions(props: Reading): ReactElement {
-  const { reading, unanswered, answers, answer } = props;
-  const { t } = useTranslation('lists');
   return (
     <>
-      {unanswered.unread.some(({ reason }) => reason === 'no-heading') && (
-        <Section title={t('ask.heading')}>
-          <RowGroup role="radiogroup" aria-label={t('ask.heading')}>
-            {LIST_NAMES.map((heading) => (
-              <RadioRow
-                key={heading}
-                title={t(`ask.${heading}`)}
-                value={answers.heading === heading}
-                onChange={() => answer({ heading })}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <WhichList {...props} />
       <Conflicts {...props} />
-      <NotUnderstood unread={reading.unread.filter(({ stickerId }) => !stickerId)} />
+      <NotUnderstood {...props} />
     </>
   );
 }

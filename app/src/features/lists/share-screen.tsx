@@ -29,6 +29,10 @@ import { ShareLinkSection } from './share-link-section';
 
 const CHOICES = ['both', 'missing', 'duplicates'] as const;
 
+function withoutChatMarks(line: string): string {
+  return line.replace(/^\*(.*)\*/, '$1').replace(/^(\w+) \W+:/, '$1:');
+}
+
 function Share({ album, catalog }: OpenAlbum): ReactElement {
   const { t } = useTranslation(['lists', 'common']);
   const { catalogName, sectionName } = useCatalogNames();
@@ -69,7 +73,7 @@ function Share({ album, catalog }: OpenAlbum): ReactElement {
           <FewAtFirst key={choice} items={withoutFlags(text).split('\n').filter(Boolean)} first={5}>
             {(line, at) => (
               <Text key={at} variant={line.startsWith('*') ? 'strong' : 'small'}>
-                {line.replace(/^\*(.*)\*/, '$1')}
+                {withoutChatMarks(line)}
               </Text>
             )}
           </FewAtFirst>

@@ -28,7 +28,7 @@ export const lists = {
     seeMatches: 'See my matches',
   },
   ask: {
-    heading: 'What are the stickers with no heading?',
+    heading: 'Which list are these on?',
     missing: 'Missing',
     duplicates: 'Duplicates',
     owned: 'Owned',
@@ -44,8 +44,6 @@ export const lists = {
     'bad-count': "Its count or state isn't one we can use.",
     unclear: 'It can be read in more than one way, so it was left out.',
     'too-many': 'The list repeats its stickers too many times to read on.',
-    'no-heading': 'No heading says what these are.',
-    'both-lists': 'It is on both lists.',
     receipt:
       "This is the receipt of one Figuritas trade, not a collection. Use the app's swap or export code.",
     damaged: 'This code is incomplete or damaged. Scan or copy it again.',

@@ -31,7 +31,7 @@ export const lists: Translation<typeof english> = {
     seeMatches: 'Ver con quién cambiar',
   },
   ask: {
-    heading: '¿Qué son las estampas sin título?',
+    heading: '¿De qué lista son estas?',
     missing: 'Faltantes',
     duplicates: 'Repetidas',
     owned: 'Ya pegadas',
@@ -47,8 +47,6 @@ export const lists: Translation<typeof english> = {
     'bad-count': 'No podemos usar su cantidad o su estado.',
     unclear: 'Se puede leer de más de una forma, así que se dejó fuera.',
     'too-many': 'La lista repite sus estampas demasiadas veces para seguir leyendo.',
-    'no-heading': 'Ningún título dice qué son.',
-    'both-lists': 'Está en las dos listas.',
     receipt:
       'Es el comprobante de un cambio en Figuritas, no una colección. Usa su código para intercambiar o exportar.',
     damaged: 'El código está incompleto o dañado. Escanéalo o cópialo otra vez.',

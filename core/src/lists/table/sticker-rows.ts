@@ -100,6 +100,7 @@ export function readStickerRows(
   const states = asAnswered(columns.states, answers);
   const counts = states.has('total') ? 'total' : states.has('duplicates') ? 'spares' : null;
   const findings: Findings = { format: 'table', claims: [], rest: null, counts, unread: [] };
+  const undecided = new Set<string>();
   const headerText = header.join('');
   rows.forEach((row, at) => {
     if (NO_DATA.test(row.join('')) || row.join('') === headerText) return;
@@ -110,7 +111,8 @@ export function readStickerRows(
       const text = row.filter(Boolean).join(', ');
       const reason = sticker ? 'bad-count' : 'not-in-album';
       findings.unread.push({ text, reason, line: firstLine + at });
+      if (sticker) undecided.add(sticker.id);
     }
   });
-  return findings;
+  return { ...findings, undecided };
 }

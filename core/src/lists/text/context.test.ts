@@ -40,7 +40,7 @@ const CASES = {
     ['Repetidas\nMEX 3\n(11) 9 1234-5678\n11 9 1234 5678\nText me on 07700 900 123', 'MEX3+1'],
     ['Faltan\nMEX 3\n13/06\n11.30\n6 de la tarde\n5 varos cada una\nGrupo 2\nCAN 3', '-MEX3 -CAN3'],
     ['Missing\nMEX1\nDuplicates (4 total, 2 unique)\nARG1 (x3)', '-MEX1 ARG1+3'],
-    ['Missing\nMEX1, MEX2 and 15 more', '-MEX1 -MEX2 ?15'],
+    ['Missing\nMEX1, MEX2 and 15 more', '-MEX1 -MEX2 ?15more'],
     ['Repetidas\nMEX 1, 2 y 3 sobres cerrados', 'MEX1+1 MEX2+1'],
     ['Me faltan MEX 1, 2 doy 3 por 1', '-MEX1 -MEX2'],
     ['Faltan\n3) BRA 5\n4.- COL 6', '-BRA5 -COL6'],
@@ -48,7 +48,7 @@ const CASES = {
     ['Needs: 4, 38\n2nd class post', '-4 -38 ?2ndclasspost', NUMBERED],
     ['Faltan 4, 5\nLas compro a 10\n10 por 20 pesos', '-4 -5', NUMBERED],
     ['Faltan\n1-100: 4, 38\nHoja 5: 119', '-4 -38 -119', NUMBERED],
-    ['Faltan 4a, 38', '-38 ?4', NUMBERED],
+    ['Faltan 4a, 38', '-38 ?4a', NUMBERED],
   ],
   'stickers are not lost as prices, counts or tallies': [
     ['Faltan MEX 3, 4 cada una a 5 pesos', '-MEX3 -MEX4'],

@@ -2,7 +2,7 @@ import type { CatalogIndex } from '../catalog-index';
 
 const DATE = String.raw`\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{1,4})?`;
 const TIME = String.raw`\d{1,2}:\d\d(?::\d\d)?(?: ?[ap]\.? ?m\.?)?`;
-const WHEN = `(?:${DATE},? ${TIME}|${TIME},? ${DATE})`;
+const WHEN = `(?:${DATE}(?: ?,)? ${TIME}|${TIME}(?: ?,)? ${DATE})`;
 /** What WhatsApp puts before a copied or exported message, and Telegram above one. */
 const SENDER = new RegExp(
   String.raw`^(?:\[ ?(?:${WHEN}|${TIME}) ?\]|${WHEN} -)[^:]{0,60}:|^[^:]{1,60}, \[${WHEN}\]$`,

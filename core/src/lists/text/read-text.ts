@@ -24,6 +24,7 @@ interface Reader extends Outline {
   /** The line above was only unknown words, which may be a heading. */
   isUnderWords: boolean;
   unread: Unread[];
+  undecided: Set<string>;
   mentions: number;
 }
 
@@ -38,19 +39,26 @@ function prefixAfter(label: Label, { text }: Line, { plain }: CatalogIndex): str
   return label.prefix ?? (plain && isName ? '' : undefined);
 }
 
+function doubtAbout(item: Item, { list }: Block, { plain }: CatalogIndex): UnreadReason | null {
+  if ((item.count ?? 0) > MAX_COPIES) return 'bad-count';
+  if (item.isUnclear || (item.leadsTeam && item.first !== '00' && !plain)) return 'unclear';
+  if (!list) return 'no-heading';
+  return item.isTicked && list === 'missing' ? 'unclear' : null;
+}
+
 function readItem(reader: Reader, block: Block, item: Item): UnreadReason | null {
   const { index, prefix } = reader;
   let stickers = stickersOf(item, prefix, index);
   if (stickers.length === 0 && index.plain && prefix) stickers = stickersOf(item, '', index);
   if (stickers.length === 0) return 'not-in-album';
-  if ((item.count ?? 0) > MAX_COPIES) return 'bad-count';
-  if (!block.list) return 'no-heading';
-  if (item.leadsTeam && item.first !== '00' && !index.plain) return 'unclear';
-  if (item.isUnclear || (item.isTicked && block.list === 'missing')) return 'unclear';
   reader.mentions += stickers.length;
   if (reader.mentions > MOST_MENTIONS) return 'too-many';
-  for (const sticker of stickers) mention(block, sticker, item.count);
-  return null;
+  const doubt = doubtAbout(item, block, index);
+  for (const sticker of stickers) {
+    if (doubt) reader.undecided.add(sticker.id);
+    else mention(block, sticker, item.count);
+  }
+  return doubt;
 }
 
 /** A line of which nothing was read is shown whole. */
@@ -143,6 +151,7 @@ export function readText(text: string, index: CatalogIndex, answers: Answers): F
     teamIsTitle: false,
     isUnderWords: false,
     unread: [],
+    undecided: new Set(),
     mentions: 0,
   };
   const lines = linesOf(text, index);
@@ -153,5 +162,6 @@ export function readText(text: string, index: CatalogIndex, answers: Answers): F
     ...claimsOf(reader.blocks, answers.counts ?? 'spares'),
     rest: lines.some(({ saysRestIsOwned }) => saysRestIsOwned) ? AT_LEAST_ONE : null,
     unread: [...reader.unread, ...unclear],
+    undecided: reader.undecided,
   };
 }

@@ -93,8 +93,9 @@ function number(line: string, start: number, index: CatalogIndex): Match | undef
   const kind = KEYWORDS.get(key)?.kind;
   const standsApart =
     !letters || index.prefixes.has(key) || kind === 'heading' || kind === 'separator';
-  const isUnclear = standsApart ? at(AND_MORE, line, end) !== null : !at(NUMBER_NEXT, line, end);
-  return [{ kind: 'number', digits, isUnclear }, digits.length];
+  const more = at(AND_MORE, line, end)?.[0] ?? '';
+  const isUnclear = more !== '' || !(standsApart || at(NUMBER_NEXT, line, end));
+  return [{ kind: 'number', digits, isUnclear }, (isUnclear ? whole + more : digits).length];
 }
 
 function flag(line: string, start: number, index: CatalogIndex): Match | undefined {
