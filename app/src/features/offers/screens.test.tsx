@@ -65,9 +65,10 @@ test('an absent sticker on the checklist leads to an even correction', async () 
   });
 });
 
-test('a meet time cannot be stepped past 24 hours', async () => {
+test('Reserve says to meet in public, and its time cannot be stepped past 24 hours', async () => {
   const send = show(<ReserveScreen />, { id: 'offer' });
   fireEvent.press(await screen.findByText('In 20 h'));
+  expect(screen.getByText(/Meet in a public place/)).toBeOnTheScreen();
   for (let n = 0; n < 9; n++) fireEvent.press(screen.getByLabelText('Increase Meet time'));
   const hours = (Date.parse((await send('Reserve for 24 hours')).meetAt) - Date.now()) / 3_600_000;
   expect(hours).toBeGreaterThan(23.4);
