@@ -1,7 +1,4 @@
-/**
- * Photographs five screens of the demo for the README. Run `npm run build` first, on a computer
- * whose fonts have flags, and commit the picture.
- */
+/** Photographs five screens of the demo for the README. Run `npm run build` first. */
 import { mkdir } from 'node:fs/promises';
 import { chromium, type Page } from '@playwright/test';
 import type { Session } from '@sticker-trade/core/accounts/sign-in';

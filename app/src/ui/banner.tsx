@@ -61,13 +61,14 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: 190,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
     paddingVertical: SPACE.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   action: { minHeight: TARGET, minWidth: TARGET, alignItems: 'center', justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
 });

@@ -26,8 +26,11 @@ export function Column({
   style,
   ...props
 }: FlowProps): ReactElement {
+  const space = gap === 'none' ? 0 : SPACE[gap];
   const flow: ViewStyle = {
-    gap: gap === 'none' ? 0 : SPACE[gap],
+    // In a browser, `gap` here would win over a `rowGap` in `style`.
+    rowGap: space,
+    columnGap: space,
     alignItems: align,
     justifyContent: justify,
     flexWrap: wrap ? 'wrap' : undefined,

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { SPACE } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
@@ -32,17 +32,19 @@ export function ListRow({
     <>
       {icon && <Icon icon={icon} color={danger ? 'error' : 'primary'} />}
       {left}
-      <Column gap="none" grow style={styles.lines}>
-        <Text color={danger ? 'error' : 'ink'} style={styles.title}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color="quiet">
-            {subtitle}
+      <Row grow wrap style={styles.middle}>
+        <Column gap="none" basis={80} style={styles.lines}>
+          <Text color={danger ? 'error' : 'ink'} style={styles.title}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {right}
+          {subtitle ? (
+            <Text variant="small" color="quiet">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {right}
+      </Row>
     </>
   );
   if (!props.onPress)
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
+  middle: { columnGap: SPACE.md, rowGap: 0 },
   lines: { paddingVertical: SPACE.xs },
   title: { fontWeight: '500' },
 });

@@ -12,11 +12,13 @@ import type { Glyph } from './icon';
 import { IconButton } from './icon-button';
 import { Column } from './layout';
 import { useOpenSheets } from './sheet';
-import { Text } from './text';
+import { Text, TextScaleLimit } from './text';
 import { makeStyles, SPACE, useWide } from './theme';
 import { ToastOutlet } from './toast';
 
 const WIDTHS = { form: 480, text: 720, wide: 1200 };
+/** The header and the footer never scroll, so at 200% they would leave no room for the content. */
+const PINNED_TEXT_SCALE = 1.3;
 
 /** True under the tabs, where a screen has no way back and the tab bar clears the home bar. */
 export const InTabsContext = createContext(false);
@@ -68,37 +70,38 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
       <Band style={{ paddingTop: insets.top }}>
-        <View style={[column, styles.header]}>
-          {goesBack !== false && (
-            <IconButton
-              icon={ArrowLeft}
-              color="onBand"
-              label={t('back')}
-              onPress={goesBack === true ? goBack : goesBack}
-            />
-          )}
-          <Column gap="none" grow style={[styles.titles, goesBack === false && styles.indent]}>
-            <Text
-              variant="title"
-              color="onBand"
-              role="heading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.5}
-              style={!inTabs && styles.innerTitle}
-            >
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="small" color="onBandQuiet" numberOfLines={2}>
-                {subtitle}
+        <TextScaleLimit value={PINNED_TEXT_SCALE}>
+          <View style={[column, styles.header]}>
+            {goesBack !== false && (
+              <IconButton
+                icon={ArrowLeft}
+                color="onBand"
+                label={t('back')}
+                onPress={goesBack === true ? goBack : goesBack}
+              />
+            )}
+            <Column gap="none" grow style={[styles.titles, goesBack === false && styles.indent]}>
+              <Text
+                variant="title"
+                color="onBand"
+                role="heading"
+                numberOfLines={2}
+                style={!inTabs && styles.innerTitle}
+              >
+                {title}
               </Text>
-            ) : null}
-          </Column>
-          {actions.map(
-            (action) => action && <IconButton key={action.label} {...action} color="onBand" />,
-          )}
-        </View>
-        {band ? <View style={[column, styles.band]}>{band}</View> : null}
+              {subtitle ? (
+                <Text variant="small" color="onBandQuiet" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Column>
+            {actions.map(
+              (action) => action && <IconButton key={action.label} {...action} color="onBand" />,
+            )}
+          </View>
+          {band ? <View style={[column, styles.band]}>{band}</View> : null}
+        </TextScaleLimit>
       </Band>
       <View role="main" style={styles.body}>
         {scroll ? (
@@ -127,7 +130,9 @@ export function Screen({
       </View>
       {footer ? (
         <View style={[styles.footerBar, { paddingBottom: bottom }]}>
-          <View style={[column, styles.footer]}>{footer}</View>
+          <View style={[column, styles.footer]}>
+            <TextScaleLimit value={PINNED_TEXT_SCALE}>{footer}</TextScaleLimit>
+          </View>
         </View>
       ) : null}
     </KeyboardAvoidingView>
@@ -154,7 +159,7 @@ const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.paper },
   column: { width: '100%', alignSelf: 'center' },
   header: { minHeight: 64, flexDirection: 'row', alignItems: 'center', padding: SPACE.xs },
-  titles: { paddingVertical: SPACE.xs },
+  titles: { paddingVertical: SPACE.xs, paddingRight: SPACE.xs },
   indent: { paddingLeft: SPACE.md },
   innerTitle: { fontSize: 24, lineHeight: 30 },
   band: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },

@@ -13,8 +13,8 @@ export function Slider({
   const colors = useColors();
   return (
     <Column gap="xs">
-      <Row justify="space-between">
-        <Text variant="label" color="quiet">
+      <Row>
+        <Text variant="label" color="quiet" style={{ flex: 1 }}>
           {props.label}
         </Text>
         <Text variant="heading">{valueText}</Text>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorRole } from './palette';
 import { DISPLAY_FONT, useColors } from './theme';
@@ -13,6 +13,9 @@ const variants = StyleSheet.create({
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 });
+
+/** How far the device's text size may enlarge the text within. Without one, there is no limit. */
+export const TextScaleLimit = createContext<number | undefined>(undefined);
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
@@ -30,6 +33,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={use(TextScaleLimit)}
       {...props}
       style={[
         variants[variant],

@@ -32,12 +32,14 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactEle
     <Card style={styles.row} onPress={() => router.push(`/chats/${chat.id}`)}>
       <Avatar name={chat.partner.displayName} size={48} />
       <Column gap="xs" grow>
-        <Row gap="xs">
-          <Text variant="strong" numberOfLines={1} style={styles.name}>
-            {partnerName(chat)}
-          </Text>
-          {chat.partner.verified && <VerifiedBadge compact />}
-          <Text variant="caption" color="quiet" style={styles.time}>
+        <Row gap="xs" wrap>
+          <Row gap="xs" basis={120}>
+            <Text variant="strong" numberOfLines={1} style={styles.name}>
+              {partnerName(chat)}
+            </Text>
+            {chat.partner.verified && <VerifiedBadge compact />}
+          </Row>
+          <Text variant="caption" color="quiet">
             {formatAgo(chat.lastMessageAt)}
           </Text>
         </Row>
@@ -81,6 +83,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACE.sm,
   },
   name: { flexShrink: 1 },
-  time: { marginLeft: 'auto', paddingLeft: SPACE.xs },
   preview: { flex: 1 },
 });

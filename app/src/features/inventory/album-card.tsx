@@ -66,5 +66,5 @@ export function AlbumCard({ catalog, album, children }: AlbumCardProps): ReactEl
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACE.lg, padding: SPACE.md },
-  buttons: { marginTop: 'auto', paddingTop: SPACE.xs, rowGap: SPACE.xs },
+  buttons: { marginTop: 'auto', paddingTop: SPACE.sm, rowGap: SPACE.xs },
 });

@@ -8,7 +8,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCatalogNames } from '@/features/catalogs/use-names';
 import { useOwnBack } from '@/platform/system-back';
 import { Button } from '@/ui/button';
@@ -27,6 +27,9 @@ import { Celebration } from './celebration';
 import type { OpenAlbum } from './use-albums';
 import { useShownGroups } from './use-shown-groups';
 import { WithAlbum } from './with-album';
+
+/** In a window lower than this, the filters scroll away to leave room for the stickers. */
+const SHORT_WINDOW = 500;
 
 export function AlbumScreen(): ReactElement {
   const { t } = useTranslation();
@@ -54,6 +57,14 @@ function Album(open: OpenAlbum): ReactElement {
     setQuery(undefined);
   };
   const example = open.catalog.stickers[9]?.number ?? '1';
+  const { height, fontScale } = useWindowDimensions();
+  const short = height / fontScale < SHORT_WINDOW;
+  const bar = (
+    <View style={styles.bar}>
+      <FilterBar {...open} value={filter} onChange={setFilter} />
+      <SetbackBanner />
+    </View>
+  );
 
   return (
     <Screen
@@ -100,22 +111,22 @@ function Album(open: OpenAlbum): ReactElement {
         )
       }
     >
-      <View style={styles.bar}>
-        <FilterBar {...open} value={filter} onChange={setFilter} />
-        <SetbackBanner />
-      </View>
+      {!short && bar}
       <AlbumGrid
         {...open}
         groups={groups}
         view={`${filter}/${searched ?? ''}`}
         header={
-          query === undefined && (
-            <Column style={styles.header} gap="sm">
-              {open.album.readOnly && <ReadOnlyBanner />}
-              <Shortcuts />
-              <StatusLine {...open} />
-            </Column>
-          )
+          <>
+            {short && bar}
+            {query === undefined && (
+              <Column style={styles.header} gap="sm">
+                {open.album.readOnly && <ReadOnlyBanner />}
+                <Shortcuts />
+                <StatusLine {...open} />
+              </Column>
+            )}
+          </>
         }
         empty={
           <EmptyState

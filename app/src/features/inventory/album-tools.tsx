@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlanGate } from '@/features/accounts/use-plan-gate';
 import { ProBadge } from '@/ui/badges';
 import { Icon } from '@/ui/icon';
-import { Divider, Row } from '@/ui/layout';
+import { Column, Divider, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -36,12 +36,14 @@ export function Shortcuts(): ReactElement {
   return (
     <Row align="stretch" wrap>
       {SHORTCUTS.map(({ name, icon, href }) => (
-        <Touchable key={name} onPress={() => router.push(href)} style={styles.shortcut}>
-          <Icon icon={icon} size={22} color="primary" />
-          <Text variant="caption" center maxFontSizeMultiplier={1.25}>
-            {t(`tools.${name}`)}
-          </Text>
-        </Touchable>
+        <Column key={name} basis={64}>
+          <Touchable onPress={() => router.push(href)} style={styles.shortcut}>
+            <Icon icon={icon} size={22} color="primary" />
+            <Text variant="caption" center>
+              {t(`tools.${name}`)}
+            </Text>
+          </Touchable>
+        </Column>
       ))}
     </Row>
   );
@@ -72,8 +74,7 @@ export function AlbumOptions({ onClose }: { onClose: () => void }): ReactElement
 
 const useStyles = makeStyles((colors) => ({
   shortcut: {
-    flex: 1,
-    minWidth: 64,
+    flexGrow: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACE.sm,

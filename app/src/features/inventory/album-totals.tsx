@@ -15,8 +15,8 @@ export function AlbumProgress({ album, catalog }: OpenAlbum): ReactElement {
   return (
     <Column gap="xs" grow>
       <Row align="baseline" wrap>
-        <Text variant="title" color="onBand" maxFontSizeMultiplier={1.5}>{`${percent}%`}</Text>
-        <Text variant="heading" color="onBandQuiet" maxFontSizeMultiplier={1.5}>
+        <Text variant="title" color="onBand">{`${percent}%`}</Text>
+        <Text variant="heading" color="onBandQuiet">
           {`${owned}/${total}`}
         </Text>
       </Row>

@@ -124,8 +124,8 @@ export function ListingForm({
         </Column>
       </Row>
       <UploadList queue={queue} />
-      <Row gap="md" align="flex-start">
-        <View style={styles.price}>
+      <Row gap="md" align="flex-start" wrap>
+        <Column basis={170}>
           <Field
             label={t('form.price')}
             placeholder={t('form.priceExample')}
@@ -137,8 +137,8 @@ export function ListingForm({
             }
             onChangeText={setPriceText}
           />
-        </View>
-        <Column grow>
+        </Column>
+        <Column basis={70}>
           <Field
             label={t('form.currency')}
             value={currency}
@@ -165,5 +165,4 @@ const useStyles = makeStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
-  price: { flex: 2 },
 }));

@@ -2,7 +2,6 @@ import type { Match } from '@sticker-trade/core/matches/wire';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatNumber } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { VerifiedBadge } from '@/ui/badges';
@@ -25,14 +24,14 @@ function Count({
   const fill = count === 0 ? styles.none : mine ? styles.get : styles.give;
   const ink = count === 0 ? 'quiet' : mine ? 'onPrimarySoft' : 'spare';
   return (
-    <View style={[styles.count, fill]}>
+    <Row basis={120} justify="space-between" style={[styles.count, fill]}>
       <Text variant="label" color={ink}>
         {label}
       </Text>
       <Text variant="title" color={ink}>
         {formatNumber(count)}
       </Text>
-    </View>
+    </Row>
   );
 }
 
@@ -46,18 +45,20 @@ export const MatchRow = memo(function MatchRow({ match }: { match: Match }): Rea
     <Card style={styles.card} onPress={() => router.push(`/collectors/${match.userId}`)}>
       <Row gap="md">
         <Avatar name={match.displayName} />
-        <Column gap="none" grow>
-          <Row gap="xs">
-            <Text variant="strong" numberOfLines={2} style={styles.name}>
-              {match.displayName}
+        <Row grow wrap gap="xs">
+          <Column gap="none" basis={120}>
+            <Row gap="xs">
+              <Text variant="strong" numberOfLines={2} style={styles.name}>
+                {match.displayName}
+              </Text>
+              {match.verified && <VerifiedBadge compact />}
+            </Row>
+            <Text variant="small" color="quiet">
+              {`${distance} · ${t(`activity.${match.lastActive}`)}`}
             </Text>
-            {match.verified && <VerifiedBadge compact />}
-          </Row>
-          <Text variant="small" color="quiet">
-            {`${distance} · ${t(`activity.${match.lastActive}`)}`}
-          </Text>
-        </Column>
-        <Rating average={match.ratingAvg} count={match.ratingCount} />
+          </Column>
+          <Rating average={match.ratingAvg} count={match.ratingCount} />
+        </Row>
       </Row>
       <Row wrap accessible role="img" aria-label={t('counts', { theyHave, theyNeed })}>
         <Count mine label={t('youGet')} count={theyHave} />
@@ -71,12 +72,6 @@ const useStyles = makeStyles((colors) => ({
   card: { padding: SPACE.md, gap: SPACE.sm },
   name: { flexShrink: 1 },
   count: {
-    flexGrow: 1,
-    flexBasis: 120,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
     paddingHorizontal: SPACE.md,
     paddingVertical: 2,
     borderRadius: RADIUS.tile,

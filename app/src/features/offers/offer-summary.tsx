@@ -49,7 +49,7 @@ function SidePreview({ side, stickers }: { side: Side; stickers: OfferSticker[] 
   const shown = stickers.slice(0, stickers.length > room ? room - 1 : room);
   return (
     <Column gap="xs" grow align={side === 'give' ? 'flex-start' : 'flex-end'}>
-      <Text variant="heading">{`${t(side)} ${stickers.length}`}</Text>
+      <Text variant="heading" maxFontSizeMultiplier={1.5}>{`${t(side)} ${stickers.length}`}</Text>
       <Row gap="xs" wrap style={{ minHeight: 50 }}>
         <Tiles stickers={shown} width={40} />
         {stickers.length === 0 && <Text color="quiet">{t('nothing')}</Text>}

@@ -92,9 +92,9 @@ function OfferCard({ chat, offer: stored, pager, makeOffer }: OfferCardProps): R
 
   return (
     <>
-      <Row>
+      <Row wrap>
         <StatusTag status={offer.status} />
-        <Column gap="none" grow>
+        <Column gap="none" basis={100}>
           {notes.map((note) => (
             <Text key={note} variant="small" color="quiet">
               {note}
@@ -141,7 +141,8 @@ function useNotes(offer: TradeOffer, name: string, now: number): string[] {
   const { status, meetAt, reservedUntil, completedBy } = offer;
   const minutes = reservedUntil ? Math.floor((Date.parse(reservedUntil) - now) / MINUTE) : 0;
   return [
-    status === 'proposed' && offer.fromUserId === myId && t('note.waiting', { name }),
+    status === 'proposed' &&
+      t(offer.fromUserId === myId ? 'note.waiting' : 'note.yourTurn', { name }),
     status === 'proposed' && offer.replacesId !== null && t('note.correction'),
     meetAt !== null && t('note.meet', { time: formatDateTime(meetAt) }),
     reservedUntil !== null &&

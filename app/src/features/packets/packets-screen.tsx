@@ -89,10 +89,10 @@ function Packets({ album, catalog }: OpenAlbum): ReactElement {
 function Tally({ count, label }: { count: number; label: string }): ReactElement {
   return (
     <Column gap="none" align="center" accessible role="img" aria-label={`${count} ${label}`}>
-      <Text variant="title" color="onBand" maxFontSizeMultiplier={1.5}>
+      <Text variant="title" color="onBand">
         {count}
       </Text>
-      <Text variant="caption" color="onBandQuiet" maxFontSizeMultiplier={1.5}>
+      <Text variant="caption" color="onBandQuiet">
         {label}
       </Text>
     </Column>

@@ -71,7 +71,11 @@ function Rate({ offer }: { offer: TradeOffer }): ReactElement {
         <Text variant="title" center>
           {t('rate.done')}
         </Text>
-        {gained > 0 && <Text color="quiet">{t('rate.gained', { count: gained })}</Text>}
+        {gained > 0 && (
+          <Text color="quiet" center>
+            {t('rate.gained', { count: gained })}
+          </Text>
+        )}
       </Column>
       <Card>
         {name ? (

@@ -161,11 +161,13 @@ function Figure({
   good?: true;
 }): ReactElement {
   return (
-    <Card style={{ flexGrow: 1, flexBasis: 140, gap: 0 }}>
-      <Text variant="display" color={good ? 'primary' : 'ink'}>
-        {formatNumber(value)}
-      </Text>
-      <Text variant="small">{label}</Text>
-    </Card>
+    <Column basis={130}>
+      <Card style={{ flexGrow: 1, gap: 0 }}>
+        <Text variant="display" color={good ? 'primary' : 'ink'}>
+          {formatNumber(value)}
+        </Text>
+        <Text variant="small">{label}</Text>
+      </Card>
+    </Column>
   );
 }

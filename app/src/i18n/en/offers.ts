@@ -19,6 +19,7 @@ export const offers = {
   },
   note: {
     waiting: 'Waiting for {{name}} to answer',
+    yourTurn: 'Your turn to answer',
     correction: 'Replaces the swap you agreed',
     youMarked: 'Waiting for {{name}} to confirm',
     theyMarked: '{{name}} marked it complete',

@@ -22,6 +22,7 @@ export const offers: Translation<typeof english> = {
   },
   note: {
     waiting: 'Falta que {{name}} responda',
+    yourTurn: 'Te toca responder',
     correction: 'Reemplaza el cambio acordado',
     youMarked: 'Falta que {{name}} confirme',
     theyMarked: '{{name}} ya lo marcó como hecho',
