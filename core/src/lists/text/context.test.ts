@@ -50,6 +50,12 @@ const CASES = {
     ['Faltan\n1-100: 4, 38\nHoja 5: 119', '-4 -38 -119', NUMBERED],
     ['Faltan 4a, 38', '-38 ?4a', NUMBERED],
   ],
+  "a team's tally or pages are not its stickers": [
+    ['Missing\nBrazil – 1 missing: BRA5\nColombia 19/20 COL4\nMexico · 2 · MEX5, MEX6', '-MEX5 -MEX6 -BRA5 -COL4'],
+    ['Faltantes\nMEX — 2 faltando\nMEX5, MEX6\nBRA · 1\nBRA5', '-MEX5 -MEX6 -BRA5 ?BRA·1'],
+    ['Faltantes\nMéxico 20/20\nGrupo C 12/80\nBrasil 19/20\n3\nGrupo D: 1\nUSA 2', '-BRA3 -USA2'],
+    ['Faltantes (parte 1/2)\nMEX págs. 8 y 9\nMEX5\nRSA pg: 10—11\nRSA2\n+52 33 12 00 00 11', '-MEX5 -RSA2'],
+  ],
   'stickers are not lost as prices, counts or tallies': [
     ['Faltan MEX 3, 4 cada una a 5 pesos', '-MEX3 -MEX4'],
     ['Faltan ARG 1+2+3\nRepetidas MEX 3*4*12', '-ARG1 -ARG2 -ARG3 MEX3+1 MEX4+1 MEX12+1'],

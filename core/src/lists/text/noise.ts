@@ -32,7 +32,7 @@ const NOISE = [
   // In "Rep. Checa", the first word is not short for "repetidas"
   String.raw`\brep(?:[uú]blica?)?\.? ?(?:d(?:em[a-zá]*)?\b\.? ?)?(?:del? |d[oa] |of (?:the )?)?(?=congo|t?checa|[ck]orei?a)`,
   // Page labels
-  String.raw`\b(?:p[aá]g(?:ina|e)?s?|pgs?|pp|p\.|hoja|folha)\.? ?\d{1,3}(?: ?[-–/] ?\d{1,3})?`,
+  String.raw`\b(?:p[aá]g(?:ina|e)?s?|pgs?|pp|p\.|hoja|folha|parte?)[.:]? ?\d{1,3}(?:(?: ?[-–—/] ?| (?:y|e|al?|and|to) )\d{1,3})?`,
 
   // Tallies
   String.raw`\b${MONEY} ?%|\b\d{1,3}[.,]\d ?%`,
@@ -55,10 +55,13 @@ const NOISE = [
   String.raw`\b(?:av|avenida|calle|calzada|blvd|rua)\.? (?:[^\d\s,:]{1,20} ){0,3}#?\d{1,5}\b`,
   // Phone numbers
   String.raw`\b(?:tel[eé]fono|telefone|tel|celular|cel|phone|call|whats(?:app)?|wpp|wsp|zap)\b[ .:]{0,3}[+(]?\d[\d ()-]{5,20}`,
+  String.raw`\+(?<!\d ?\+)\d(?:[ ()-]{0,2}\d){9,13}`,
   String.raw`\+\d{1,3}[ (-]{0,2}(?:\d )?\d{2,}[ )-]{0,2}\d{3,}[\d -]{0,12}|\d{7,}|\b0\d{4} \d{3} ?\d{3}\b`,
 ];
 /** A list's own numbering, a short date or time, and a rate. Among plain numbers, these may be stickers. */
 const BESIDE_TEAMS = String.raw`^(?!00)\d{1,3}(?:\.-|[.)]) ?(?=[^\d\s])|\b\d{1,2}[/-]\d{1,2}[/-]2[5-9]\b|^(?:[1-3]\d/0\d|\d{1,2}\.(?:00|30|45)|[1-3]x1)$`;
+/** A full team's tally, and a group's. */
+const TEAM_TALLIES = String.raw`(?<!/)\b20/20\b|\b(?=\d)(?<=\b(?:grupo|group) [a-l][ :·–—-]{1,3})\d\d?(?:/\d\d)?$`;
 /** Four digits make a phone number or a year, unless the album's own numbers go that high. */
 const FOUR_DIGITS = String.raw`(?:\(\d{2,3}\) ?|\b\d{2,3}[ -])?\b(?:9[ .](?=\d{4}))?\d{3,5}[ -]\d{4}\b|\b(?:19|20)\d\d\b`;
 
@@ -100,7 +103,7 @@ export function noiseRemover({ catalog, highest, plain }: CatalogIndex): (line: 
     QUOTED_NUMBER,
     ...NOISE,
     progress,
-    ...(plain ? [] : [BESIDE_TEAMS]),
+    ...(plain ? [] : [BESIDE_TEAMS, TEAM_TALLIES]),
     ...(highest < 1000 ? [FOUR_DIGITS] : []),
   ];
   const noise = new RegExp(patterns.join('|'), 'gi');

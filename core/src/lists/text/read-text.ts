@@ -131,7 +131,7 @@ function readLine(reader: Reader, line: Line): void {
     }
   });
   report(reader, line, failures, read === 0);
-  reader.isUnderWords ||= hasWords && phrases.length === 0;
+  reader.isUnderWords ||= hasWords && phrases.length === 0 && !/\d/.test(line.text);
 }
 
 /** Below its title, Figuritas writes the album's name, which the collector is free to change. */

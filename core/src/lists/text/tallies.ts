@@ -14,10 +14,26 @@ function withoutList(tokens: readonly Token[]): Token[] {
   );
 }
 
-/** Drops the numbers of "México 18/20" or "México - 2 faltantes", above that team's stickers. */
+function isGluedCode(tokens: readonly Token[], at: number): boolean {
+  const [team, number] = [tokens[at], tokens[at + 1]];
+  return team?.kind === 'team' && number?.kind === 'number' && team.end === number.start;
+}
+
+/** Drops the numbers of "México 18/20" or "México - 2 faltantes", before that team's stickers. */
 export function withoutTeamTally(
   { text, tokens }: { text: string; tokens: Token[] },
   below: readonly Token[],
+  index: CatalogIndex,
+): Token[] {
+  const codesAt = tokens.findIndex((_, at) => isGluedCode(tokens, at));
+  if (codesAt < 0) return titleAbove(below, { text, tokens }, index);
+  const codes = tokens.slice(codesAt);
+  return [...titleAbove(codes, { text, tokens: tokens.slice(0, codesAt) }, index), ...codes];
+}
+
+function titleAbove(
+  below: readonly Token[],
+  { text, tokens }: { text: string; tokens: Token[] },
   index: CatalogIndex,
 ): Token[] {
   const team = tokens.find((token) => token.kind === 'team' && token.prefix !== undefined);
@@ -26,27 +42,37 @@ export function withoutTeamTally(
     .filter(({ kind }) => !['colon', 'through', 'separator'].includes(kind))
     .map(({ kind }) => `${kind} `)
     .join('');
+  const isNextTeam = below[0]?.kind === 'team' && below[0].prefix !== team.prefix;
+  if (!shape.includes('number') && (below.length === 0 || isNextTeam)) return withoutList(tokens);
   const listed = below.filter(({ kind }) => kind === 'number').length;
   const goesOn = below.every((token) =>
     token.kind === 'team' ? token.prefix === team.prefix : token.kind !== 'heading',
   );
-  const isNextTeam = below[0]?.kind === 'team' && below[0].prefix !== team.prefix;
-  if (!shape.includes('number') && (below.length === 0 || isNextTeam)) return withoutList(tokens);
   if (!TITLE_SHAPES.test(shape) || listed === 0 || !goesOn) return tokens;
 
+  const withoutNumbers = tokens.filter(({ kind }) => kind !== 'number');
   const [tally, outOf] = tokens.flatMap((token) =>
     token.kind === 'number' ? Number(token.digits) : [],
   );
+  if (outOf !== undefined) {
+    const isWhole = outOf === index.runs.get(team.prefix ?? '')?.length;
+    return isWhole && /\d ?(?:\/|de|of) ?\d/i.test(text) ? withoutNumbers : tokens;
+  }
   const isNamed = tokens.some(
     ({ kind, start, end }) => kind === 'team' && /\p{L}{4}/u.test(text.slice(start, end)),
   );
   const isCodeBelow =
     below[0]?.kind === 'team' && below[0].end - below[0].start === team.prefix?.length;
-  const isTally =
-    outOf === undefined
-      ? isNamed && (shape.includes('heading') || (tally === listed && isCodeBelow))
-      : /\d ?(?:\/|de|of) ?\d/i.test(text) && outOf === index.runs.get(team.prefix ?? '')?.length;
-  return isTally ? tokens.filter(({ kind }) => kind !== 'number') : tokens;
+  // A title is written in another way than the stickers below it. Two signs make it certain.
+  if (!isNamed && !isGluedCode(below, 0)) return tokens;
+  const signs = [isNamed, shape.includes('heading'), tally === listed && isCodeBelow].filter(
+    Boolean,
+  );
+  if (signs.length > 1) return withoutNumbers;
+  const isUnclear = signs.length > 0 && isGluedCode(below, 0);
+  return tokens.map((token) =>
+    isUnclear && token.kind === 'number' ? { ...token, isUnclear } : token,
+  );
 }
 
 /** Whether a number beside a heading is a tally, as in "12 repetidas:", or may be, as in "Faltam 6". */
