@@ -66,3 +66,48 @@ test('messages typed with no signal go once and in order, after a restart and wi
     (await beto.ok.get(`/chats/${chatId}/messages`)).messages.map(({ body }) => body);
   await expect.poll(said).toEqual(['Hello', 'At the fountain', 'In a red cap']);
 });
+
+test("signing out with no signal ends every tab, and the next person gets none of the first one's taps", async ({
+  server,
+  open,
+  signal,
+}) => {
+  const [ana, beto] = [await signUp(server), await signUp(server)];
+  const [anas, betos] = [await startAlbum(ana), await startAlbum(beto, { 'FWC 2': 1 })];
+  const page = await open(ana, '/', { baseURL: signal.url });
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/');
+  await expect(button(otherTab, 'FWC 1, missing')).toBeVisible();
+  await expect(button(page, 'FWC 1, missing')).toBeVisible();
+
+  async function signOut() {
+    await page.getByRole('tab', { name: 'Profile' }).click();
+    await page.getByRole('button', { name: /^Settings/ }).click();
+    await button(page, 'Sign out').click();
+  }
+  async function signIn({ email }) {
+    await page.getByRole('textbox', { name: 'Email' }).fill(email);
+    await page.keyboard.press('Enter');
+    await expect(page.getByText(`We sent a code to ${email}`)).toBeVisible();
+    await page.getByLabel('6-digit code').fill(server.mailbox.codeFor(email));
+  }
+
+  signal.fate = (request) => (request.includes('/api/') ? 'lost' : 'fine');
+  await button(page, 'FWC 1, missing').click();
+  await signOut();
+  await button(page, 'Sign out anyway').click();
+  await expect(otherTab).toHaveURL(/sign-in/);
+  await otherTab.close();
+
+  signal.fate = () => 'fine';
+  await signIn(beto);
+  await expect(button(page, 'FWC 1, missing')).toBeVisible();
+  await button(page, 'FWC 2, owned').click();
+  await expect.poll(betos.copies).toEqual({ 'FWC 2': 2 });
+  expect(await anas.copies()).toEqual({});
+
+  await signOut();
+  await signIn(ana);
+  await expect(button(page, 'FWC 2, missing')).toBeVisible();
+  await expect.poll(anas.copies).toEqual({ 'FWC 1': 1 });
+});

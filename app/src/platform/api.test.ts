@@ -75,6 +75,17 @@ test("a late 401 for the previous person does not end the next one's sign-in", a
   expect(currentSession()).toEqual(beto);
 });
 
+test('nothing is sent again in the name of someone who has signed out', async () => {
+  const requests = fakeServer({
+    'POST /chats': async () => {
+      await endSession({ byChoice: true });
+      return new TypeError('Network request failed');
+    },
+  });
+  await expect(post()).rejects.toBeInstanceOf(NetworkFailure);
+  expect(requests).toHaveLength(1);
+});
+
 test("the clock follows the server's, and its offset is saved for the next start", async () => {
   const ahead = Date.now() + 3_600_000;
   globalThis.fetch = async () => new Response('{}', { headers: { 'X-Server-Time': `${ahead}` } });

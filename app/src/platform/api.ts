@@ -74,12 +74,16 @@ export async function send(url: string, options: Options = {}): Promise<Response
     if (write && key) noteUnanswered(write, key);
     return new NetworkFailure(message, { cause });
   };
+  const checkSignIn = (): void => {
+    if (currentSession() !== session) throw new NetworkFailure('The sign-in has changed');
+  };
+  const hooks = { beforeRetry: [checkSignIn] };
 
-  const response = await transport(url, { ...options, headers }).catch((cause: unknown) => {
+  const response = await transport(url, { ...options, headers, hooks }).catch((cause: unknown) => {
     if (cause instanceof HTTPError) return cause.response;
     throw options.signal?.aborted ? cause : unanswered('No answer', cause);
   });
-  if (currentSession() !== session) throw new NetworkFailure('The reply is for another sign-in');
+  checkSignIn();
 
   const serverTime = Number(response.headers.get('X-Server-Time'));
   if (serverTime > 0) noteServerTime(serverTime);
