@@ -20,12 +20,18 @@ export function formatMoney(amount: number, currency: string): string {
   return amount.toLocaleString(locale(), { style: 'currency', currency });
 }
 
+/** Making one costs far more than using it, and a chat formats a time for every message. */
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
 /** In the device's time zone; by default like "Jun 11, 2026". */
 export function formatDate(
   at: Instant,
   parts: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' },
 ): string {
-  return new Date(at).toLocaleString(locale(), parts);
+  const key = JSON.stringify([locale(), parts, new Date().getTimezoneOffset()]);
+  const format = dateFormats.get(key) ?? new Intl.DateTimeFormat(locale(), parts);
+  dateFormats.set(key, format);
+  return format.format(new Date(at));
 }
 
 export function formatTime(at: Instant): string {

@@ -14,7 +14,7 @@ declare module 'i18next' {
 }
 
 /** The language chosen in Settings, or else the first of the device's that the app speaks. */
-export function currentLanguage(): Language {
+function wantedLanguage(): Language {
   const { language } = usePreferences.getState();
   if (language !== 'system') return language;
   const spoken = deviceLocales().flatMap((tag) => LANGUAGES.filter((code) => tag.startsWith(code)));
@@ -25,7 +25,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: { en, es },
-  lng: currentLanguage(),
+  lng: wantedLanguage(),
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,
@@ -34,5 +34,9 @@ void i18n.use(initReactI18next).init({
 });
 
 usePreferences.subscribe(() => {
-  if (i18n.language !== currentLanguage()) void i18n.changeLanguage(currentLanguage());
+  if (i18n.language !== wantedLanguage()) void i18n.changeLanguage(wantedLanguage());
 });
+
+export function currentLanguage(): Language {
+  return i18n.language as Language;
+}

@@ -23,7 +23,6 @@ const TOAST_ROOM = 72;
 
 export interface StickerGridHandle {
   jumpTo: (sectionCode: string) => void;
-  toTop: () => void;
 }
 
 interface Renderers {
@@ -33,6 +32,8 @@ interface Renderers {
 
 interface StickerGridProps extends Renderers {
   groups: readonly SectionGroup[];
+  /** The grid starts afresh from its top when this changes, so only one window is drawn at once. */
+  view?: string;
   /** Scrolls away with the tiles. */
   header?: ReactNode;
   empty?: ReactElement;
@@ -46,6 +47,7 @@ interface StickerGridProps extends Renderers {
 /** Tiles under sticky section headings. Only the rows near the window are drawn. */
 export function StickerGrid({
   groups,
+  view,
   renderTile,
   renderHeading,
   header,
@@ -69,17 +71,13 @@ export function StickerGrid({
     [lines],
   );
 
-  useImperativeHandle(ref, () => {
-    const scrollTo = (offset: number): void =>
-      list.current?.scrollToOffset({ offset, animated: false });
-    return {
-      toTop: () => scrollTo(0),
-      jumpTo: (code) => {
-        const line = lines.find(({ group }) => group?.section.code === code);
-        if (line) scrollTo(headerHeight + line.offset);
-      },
-    };
-  });
+  useImperativeHandle(ref, () => ({
+    jumpTo: (code) => {
+      const line = lines.find(({ group }) => group?.section.code === code);
+      if (!line) return;
+      list.current?.scrollToOffset({ offset: headerHeight + line.offset, animated: false });
+    },
+  }));
 
   const renderItem = useCallback(
     ({ item }: { item: GridLine }) => (
@@ -96,6 +94,7 @@ export function StickerGrid({
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
       <FlatList
+        key={view}
         ref={list}
         testID="sticker-grid"
         data={lines}
@@ -106,7 +105,7 @@ export function StickerGrid({
           offset: headerHeight + (lines[index]?.offset ?? 0),
         })}
         stickyHeaderIndices={headings}
-        initialNumToRender={10}
+        initialNumToRender={Math.ceil(window.height / 100)}
         maxToRenderPerBatch={6}
         windowSize={5}
         removeClippedSubviews={false}

@@ -2,15 +2,7 @@ import type { Sticker } from '@sticker-trade/core/catalogs/catalog';
 import { groupBySection, type SectionGroup } from '@sticker-trade/core/inventory/sections';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Eraser from 'lucide-react-native/icons/eraser';
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StickerGrid, type StickerGridHandle } from '@/features/catalogs/sticker-grid';
@@ -53,7 +45,6 @@ export function AlbumGrid({
   const { tap, edit, setCopies, markTeam } = useAlbumActions({ album, catalog }, setEditing);
   const reserved = useReservedStickers();
   const albumId = album.id;
-  useEffect(() => grid.current?.toTop(), [view]);
 
   const teams = useMemo(
     () => new Map(groupBySection(catalog).map((group) => [group.section.code, group])),
@@ -97,7 +88,7 @@ export function AlbumGrid({
   ));
   return (
     <View style={styles.room}>
-      <StickerGrid ref={grid} {...{ groups, header, empty, renderHeading, renderTile }} />
+      <StickerGrid ref={grid} {...{ groups, view, header, empty, renderHeading, renderTile }} />
       {wide && (
         <ScrollView role="navigation" aria-label={t('jump')} style={styles.index}>
           {index}

@@ -5,7 +5,7 @@ import { progressOf } from '@sticker-trade/core/inventory/progress';
 import type { Size } from '@sticker-trade/core/photos/photo';
 import type { BookPage, Gap } from '@sticker-trade/core/virtual-album/book';
 import Shield from 'lucide-react-native/icons/shield';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCatalogNames } from '@/features/catalogs/use-names';
@@ -55,7 +55,8 @@ export function InsideCover({ catalog, collection, size, left }: PageProps): Rea
   );
 }
 
-export function AlbumPage({
+/** A turn draws again only the pages that open and close. */
+export const AlbumPage = memo(function AlbumPage({
   page,
   size,
   left,
@@ -153,7 +154,7 @@ export function AlbumPage({
       </Print>
     </Paper>
   );
-}
+});
 
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },

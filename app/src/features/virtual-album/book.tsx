@@ -1,5 +1,5 @@
 import type { Size } from '@sticker-trade/core/photos/photo';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { makeStyles, RADIUS } from '@/ui/theme';
 import { usePageTurn } from './use-page-turn';
@@ -25,7 +25,7 @@ export function Book({ stage, places, place, step, onTurn, renderPage }: BookPro
   const styles = useStyles();
   const across = (stage.width - 2 * MARGIN) / step;
   const width = Math.floor(Math.min(across, (stage.height - 2 * MARGIN) / PAGE_RATIO));
-  const size = { width, height: Math.round(width * PAGE_RATIO) };
+  const size = useMemo(() => ({ width, height: Math.round(width * PAGE_RATIO) }), [width]);
   const turn = usePageTurn({ place, step, last: places - step, pageWidth: width, onTurn });
 
   const first = place - (place % 2) - 2;
