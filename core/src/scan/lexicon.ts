@@ -28,6 +28,8 @@ export interface Prefix {
 
 /** A "name" on more stickers than this is a description, such as "Team Photo". */
 const MOST_NAMESAKES = 3;
+/** A smudge can spell a code as short as `C1`, so such a code must be read cleanly. */
+const ONE_LETTER = 0.08;
 
 function namesOf({ stickers, sections }: Catalog): Name[] {
   const uses = new Map<string, number>();
@@ -60,7 +62,8 @@ function build(catalog: Catalog): Lexicon {
     const key = printKey(numberKey(sticker.number));
     if (/^\d+$/.test(key)) plainNumbers.set(key, sticker);
     if (!/[A-Z]/.test(key)) continue;
-    codes.push({ spelling: spell(key), value: sticker });
+    const weight = /[A-Z].*[A-Z]/.test(key) ? 1 : ONE_LETTER;
+    codes.push({ spelling: spell(key), value: sticker, weight });
     longestCode = Math.max(longestCode, key.length);
     const [, letters, digits] = /^([A-Z]{2,})(\d+)$/.exec(key) ?? [];
     if (!letters || !digits) continue;

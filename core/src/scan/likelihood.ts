@@ -10,6 +10,8 @@ const LOOK_ALIKES = [
   ['VY', 0.5],
   ['OQ 0O O0 0Q LI G6 6G 5S S5 B8 8B 2Z Z2', 0.3],
   ['DO OD D0 Q0 QO CG GC UV VU YV 1I JI TI 0D', 0.04],
+  // Blur closes or opens the strokes of condensed capitals.
+  ['FR PR HR NW MW NM MN HN HM FE', 0.025],
   // Many words end in these letters: a PANINI cut short must not pass for PAN 1.
   ['I1 L1 T1 A4', 0.008],
   // A blurred I is thin enough to be read as a gap.
@@ -70,6 +72,8 @@ function chanceOf(spelling: Spelling, odds: Odds): number {
 export interface Word<Value> {
   spelling: Spelling;
   value: Value;
+  /** Under 1 for a word that stray print spells easily. */
+  weight?: number;
 }
 
 export interface Guess<Value> {
@@ -88,8 +92,8 @@ export function bestWord<Value>(line: TextLine, words: Word<Value>[]): Guess<Val
   const readings = (line.odds ?? [oddsOfText(line.text)]).map(allowForLookAlikes);
   let total = NONE * readings.length;
   let best: Guess<Value> | undefined;
-  for (const { spelling, value } of words) {
-    const chance = readings.reduce((sum, odds) => sum + chanceOf(spelling, odds), 0);
+  for (const { spelling, value, weight = 1 } of words) {
+    const chance = weight * readings.reduce((sum, odds) => sum + chanceOf(spelling, odds), 0);
     total += chance;
     if (!best || chance > best.confidence) best = { value, confidence: chance };
   }

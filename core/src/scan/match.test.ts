@@ -29,8 +29,12 @@ function line(text, x = 800, y = 800, height = 24, angle = 0) {
   return { text, box: { x, y, width: 0.55 * height * (text.length + 1), height, angle } };
 }
 
-function read(lines, catalog = ALBUM, flatness = undefined) {
-  const reading = matchLines({ width: 1600, height: 1600, lines, flatness }, catalog);
+const PAPER = { flatness: () => 0.95, isOnOpenPaper: () => true };
+const PICTURE = { flatness: () => 0.5, isOnOpenPaper: () => false };
+const UNDER_A_HAND = { ...PAPER, flatness: PICTURE.flatness };
+
+function read(lines, catalog = ALBUM, surface = undefined) {
+  const reading = matchLines({ width: 1600, height: 1600, lines, surface }, catalog);
   const numberOf = (id) => catalog.stickers.find((sticker) => sticker.id === id).number;
   const numbers = (results) => results.map((result) => numberOf(result.stickerId));
   return {
@@ -66,6 +70,7 @@ describe('backs', () => {
     ['EGV 4', 'EGY 4'],
     ['IRO2O', 'IRQ 20'],
     ['AUS G', 'AUS 6'],
+    ['KOP 12', 'KOR 12'],
     ['WORLD CUP 2026 CIV 12', 'CIV 12'],
   ])('"%s" is read as %s', (text, number) => {
     expect(read([line(text)]).sure).toEqual([number]);
@@ -93,6 +98,12 @@ describe('backs', () => {
     expect(read([doubtful])).toMatchObject({ sure: [], unsure: ['AUT 3'] });
   });
 
+  test('a code with one letter must be read cleanly', () => {
+    const album = { ...ALBUM, stickers: [{ ...ALBUM.stickers[1], number: 'C5' }] };
+    expect(read([line('C5')], album).sure).toEqual(['C5']);
+    expect(read([line('G5')], album).sure).toEqual([]);
+  });
+
   test('repeats are counted, but one line read twice is not', () => {
     const { results } = read([line('MEX 7', 300), line('MEX 7', 302), line('MEX 7', 900)]);
     expect(results.map((result) => result.copies.length)).toEqual([2]);
@@ -110,7 +121,7 @@ describe('backs', () => {
 
   test("a shirt number scores below 0.6, and another album's slot label is no back", () => {
     const shirt = [line('10', 800, 700, 60), line('TADEO BRIZUEL', 800, 900)];
-    expect(read(shirt, CHAMPIONS_LEAGUE, () => 0.5)).toMatchObject({ sure: [], unsure: ['10'] });
+    expect(read(shirt, CHAMPIONS_LEAGUE, PICTURE)).toMatchObject({ sure: [], unsure: ['10'] });
     expect(read([line('BRA', 800, 640, 60), ...shirt], CHAMPIONS_LEAGUE).results).toEqual([]);
   });
 
@@ -136,6 +147,20 @@ describe('fronts', () => {
   test('a name in two boxes wins over a shorter name inside it', () => {
     const lines = [line('RENZO', 750), line('CALVETE', 850), line('1-2-1999', 800, 826)];
     expect(read(lines)).toMatchObject({ sure: ['ESP 2'], unsure: [] });
+  });
+
+  test('one front that glare has blanked casts no doubt on the others', () => {
+    const lines = [
+      line('TADEO BRIZUEL', 200),
+      line('RENZO CALVETE', 800),
+      line('GAEL PRADERA', 1400),
+    ];
+    const surface = { ...PICTURE, flatness: ({ x }) => (x > 1200 ? 0.95 : 0.5) };
+    expect(read(lines, ALBUM, surface)).toMatchObject({
+      sure: ['MEX 2', 'ESP 2'],
+      unsure: ['MEX 7'],
+      empty: [],
+    });
   });
 
   test("a team's name on a shirt is no sticker", () => {
@@ -164,12 +189,16 @@ describe('pages', () => {
     );
   });
 
-  test('an empty slot is never owned, whichever of its lines go unread', () => {
+  test('an empty slot is never owned, whichever of its lines go unread or lie under a hand', () => {
     const lines = NUMBERS.flatMap((n) => slot(n, 'empty'));
     fc.assert(
-      fc.property(fc.subarray(lines), fc.boolean(), (seen, hasPixels) => {
-        expect(read(seen, ALBUM, hasPixels ? () => 0.95 : undefined).sure).toEqual([]);
-      }),
+      fc.property(
+        fc.subarray(lines),
+        fc.constantFrom(undefined, PAPER, UNDER_A_HAND),
+        (seen, surface) => {
+          expect(read(seen, ALBUM, surface).sure).toEqual([]);
+        },
+      ),
       { seed: 1, numRuns: 60 },
     );
   });
@@ -184,6 +213,15 @@ describe('pages', () => {
     expect(read(lines)).toMatchObject({
       sure: ['MEX 3'],
       empty: ['MEX 1', 'MEX 4', 'MEX 8', 'MEX 9', 'MEX 10'],
+    });
+  });
+
+  test.each(['6', '19'])('of only three labels, a 9 read as %s moves no page', (text) => {
+    const misread = slot(9, 'empty').map((one) => (one.text === '9' ? { ...one, text } : one));
+    const lines = [...slot(2, 'empty'), ...slot(10, 'empty'), ...misread];
+    expect(read(lines, NATIONAL_TEAMS)).toMatchObject({
+      unsure: ['MEX 1', 'MEX 3', 'MEX 4', 'MEX 5', 'MEX 6', 'MEX 7', 'MEX 8'],
+      empty: ['MEX 2', 'MEX 9', 'MEX 10'],
     });
   });
 

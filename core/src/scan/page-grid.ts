@@ -1,12 +1,11 @@
 import type { Sticker } from '../catalogs/catalog';
-import { distance, median, pointFrom, type Box, type Point } from './geometry';
+import { distance, median, pointFrom, type Point } from './geometry';
+import type { Clue } from './sighting';
 
 /** Print whose place is known both on the page and in the photo. */
-export interface Anchor {
-  sticker: Sticker;
+export interface Anchor extends Clue {
   /** On the page, in column widths from its top left. */
   at: Point;
-  box: Box;
   /** The width of a column in pixels, guessed from the size of the print. */
   pitch: number;
 }
@@ -71,16 +70,25 @@ export function fitGrid(anchors: Anchor[]): Grid {
   };
 }
 
+/** How far an anchor lies from where the others put it, allowing more the farther off they are. */
+function missOf(anchor: Anchor, others: Anchor[]): number {
+  const nearest = Math.min(...others.map((other) => distance(other.at, anchor.at)));
+  const miss = distance(fitGrid(others)(anchor.at), anchor.box) / pitchOf(others);
+  return miss / Math.max(1, nearest * 0.8);
+}
+
 /** The anchors that lie as the page has them, dropping misread ones and stray stickers. */
 export function agreeing(anchors: Anchor[]): Anchor[] {
   if (new Set(anchors.map((anchor) => anchor.sticker)).size < 2) return anchors;
-  const misses = anchors.map((anchor) => {
+  const judged = anchors.map((anchor) => {
     const others = anchors.filter((other) => other.sticker !== anchor.sticker);
-    const nearest = Math.min(...others.map((other) => distance(other.at, anchor.at)));
-    const miss = distance(fitGrid(others)(anchor.at), anchor.box) / pitchOf(others);
-    return miss / Math.max(1, nearest * 0.8);
+    const miss = missOf(anchor, others);
+    // Among few anchors a wrong one bends every joint fit, so each of the others is also asked alone.
+    const alone = others.reduce((sum, other) => sum + Math.min(1, missOf(anchor, [other])), 0);
+    const blame = Math.min(TOLERANCE, miss) + alone / others.length - anchor.confidence / 2;
+    return { anchor, miss, blame };
   });
-  const worst = Math.max(...misses);
-  if (worst <= TOLERANCE) return anchors;
-  return agreeing(anchors.filter((_, index) => index !== misses.indexOf(worst)));
+  if (judged.every(({ miss }) => miss <= TOLERANCE)) return anchors;
+  const [worst] = judged.sort((a, b) => b.blame - a.blame);
+  return agreeing(anchors.filter((anchor) => anchor !== worst?.anchor));
 }

@@ -1,5 +1,5 @@
 import type { Sticker } from '../catalogs/catalog';
-import { boxOf, type Box, type Quad } from './geometry';
+import { boxOf, contains, type Box, type Quad } from './geometry';
 import { agreeing, fitGrid, inSlot, type Anchor, type Grid } from './page-grid';
 import { printKey } from './photo-text';
 import { SURE } from './reading';
@@ -20,13 +20,13 @@ const NAMES_FOR_A_PAGE = 4;
 /** More than a page can print: the rest would only be repeats, and fitting them is slow. */
 const MOST_ANCHORS = 30;
 
-function labelAnchor({ sticker, box }: Clue): Anchor {
-  return { sticker, box, at: inSlot(sticker, 0.5, LABEL_DOWN), pitch: 3.1 * box.width };
+function labelAnchor(label: Clue): Anchor {
+  return { ...label, at: inSlot(label.sticker, 0.5, LABEL_DOWN), pitch: 3.1 * label.box.width };
 }
 
-function nameAnchor({ sticker, box }: Clue): Anchor {
-  const pitch = (23 * box.width) / (printKey(sticker.playerName).length + 1.5);
-  return { sticker, box, at: inSlot(sticker, 0.47, NAME_DOWN), pitch };
+function nameAnchor(name: Clue): Anchor {
+  const pitch = (23 * name.box.width) / (printKey(name.sticker.playerName).length + 1.5);
+  return { ...name, at: inSlot(name.sticker, 0.47, NAME_DOWN), pitch };
 }
 
 function place(sticker: Sticker, grid: Grid): PlacedSlot {
@@ -67,7 +67,7 @@ export function inAlbumOrder(numbers: Clue[]): Clue[] {
 
 /** Every slot of each page that shows itself by an empty slot's label or by names in album order. */
 export function placeSlots(labels: Clue[], names: Clue[], stickers: Sticker[]): PlacedSlot[] {
-  return pagesOf([...labels, ...names]).flatMap((page) => {
+  const pages = pagesOf([...labels, ...names]).flatMap((page) => {
     const labelled = usable(labels, page).map(labelAnchor);
     const named = usable(names, page).map(nameAnchor);
     const anchors = agreeing([...labelled, ...named].slice(0, MOST_ANCHORS));
@@ -75,6 +75,15 @@ export function placeSlots(labels: Clue[], names: Clue[], stickers: Sticker[]): 
     const isPage = anchors.some((a) => labelled.includes(a)) || stickersIn(anchors) >= needed;
     if (!isPage) return [];
     const grid = fitGrid(anchors);
-    return stickers.filter((sticker) => sticker.page === page).map((s) => place(s, grid));
+    const slots = stickers.filter((sticker) => sticker.page === page).map((s) => place(s, grid));
+    return [{ anchors, slots }];
   });
+  // A label misread as one of the facing page's, as 7 for 17, would lay that page over this one.
+  const isMirage = (anchors: Anchor[]): boolean =>
+    pages.some(
+      (other) =>
+        stickersIn(other.anchors) > stickersIn(anchors) &&
+        anchors.every(({ box }) => other.slots.some((slot) => contains(slot.box, box))),
+    );
+  return pages.filter(({ anchors }) => !isMirage(anchors)).flatMap(({ slots }) => slots);
 }

@@ -17,13 +17,21 @@ export interface TextLine {
   odds?: Odds[];
 }
 
+/** What the pixels tell of the thing that print is on. */
+export interface Surface {
+  /** The share of an area that two flat colours cover: high on paper, low on a portrait. */
+  flatness: (area: Box) => number;
+  /** Whether a line is dark on light paper that runs on, blank, above and below it. */
+  isOnOpenPaper: (line: Box) => boolean;
+}
+
 /** What a text reader saw in a photo. */
 export interface PhotoText {
   width: number;
   height: number;
   lines: TextLine[];
-  /** The share of an area that two flat colours cover, when the reader has the pixels. */
-  flatness?: (area: Box) => number;
+  /** Given when the reader has the pixels. */
+  surface?: Surface;
 }
 
 const UNACCENTED: Record<string, string> = { Ø: 'O', Đ: 'D', Ð: 'D', Ł: 'L', Æ: 'AE', Þ: 'TH' };

@@ -33,7 +33,7 @@ export function printAround(box: Box, lines: TextLine[], reach: number = REACH):
  * Numbers without letters. Backs also print years and batch codes, and fronts a shirt number, so
  * only a number that stands alone on paper, taller than the print around it, counts.
  */
-export function findPlainNumbers({ lines, flatness }: PhotoText, lexicon: Lexicon): Clue[] {
+export function findPlainNumbers({ lines, surface }: PhotoText, lexicon: Lexicon): Clue[] {
   const numbers = lines.flatMap((line) => {
     const digits = ALONE.exec(line.text)?.[1];
     return digits && (line.confidence ?? 1) > 0.7 ? [{ ...line, digits }] : [];
@@ -55,7 +55,7 @@ export function findPlainNumbers({ lines, flatness }: PhotoText, lexicon: Lexico
     if (smaller.length < usual.length / 2) return [];
     const upright = print.filter((line) => Math.cos(line.box.angle - box.angle) > 0.8);
     const onPaper =
-      (flatness?.({ ...box, width: 6 * box.height, height: 8 * box.height }) ?? 1) > PAPER;
+      (surface?.flatness({ ...box, width: 6 * box.height, height: 8 * box.height }) ?? 1) > PAPER;
     const isClear = onPaper && (SAME_UPSIDE_DOWN.test(digits) ? upright : print).length > 0;
     return [{ sticker, box, confidence: Math.min(confidence, isClear ? 0.95 : DOUBTFUL) }];
   });

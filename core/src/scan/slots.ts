@@ -35,7 +35,9 @@ export function crowns(label: Box, name: Box): boolean {
 }
 
 function flatnessWithin(photo: PhotoText, box: Box): number | undefined {
-  return photo.flatness?.(boxFrom(box, 0, -0.05 * box.height, 0.66 * box.width, 0.66 * box.height));
+  return photo.surface?.flatness(
+    boxFrom(box, 0, -0.05 * box.height, 0.66 * box.width, 0.66 * box.height),
+  );
 }
 
 function frontAround(name: Clue): Box {
@@ -47,14 +49,18 @@ function isCaptioned({ lines }: PhotoText, name: Clue): boolean {
   return lines.some((line) => printKey(line.text).length >= 4 && liesUnder(name.box, line.box));
 }
 
+/** A hand over an empty slot looks like a picture too, but leaves the name on open paper. */
 function isOnPicture(photo: PhotoText, name: Clue, area: Box): boolean {
   const flatness = flatnessWithin(photo, area);
-  return flatness === undefined ? isCaptioned(photo, name) : flatness < PICTURE;
+  if (flatness === undefined) return isCaptioned(photo, name);
+  return flatness < PICTURE && !photo.surface?.isOnOpenPaper(name.box);
 }
 
 /** Whether a name that is on no page belongs to a sticker. */
 export function isOnFront(photo: PhotoText, name: Clue): boolean {
-  return isCaptioned(photo, name) || (flatnessWithin(photo, frontAround(name)) ?? 1) < PAPER;
+  if (isCaptioned(photo, name)) return true;
+  const flatness = flatnessWithin(photo, frontAround(name)) ?? 1;
+  return flatness < PAPER && !photo.surface?.isOnOpenPaper(name.box);
 }
 
 function prefixesOf(sticker: Sticker, { prefixes }: PageClues): Box[] {
@@ -64,9 +70,13 @@ function prefixesOf(sticker: Sticker, { prefixes }: PageClues): Box[] {
 
 function namesEmptySlot(photo: PhotoText, name: Clue, clues: PageClues): boolean {
   const area = frontAround(name);
-  return prefixesOf(name.sticker, clues).some((letters) => crowns(letters, name.box))
-    ? !isOnPicture(photo, name, area)
-    : (flatnessWithin(photo, area) ?? 0) >= BARE && !isCaptioned(photo, name);
+  if (prefixesOf(name.sticker, clues).some((letters) => crowns(letters, name.box))) {
+    return !isOnPicture(photo, name, area);
+  }
+  if ((flatnessWithin(photo, area) ?? 0) < BARE || isCaptioned(photo, name)) return false;
+  // Among loose fronts, one that looks blank has caught the light.
+  const fronts = clues.names.filter((other) => isOnFront(photo, other));
+  return clues.labels.length > 0 || fronts.length <= clues.names.length / 2;
 }
 
 /** The sticker in a slot, or nothing when the slot shows a part of its label or bare paper. */
@@ -80,7 +90,8 @@ function stickerIn(photo: PhotoText, slot: PlacedSlot, clues: PageClues): Sighti
   const showsDigits =
     (flatness ?? 1) >= PICTURE &&
     photo.lines.some((line) => line.text === digits && contains(box, line.box));
-  if (showsLetters || showsDigits || (flatness ?? 0) >= PAPER) return undefined;
+  const showsName = name && photo.surface?.isOnOpenPaper(name.box) && !isCaptioned(photo, name);
+  if (showsLetters || showsDigits || showsName || (flatness ?? 0) >= PAPER) return undefined;
 
   const isConfirmed = name && isOnPicture(photo, name, box);
   const confidence = isConfirmed ? Math.max(name.confidence, BY_LAYOUT_AND_NAME) : BY_LAYOUT;

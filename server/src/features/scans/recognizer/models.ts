@@ -19,7 +19,6 @@ async function load(path: string): Promise<Model> {
   const session = await ort.InferenceSession.create(path, {
     intraOpNumThreads: 1,
     interOpNumThreads: 1,
-
     enableMemPattern: false,
   });
   return async (planes, width, height) => {

@@ -10,8 +10,14 @@ import type { LineReader, ReadLine } from './read-line';
 export const LEGIBLE = 0.9;
 /** A box shorter than this for its height holds a digit or two. */
 const STUBBY = 1.7;
+const SECOND_LOOKS = [
+  { room: 0.5, taller: 1.15, stretch: 1.5 },
+  { room: 0.2, taller: 1.45, stretch: 1.2 },
+  { room: 0.2, taller: 1.15, stretch: 1.2, inverted: true },
+];
 
-function isGuide(line: ReadLine): boolean {
+/** Whether a line is clear enough to show which way the print around it runs. */
+export function isGuide(line: ReadLine): boolean {
   return line.confidence >= LEGIBLE && printKey(line.text).length >= 3;
 }
 
@@ -53,16 +59,18 @@ async function readUpright(
   return best?.line;
 }
 
-/** Reads what may be a code twice more, with room for a digit that the box may have cut off. */
+/**
+ * Reads what may be a code again: with room for a digit that the box may have cut off, and from
+ * farther away, where blurred print is read best.
+ */
 async function lookAgain(read: LineReader, line: ReadLine): Promise<ReadLine> {
-  const { box } = line;
-  const { width, height } = box;
-  const wider = await read(boxFrom(box, 0, 0, width + 0.5 * height, height), { stretch: 1.5 });
-  const tighter = await read(boxFrom(box, 0, 0, width + 0.2 * height, 0.85 * height), {
-    stretch: 1.2,
-    inverted: true,
-  });
-  return { ...line, odds: [...line.odds, ...wider.odds, ...tighter.odds] };
+  const { width, height } = line.box;
+  const odds = [...line.odds];
+  for (const { room, taller, ...look } of SECOND_LOOKS) {
+    const box = { ...line.box, width: width + room * height, height: taller * height };
+    odds.push(...(await read(box, look)).odds);
+  }
+  return { ...line, odds };
 }
 
 /** The detector often misses a lone digit, so look where a slot and a back would print it. */

@@ -8,11 +8,11 @@ import { SURE, type Reading } from '@sticker-trade/core/scan/reading';
 import { survey, type Survey } from '@sticker-trade/core/scan/survey';
 import { decode } from '../../../platform/pixels';
 import { detectLines } from './detect-lines';
-import { flatnessOf } from './flatness';
 import { loadModels } from './models';
-import { LEGIBLE, readBoxes } from './read-boxes';
+import { isGuide, LEGIBLE, readBoxes } from './read-boxes';
 import { createLineReader, type ReadLine } from './read-line';
 import { snapOutline } from './snap-outline';
+import { surfaceOf } from './surface';
 import { worthReading } from './worth-reading';
 
 export type PhotoReader = (image: Uint8Array, catalog: Catalog) => Promise<Reading>;
@@ -26,6 +26,8 @@ const FARTHER = 0.5;
 const SMALL_TEXT = 17;
 /** Past this angle, in radians, the detector starts to break lines up or run them together. */
 const ASKEW = 0.4;
+const QUARTER = Math.PI / 2;
+const OTHER_WAYS = [QUARTER, QUARTER / 2, -QUARTER / 2];
 
 function isSure({ sightings, empty }: Survey): boolean {
   return empty.size > 0 || sightings.some((sighting) => sighting.confidence >= SURE);
@@ -54,6 +56,16 @@ function leavesDoubt(found: Survey, scale: number): boolean {
   return median(sure.map(({ box }) => box.height)) * scale < SMALL_TEXT;
 }
 
+/** Whether fronts lie every which way, so that others may lie at angles not yet searched. */
+function isScattered({ sightings }: Survey): boolean {
+  const angles = sightings
+    .filter(
+      (seen) => seen.confidence >= SURE && seen.face === 'front' && seen.placement === 'loose',
+    )
+    .map(({ box }) => box.angle);
+  return angles.some((a) => angles.some((b) => Math.cos(a - b) < Math.cos(1.5 * ASKEW)));
+}
+
 export async function createPhotoReader(): Promise<PhotoReader> {
   const models = await loadModels();
   const readerOf = createLineReader(models);
@@ -63,7 +75,7 @@ export async function createPhotoReader(): Promise<PhotoReader> {
     const lexicon = lexiconOf(catalog);
     const read = readerOf(photo);
     let lines: ReadLine[] = [];
-    const flatness = (area: Box): number => flatnessOf(photo, area);
+    const surface = surfaceOf(photo);
 
     /** Adds what the detector finds at another size, without reading legible lines again. */
     async function addLines(scale: number, angle: number): Promise<void> {
@@ -84,11 +96,17 @@ export async function createPhotoReader(): Promise<PhotoReader> {
     }
 
     async function search(scale: number): Promise<Survey> {
-      const angle = mainAngle(lines);
+      const angle = mainAngle(lines.filter(isGuide));
       await addLines(scale, angle);
       const truer = mainAngle(lines);
       if (Math.cos(truer - angle) < Math.cos(ASKEW)) await addLines(scale, truer);
-      return survey({ ...photo, lines, flatness }, lexicon);
+      return survey({ ...photo, lines, surface }, lexicon);
+    }
+
+    async function searchTurned(scale: number, turns: number[]): Promise<Survey> {
+      const angle = mainAngle(lines);
+      for (const turn of turns) await addLines(scale, angle + turn);
+      return survey({ ...photo, lines, surface }, lexicon);
     }
 
     const side = Math.max(photo.width, photo.height);
@@ -98,7 +116,10 @@ export async function createPhotoReader(): Promise<PhotoReader> {
     // From afar, blurred print looks sharp and a large lone digit looks like text.
     const hasPlainNumbers = lexicon.plainNumbers.size > lexicon.codes.length;
     if (!isSure(found) || hasPlainNumbers) found = await search(FARTHER * scale);
-    if (leavesDoubt(found, scale)) found = await search(CLOSER * scale);
+    const closest = leavesDoubt(found, scale) ? CLOSER * scale : scale;
+    if (closest > scale) found = await search(closest);
+    if (!isSure(found)) found = await searchTurned(scale, [QUARTER]);
+    if (isScattered(found)) found = await searchTurned(closest, OTHER_WAYS);
 
     const sightings = found.sightings.map((seen) => ({
       ...seen,

@@ -2,7 +2,7 @@ import type { Box } from '@sticker-trade/core/scan/geometry';
 import { liesUnder } from '@sticker-trade/core/scan/photo-text';
 
 /** Lower than this, in pixels, no print can be read. */
-const LOWEST = 7;
+const LOWEST = 5.5;
 /** No name is this long for its height, even run together with a code. */
 const LONGEST = 17;
 /** A front stacks three lines at most, so more of them are a back's legal notice. */
