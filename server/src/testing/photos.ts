@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import type { Listing, NewListing } from '@sticker-trade/core/marketplace/listing';
 import type { Media } from '@sticker-trade/core/photos/photo';
@@ -9,6 +10,17 @@ export function plainPhoto(background = 'green'): Promise<Buffer> {
   return sharp({ create: { width: 60, height: 80, channels: 3, background } })
     .jpeg()
     .toBuffer();
+}
+
+/** A tiny PNG whose header claims another size. */
+export async function pngClaiming(width: number, height: number): Promise<Buffer> {
+  const png = await sharp(await plainPhoto())
+    .png()
+    .toBuffer();
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  return png;
 }
 
 /** Uploads a photo for a listing or, given a chat, for a message. */

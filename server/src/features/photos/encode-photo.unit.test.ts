@@ -1,6 +1,6 @@
-import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { pngClaiming } from '../../testing/photos';
 import { encodePhoto } from './encode-photo';
 
 const plain = (width, height, background = 'green') =>
@@ -19,15 +19,6 @@ const noisy = () =>
 
 async function pixel(jpeg, left, top) {
   return [...(await sharp(jpeg).extract({ left, top, width: 1, height: 1 }).raw().toBuffer())];
-}
-
-/** A tiny PNG whose header claims another size. */
-async function pngClaiming(width, height) {
-  const png = await plain(8, 8).png().toBuffer();
-  png.writeUInt32BE(width, 16);
-  png.writeUInt32BE(height, 20);
-  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
-  return png;
 }
 
 const failureOf = (bytes) => encodePhoto(bytes).catch((error) => error.failure);

@@ -7,7 +7,7 @@ import { scopeOf } from '../../platform/context';
 import { transact } from '../../platform/db/transact';
 import { startAlbum, stickerId } from '../../testing/albums';
 import { signUp } from '../../testing/people';
-import { pathOf, plainPhoto } from '../../testing/photos';
+import { pathOf, plainPhoto, pngClaiming } from '../../testing/photos';
 import { makePro } from '../../testing/plans';
 import { useServer } from '../../testing/use-server';
 
@@ -108,6 +108,8 @@ describe('the quota', () => {
   test.each([
     ['truncated', async () => (await plainPhoto()).subarray(0, -12), 422],
     ['text', async () => Buffer.from('MEX 1'), 415],
+    ['HEIC', async () => Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1'), 415],
+    ['a pixel bomb', () => pngClaiming(30_000, 30_000), 413],
     ['over 15 MB', async () => Buffer.alloc(15 * 1024 * 1024 + 1), 413],
   ])('a file that is %s is refused and costs no scan', async (_, bytes, status) => {
     const ana = await collector();
@@ -213,6 +215,16 @@ describe('confirming', () => {
     expect(await crop.metadata()).toMatchObject({ width: 100, height: 200 });
     const pixels = await crop.raw().toBuffer();
     expect([pixels[2] > 200, pixels.at(-3) > 200]).toEqual([true, true]);
+  });
+
+  test('the newest crop is listed first', async () => {
+    const ana = await collector({ pro: true });
+    for (const number of ['BRA 5', 'MEX 2', 'CAN 3']) {
+      await ana.confirm((await ana.scan([found(number)])).id, [choose(number, 'owned')]);
+      server.clock.advance(MINUTE);
+    }
+    const listed = (await ana.photos()).map((photo) => photo.stickerId);
+    expect(listed).toEqual(['CAN 3', 'MEX 2', 'BRA 5'].map((number) => stickerId(number)));
   });
 
   test("a scan, its photo and its album are nobody else's", async () => {

@@ -1,9 +1,10 @@
-import { eq, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import { mediaUrl } from '@sticker-trade/core/photos/photo';
 import type { StickerPhotos } from '@sticker-trade/core/scan/scan';
 import type { Caller } from '../../platform/context';
 import { requirePlan } from '../billing/fragments';
 import { ownAlbum } from '../inventory/fragments';
+import { media } from '../photos/schema';
 import { stickerPhotos } from './schema';
 
 type StickerPhoto = typeof stickerPhotos.$inferSelect;
@@ -27,10 +28,15 @@ export async function placePhotos({ db }: Caller, rows: StickerPhoto[]): Promise
     });
 }
 
-/** The Virtual Album's photos. Everyone's crops are kept, so they are there on the day PRO starts. */
+/** The newest first. Everyone's crops are kept, so they are there on the day PRO starts. */
 export async function listStickerPhotos(caller: Caller, albumId: string): Promise<StickerPhotos> {
   await ownAlbum(caller, albumId);
   await requirePlan(caller, 'virtualAlbum');
-  const rows = [...(await photosIn(caller, albumId)).values()];
+  const rows = await caller.db
+    .select({ stickerId: stickerPhotos.stickerId, mediaId: media.id })
+    .from(stickerPhotos)
+    .innerJoin(media, eq(media.id, stickerPhotos.mediaId))
+    .where(eq(stickerPhotos.albumId, albumId))
+    .orderBy(desc(media.createdAt), stickerPhotos.stickerId);
   return { photos: rows.map(({ stickerId, mediaId }) => ({ stickerId, url: mediaUrl(mediaId) })) };
 }
