@@ -2,11 +2,11 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 /** Fails when axe finds anything serious or critical on the screen. */
-export async function expectAccessible(page: Page) {
+export async function expectAccessible(page: Page, onlyRules?: string[]) {
   // The app has no frames, so axe need not open the extra page that it uses to reach into them.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], runOnly: onlyRules })
     .analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

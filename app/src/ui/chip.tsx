@@ -47,6 +47,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: SPACE.md,
+    paddingVertical: 2,
     borderWidth: 1,
     borderColor: colors.hairline,
     borderRadius: RADIUS.card,

@@ -13,12 +13,10 @@ import { IconButton } from './icon-button';
 import { Column } from './layout';
 import { useOpenSheets } from './sheet';
 import { Text, TextScaleLimit } from './text';
-import { makeStyles, SPACE, useWide } from './theme';
+import { makeStyles, PINNED_TEXT_SCALE, SPACE, useWide } from './theme';
 import { ToastOutlet } from './toast';
 
 const WIDTHS = { form: 480, text: 720, wide: 1200 };
-/** The header and the footer never scroll, so at 200% they would leave no room for the content. */
-const PINNED_TEXT_SCALE = 1.3;
 
 /** True under the tabs, where a screen has no way back and the tab bar clears the home bar. */
 export const InTabsContext = createContext(false);

@@ -6,6 +6,8 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { tile: 6, card: 10, sheet: 20, round: 999 } as const;
 /** The least width and height of anything that can be tapped. */
 export const TARGET = 48;
+/** The most that text grows where it never scrolls away: at 200% it would leave no room. */
+export const PINNED_TEXT_SCALE = 1.3;
 export const DISPLAY_FONT = 'SairaCondensed-Bold';
 export const PRESSED = { opacity: 0.65 } as const;
 export const DISABLED = { opacity: 0.45 } as const;

@@ -37,7 +37,6 @@ export function layOutGrid(
   const columns = Math.max(1, Math.min(MOST_COLUMNS, Math.floor(room / (narrowest + GRID_GAP))));
   const tileWidth = Math.min(WIDEST_TILE, Math.floor(room / columns) - GRID_GAP);
   const rowHeight = Math.round(tileWidth * TILE_RATIO) + GRID_GAP + noteHeight;
-  const headingHeight = Math.max(TARGET, Math.ceil(26 * fontScale) + SPACE.md);
 
   const lines: GridLine[] = [];
   let offset = 0;
@@ -56,7 +55,7 @@ export function layOutGrid(
   if (packsSparse && tiles.length < SPARSE * groups.length) addRows(tiles);
   else {
     for (const group of groups) {
-      add({ key: group.section.code, group, length: headingHeight });
+      add({ key: group.section.code, group, length: TARGET });
       addRows(group.stickers, group);
     }
   }

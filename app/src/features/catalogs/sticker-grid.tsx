@@ -15,7 +15,8 @@ import {
 import { FlatList, Keyboard, useWindowDimensions, View } from 'react-native';
 import { arrowKeyProps } from '@/platform/arrow-keys';
 import { pageColor } from '@/ui/kits';
-import { makeStyles, SPACE, useColors } from '@/ui/theme';
+import { TextScaleLimit } from '@/ui/text';
+import { makeStyles, PINNED_TEXT_SCALE, SPACE, useColors } from '@/ui/theme';
 import { GRID_GAP, GRID_MARGIN, layOutGrid, type GridLine } from './grid-layout';
 
 /** Room under the last row, so that a toast never hides it for good. */
@@ -138,7 +139,9 @@ const Line = memo(function Line({
       {stickers?.map((sticker) => (
         <Fragment key={sticker.id}>{renderTile(sticker, tileWidth)}</Fragment>
       )) ??
-        (group && renderHeading(group))}
+        (group && (
+          <TextScaleLimit value={PINNED_TEXT_SCALE}>{renderHeading(group)}</TextScaleLimit>
+        ))}
     </View>
   );
 });

@@ -3,6 +3,7 @@ import type { OfferStatus } from '@sticker-trade/core/offers/transitions';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Tag } from '@/ui/badges';
 import { Section } from '@/ui/card';
 import { Icon } from '@/ui/icon';
@@ -46,12 +47,13 @@ function Tiles({
 function SidePreview({ side, stickers }: { side: Side; stickers: OfferSticker[] }): ReactElement {
   const { t } = useTranslation('offers');
   const room = useWide() ? 7 : 3;
+  const width = useWindowDimensions().width < 360 ? 34 : 40;
   const shown = stickers.slice(0, stickers.length > room ? room - 1 : room);
   return (
     <Column gap="xs" grow align={side === 'give' ? 'flex-start' : 'flex-end'}>
       <Text variant="heading" maxFontSizeMultiplier={1.5}>{`${t(side)} ${stickers.length}`}</Text>
       <Row gap="xs" wrap style={{ minHeight: 50 }}>
-        <Tiles stickers={shown} width={40} />
+        <Tiles stickers={shown} width={width} />
         {stickers.length === 0 && <Text color="quiet">{t('nothing')}</Text>}
         {shown.length < stickers.length && (
           <Text variant="heading" color="quiet">{`+${stickers.length - shown.length}`}</Text>
