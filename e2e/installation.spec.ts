@@ -34,6 +34,8 @@ test('the web app can be installed, starts offline, and updates without losing a
     appendFileSync(join(webDir, 'sw.js'), '\n// The next version');
     await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
     await page.getByRole('tab', { name: 'Profile' }).click();
+    // Requests made just then, as by a queue that keeps trying, must not hold the update back.
+    await page.evaluate(() => setInterval(() => fetch('/api/health').catch(() => null), 50));
     const restarted = page.waitForEvent('load');
     await page.getByRole('button', { name: 'Update' }).first().click();
     await restarted;

@@ -26,7 +26,7 @@ export async function addServiceWorker(webDir: string): Promise<void> {
     dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [await appAddresses()],
-    importScripts: ['notifications.js'],
+    importScripts: ['api-bypass.js', 'notifications.js'],
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,
