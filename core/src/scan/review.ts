@@ -67,6 +67,11 @@ function isStuck({ copies }: FoundSticker): boolean {
   return copies.every(({ placement }) => placement === 'stuck');
 }
 
+/** Whether only its place on a page names the sticker. */
+export function isInferred(result: FoundSticker): boolean {
+  return isStuck(result) && result.confidence < SURE;
+}
+
 function without<T>(record: Readonly<Record<string, T>>, key: string): Record<string, T> {
   return Object.fromEntries(Object.entries(record).filter(([id]) => id !== key));
 }

@@ -1,6 +1,7 @@
 import { MAX_COPIES, type CopiesChange } from '@sticker-trade/core/inventory/copies';
 import {
   choicesOf,
+  isInferred,
   reviewRows,
   UNTOUCHED,
   withAll,
@@ -10,6 +11,7 @@ import {
 } from '@sticker-trade/core/scan/review';
 import type { Choice } from '@sticker-trade/core/scan/scan';
 import { router, useLocalSearchParams } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -89,12 +91,20 @@ export function ScanReview({ album, catalog, scan, queue }: ScanReviewProps): Re
         },
       ]}
       footer={
-        <Button
-          label={choices.length > 0 ? t('confirm', { count: choices.length }) : t('nothingChosen')}
-          disabled={choices.length === 0}
-          loading={confirmScan.isPending || share !== null}
-          onPress={() => void keep()}
-        />
+        choices.length > 0 ? (
+          <Button
+            label={t('confirm', { count: choices.length })}
+            loading={confirmScan.isPending || share !== null}
+            onPress={() => void keep()}
+          />
+        ) : (
+          <Button
+            kind="secondary"
+            icon={ListChecks}
+            label={t('select', { count: rows.length })}
+            onPress={() => setReview(withAll(review, rows, true))}
+          />
+        )
       }
     >
       <OfflineBanner />
@@ -111,6 +121,11 @@ export function ScanReview({ album, catalog, scan, queue }: ScanReviewProps): Re
           />
         }
       >
+        {found.some(isInferred) && (
+          <Text variant="small" color="quiet">
+            {t('inferred')}
+          </Text>
+        )}
         {rows.map((row) => {
           const sticker = byId.get(row.stickerId);
           return (

@@ -17,10 +17,10 @@ const outline = [
   { x: 0.4, y: 0.6 },
   { x: 0.1, y: 0.6 },
 ];
-const found = (number, confidence) => ({
+const found = (number, confidence, placement = 'loose') => ({
   stickerId: stickerId(number),
   confidence,
-  copies: [{ outline, rotation: 0, face: 'back', placement: 'loose' }],
+  copies: [{ outline, rotation: 0, face: 'back', placement }],
 });
 const scanOf = (...results) => ({ id: 's', results, emptySlots: [], photo: null });
 
@@ -63,6 +63,14 @@ test('a doubtful result starts unchecked, and edits and typed codes reach Confir
     { stickerId: stickerId('MEX 3'), as: 'duplicate', copies: 3, readAs: [stickerId('MEX 3')] },
     { stickerId: stickerId('MEX 8'), as: 'owned', readAs: [stickerId('MEX 6')] },
   ]);
+});
+
+test('stickers known only by their place on a page say so, and one tap selects them', async () => {
+  const stuck = (number) => found(number, 0.5, 'stuck');
+  open({ 'GET /albums/album/scan': { scan: scanOf(stuck('MEX 3'), stuck('MEX 6')) } });
+  expect(await screen.findByText(/only by their place on the page/)).toBeOnTheScreen();
+  await press('Select 2 stickers');
+  expect(screen.getByRole('button', { name: 'Confirm 2 stickers' })).toBeOnTheScreen();
 });
 
 test("the phone's own reading shows at once, and stands when the upload fails", async () => {

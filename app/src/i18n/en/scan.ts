@@ -11,7 +11,7 @@ export const scan = {
     page: 'An album page',
     onePage: 'One page per photo, filling the frame.',
     light: 'Even light',
-    noGlare: 'A photo that finds nothing costs no scan.',
+    noGlare: 'Avoid glare. A photo that finds nothing costs no scan.',
   },
   retaking: 'Photograph {{sticker}} for your Virtual Album.',
   reading: 'Reading your stickers…',
@@ -44,7 +44,10 @@ export const scan = {
   keepTyping: '{{count}} stickers match. Keep typing.',
   confirm_one: 'Confirm {{count}} sticker',
   confirm_other: 'Confirm {{count}} stickers',
-  nothingChosen: 'Choose the stickers to keep',
+  select_one: 'Select {{count}} sticker',
+  select_other: 'Select {{count}} stickers',
+  inferred:
+    'We know the unchecked ones only by their place on the page. Select those that look right.',
   saved_one: '{{count}} sticker saved',
   saved_other: '{{count}} stickers saved',
   discard: {

@@ -14,7 +14,7 @@ export const scan: Translation<typeof english> = {
     page: 'Una página del álbum',
     onePage: 'Una página por foto, que llene el cuadro.',
     light: 'Luz pareja',
-    noGlare: 'Si no encontramos nada, no gastas escaneo.',
+    noGlare: 'Evita los reflejos. Si no encontramos nada, no gastas escaneo.',
   },
   retaking: 'Fotografía {{sticker}} para tu Álbum virtual.',
   reading: 'Leyendo tus estampas…',
@@ -49,7 +49,10 @@ export const scan: Translation<typeof english> = {
   keepTyping: 'Coinciden {{count}} estampas. Sigue escribiendo.',
   confirm_one: 'Confirmar {{count}} estampa',
   confirm_other: 'Confirmar {{count}} estampas',
-  nothingChosen: 'Elige las estampas que guardas',
+  select_one: 'Marcar {{count}} estampa',
+  select_other: 'Marcar {{count}} estampas',
+  inferred:
+    'Las que están sin marcar las dedujimos por su lugar en la página. Marca las que sí sean.',
   saved_one: '{{count}} estampa guardada',
   saved_other: '{{count}} estampas guardadas',
   discard: {
