@@ -95,17 +95,17 @@ test('the Virtual Album shows crops in their slots, turns by a swipe and jumps t
 
   const page = await open(ana, '/virtual-album');
   const slot = (name) => page.getByRole('button', { name, exact: true });
-  await expect(slot('FWC 1, missing')).toBeInViewport();
-  await page.mouse.move(300, 400);
-  await page.mouse.down();
-  await page.mouse.move(120, 400, { steps: 4 });
-  await page.mouse.up();
-
   const scanned = slot('MEX 2, owned, with your photo');
   await expect(scanned).toBeInViewport({ ratio: 0.99 });
   await expect(scanned.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
   await expect(slot('MEX 3, owned')).toHaveText('MEX3');
   await expectAccessible(page);
+
+  await page.mouse.move(120, 400);
+  await page.mouse.down();
+  await page.mouse.move(300, 400, { steps: 4 });
+  await page.mouse.up();
+  await expect(slot('FWC 1, missing')).toBeInViewport();
 
   await slot('Jump to a team').click();
   await page.getByRole('button', { name: /^Brazil/ }).click();

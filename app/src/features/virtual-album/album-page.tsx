@@ -5,15 +5,17 @@ import { progressOf } from '@sticker-trade/core/inventory/progress';
 import type { Size } from '@sticker-trade/core/photos/photo';
 import type { BookPage, Gap } from '@sticker-trade/core/virtual-album/book';
 import Shield from 'lucide-react-native/icons/shield';
+import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCatalogNames } from '@/features/catalogs/use-names';
+import { AlbumCover } from '@/features/inventory/album-cover';
 import { Flag } from '@/ui/flag';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Text, type TextProps } from '@/ui/text';
-import { DISPLAY_FONT } from '@/ui/theme';
+import { DISPLAY_FONT, SPACE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { Paper } from './paper';
 import { Slot } from './slot';
@@ -43,10 +45,11 @@ export function InsideCover({ catalog, collection, size, left }: PageProps): Rea
   return (
     <Paper size={size} left={left}>
       <View style={[styles.centred, StyleSheet.absoluteFill, { padding: 10 * unit }]}>
-        <Print points={13 * unit} center numberOfLines={3}>
+        <AlbumCover catalogId={catalog.id} faded={false} />
+        <Print points={11 * unit} center numberOfLines={2} style={{ marginTop: 4 * unit }}>
           {useCatalogNames().catalogName(catalog)}
         </Print>
-        <Print points={28 * unit} color="primary">{`${percent}%`}</Print>
+        <Print points={22 * unit} color="primary">{`${percent}%`}</Print>
         <Print points={6 * unit} color="quiet">
           {t('stuck', { owned, total })}
         </Print>
@@ -97,11 +100,12 @@ export const AlbumPage = memo(function AlbumPage({
         >
           {section && sectionName(section)}
         </Print>
+        {owned === total && <Icon icon={Star} size={6 * unit} color="ink" fill="gold" />}
         <Print points={7 * unit} color="quiet">{`${owned}/${total}`}</Print>
       </View>
       {gap && !team && (
         <View style={[cell(gap), styles.centred]}>
-          <Icon icon={Shield} size={height / 2} color="primary" />
+          <Icon icon={Shield} size={0.7 * height} color="ink" fill="gold" />
         </View>
       )}
       {gap && team && (
@@ -158,6 +162,6 @@ export const AlbumPage = memo(function AlbumPage({
 
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
-  heading: { position: 'absolute', flexDirection: 'row', alignItems: 'baseline' },
+  heading: { position: 'absolute', flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   name: { flex: 1, textTransform: 'uppercase' },
 });

@@ -3,6 +3,7 @@ import type { Size } from '@sticker-trade/core/photos/photo';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { sectionKit } from '@/ui/kits';
 import { useColors } from '@/ui/theme';
 
 interface PaperProps {
@@ -16,7 +17,10 @@ interface PaperProps {
 export function Paper({ size, left, sectionCode = '', children }: PaperProps): ReactElement {
   const colors = useColors();
   const gutter = `gutter${useId().replace(/\W/g, '')}`;
-  const [main, second] = teamByCode(sectionCode)?.colours ?? [colors.tile, colors.gold];
+  const [main, second] = teamByCode(sectionCode)?.colours ?? [
+    sectionKit(sectionCode).fill,
+    colors.gold,
+  ];
   return (
     <View style={[size, { backgroundColor: colors.card }]}>
       <Svg
@@ -33,7 +37,7 @@ export function Paper({ size, left, sectionCode = '', children }: PaperProps): R
           </LinearGradient>
         </Defs>
         <G transform={left ? 'translate(100 0) scale(-1 1)' : undefined}>
-          <Rect width={100} height={150} fill={main} opacity={0.07} />
+          <Rect width={100} height={150} fill={main} opacity={0.1} />
           <Circle cy={78} r={44} fill="none" stroke={main} strokeWidth={9} opacity={0.08} />
           <Path d="M0 0H100V11Q50 3 0 6Z" fill={second} />
           <Path d="M0 0H100V8Q50 1 0 4.5Z" fill={main} />

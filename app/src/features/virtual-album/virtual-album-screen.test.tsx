@@ -17,10 +17,9 @@ async function openBook(layout) {
     replies: { ...albumReplies({ 'MEX 2': 1 }), 'GET /albums/album/photos': { photos } },
   });
   fireEvent(await screen.findByTestId('stage'), 'layout', { nativeEvent: { layout } });
-  fireEvent.press(await button('Next page'));
 }
 
-test('a phone shows one page, where only an owned sticker shows its photo', async () => {
+test('a phone opens at the page of the newest photo, where only an owned sticker shows its photo', async () => {
   await openBook({ width: 360, height: 600 });
   expect(await button('MEX 4, missing')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /MEX 11/ })).toBeNull();

@@ -66,17 +66,24 @@ function OpenBook({ album, catalog }: OpenAlbum): ReactElement {
     [query.data],
   );
   const [stage, setStage] = useState<Size>();
-  const [wanted, setPlace] = useState(1);
+  const [turnedTo, setPlace] = useState<number>();
   const [jumping, setJumping] = useState(false);
   const [enlarged, setEnlarged] = useState<Sticker>();
 
   const step = stage && stage.width > stage.height ? 2 : 1;
+  const placeOf = (id?: string): number =>
+    Math.max(
+      1,
+      book.findIndex((page) => page?.stickers.some((sticker) => sticker.id === id)),
+    );
+  // The book falls open where the last photo went in.
+  const wanted = turnedTo ?? placeOf([...photos.keys()].find((id) => collection.get(id)));
   const place = wanted - (wanted % step);
   const contents = { catalog, collection, photos };
   const arrow = { color: 'onPrimarySoft', fill: 'primarySoft' } as const;
 
   function jump({ stickers: [first] }: SectionGroup): void {
-    setPlace(book.findIndex((page) => page?.number === first?.page));
+    setPlace(placeOf(first?.id));
     setJumping(false);
   }
 
