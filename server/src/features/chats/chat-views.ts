@@ -68,14 +68,10 @@ async function chatsWhere(caller: Caller, where?: SQL, cursor?: string): Promise
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   const { rows, next } = pageOf(fetched, ({ chat }) => [chat.lastMessageAt, chat.id]);
-  const [people, plan, slots] = await Promise.all([
-    collectorsById(
-      caller,
-      rows.map(({ mine }) => mine.partnerId),
-    ),
-    planOf(caller, caller.userId),
-    slotsOf(caller, caller.userId),
-  ]);
+  const partnerIds = rows.map(({ mine }) => mine.partnerId);
+  const people = await collectorsById(caller, partnerIds);
+  const plan = await planOf(caller, caller.userId);
+  const slots = await slotsOf(caller, caller.userId);
 
   const described = rows.map(({ chat, mine, last, ...row }): Chat => {
     const stage = stageOf(mine.slot !== null, row.theirSlot !== null);

@@ -89,7 +89,9 @@ async function collections({ db, userId }: Caller): Promise<object[]> {
       )
       .where(and(eq(inventoryItems.albumId, albumId), gt(inventoryItems.copies, 0)))
       .orderBy(stickers.sortOrder);
-  return Promise.all(mine.map(async (album) => ({ ...album, stickers: await owned(album.id) })));
+  const filled = [];
+  for (const album of mine) filled.push({ ...album, stickers: await owned(album.id) });
+  return filled;
 }
 
 function sales(caller: Caller): Promise<object[]> {
