@@ -24,8 +24,17 @@ import { chatsApi, refreshChats } from './chats-api';
 import { deliverMessage } from './outbox';
 import { useDraft } from './use-draft';
 
-/** The message box, or why there is none and what to do about it. */
 export function ChatFooter({ chat }: { chat: ChatDetail }): ReactElement {
+  return (
+    <>
+      <OfflineBanner />
+      <WayToReply chat={chat} />
+    </>
+  );
+}
+
+/** The message box, or why there is none and what to do about it. */
+function WayToReply({ chat }: { chat: ChatDetail }): ReactElement {
   const { t } = useTranslation('chats');
   const { userId, displayName: name, deleted } = chat.partner;
   const reopen = useMutation({
@@ -47,7 +56,6 @@ export function ChatFooter({ chat }: { chat: ChatDetail }): ReactElement {
   if (left <= 0) return <Banner tone="neutral" message={t('notice.requestFull', { name })} />;
   return (
     <>
-      <OfflineBanner />
       {chat.stage !== 'talking' && (
         <Text variant="caption" color="quiet" center>
           {chat.stage === 'request-sent'

@@ -1,5 +1,6 @@
 import { Refusal } from '@sticker-trade/core/errors/failures';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { chatWith, messageWith, offerWith } from '@/testing/chats';
 import { renderScreen } from '@/testing/render-screen';
@@ -79,4 +80,6 @@ test('a chat beyond the free slots can be read but has no message box', async ()
   expect(await screen.findByText('Hello')).toBeOnTheScreen();
   expect(screen.getByText('See PRO')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
+  act(() => onlineManager.setOnline(false));
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
 });
