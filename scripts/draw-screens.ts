@@ -48,6 +48,7 @@ async function say(page: Page, text: string): Promise<void> {
 async function photograph(page: Page, showing: string | RegExp): Promise<void> {
   await page.getByRole('button', { name: showing }).first().waitFor();
   await page.waitForFunction('[...document.images].every((image) => image.complete)');
+  await page.mouse.move(0, 0);
   await page.waitForTimeout(1500);
   screens.push(await page.screenshot());
 }
