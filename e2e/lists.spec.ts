@@ -87,7 +87,7 @@ test('a screenshot of my QR code and my CSV file both read back as my album', as
     mimeType: 'text/csv',
     buffer: csv,
   });
-  await expect(text(page, /read as spares/)).toBeVisible();
+  await expect(page.getByRole('radio', { name: /^3 spares/ })).toBeChecked();
   await expect(text(page, 'Your album already says the same.')).toBeVisible();
 });
 
