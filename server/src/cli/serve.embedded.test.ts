@@ -29,9 +29,10 @@ describe('the built command, from an empty data folder', () => {
   });
 
   test('serves metrics on their own port alone', async () => {
+    await server.guest.ok.get('/catalogs/liga-mx');
     const metrics = await (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text();
     expect(metrics).toContain(
-      'http_request_duration_seconds_count{method="GET",route="/api/zones",status="200"} 1',
+      'http_request_duration_seconds_count{method="GET",route="/api/catalogs/:id",status="200"} 1',
     );
     expect(await (await fetch(`${server.url}/metrics`)).text()).not.toContain('http_request');
   });
