@@ -272,6 +272,31 @@ CREATE TABLE "listings" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "report_photos" (
+	"path" text NOT NULL,
+	"report_id" text NOT NULL,
+	CONSTRAINT "report_photos_path_report_id_pk" PRIMARY KEY("path","report_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" text PRIMARY KEY NOT NULL,
+	"reporter_id" text,
+	"reported_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" text NOT NULL,
+	"reason" text NOT NULL,
+	"note" text NOT NULL,
+	"evidence" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"resolution" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "word_rulings" (
+	"word" text PRIMARY KEY NOT NULL,
+	"refused" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "offer_changes" (
 	"chat_id" text NOT NULL,
 	"seq" integer NOT NULL,
@@ -439,6 +464,9 @@ ALTER TABLE "share_links" ADD CONSTRAINT "share_links_album_id_user_albums_id_fk
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_sticker_id_stickers_id_fk" FOREIGN KEY ("sticker_id") REFERENCES "public"."stickers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_photos" ADD CONSTRAINT "report_photos_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_id_users_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offer_changes" ADD CONSTRAINT "offer_changes_chat_id_chats_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."chats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offer_changes" ADD CONSTRAINT "offer_changes_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_chat_id_chats_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."chats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -460,10 +488,13 @@ CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> 
 CREATE INDEX "users_zone_id_index" ON "users" USING btree ("zone_id");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_id_index" ON "alerts" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "alerts_from_user_id_index" ON "alerts" USING btree ("from_user_id");--> statement-breakpoint
+CREATE INDEX "unread_alerts" ON "alerts" USING btree ("user_id") WHERE not "alerts"."read";--> statement-breakpoint
+CREATE INDEX "chat_alerts" ON "alerts" USING btree ("subject_id") WHERE "alerts"."type" <> 'nearby';--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_expires_at_index" ON "entitlements" USING btree ("user_id","expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "stickers_number_is_unique" ON "stickers" USING btree ("catalog_id",regexp_replace(upper(translate("number", ' -', '')), '(^|[^0-9])0+(?=[1-9])', '\1', 'g'));--> statement-breakpoint
 CREATE INDEX "messages_media_id_index" ON "messages" USING btree ("media_id") WHERE "messages"."media_id" is not null;--> statement-breakpoint
+CREATE INDEX "removed_messages" ON "messages" USING btree ("chat_id") WHERE "messages"."type" = 'removed';--> statement-breakpoint
 CREATE INDEX "socket_leases_user_id_index" ON "socket_leases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "user_albums_zone_id_catalog_id_index" ON "user_albums" USING btree ("zone_id","catalog_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_kept_album" ON "user_albums" USING btree ("user_id") WHERE "user_albums"."kept";--> statement-breakpoint
@@ -471,7 +502,10 @@ CREATE INDEX "edit_answers_created_at_index" ON "edit_answers" USING btree ("cre
 CREATE UNIQUE INDEX "one_active_listing" ON "listings" USING btree ("seller_id","sticker_id") WHERE "listings"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "listings_seller_id_created_at_index" ON "listings" USING btree ("seller_id","created_at");--> statement-breakpoint
 CREATE INDEX "listings_created_at_id_index" ON "listings" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_sticker_id_created_at_id_index" ON "listings" USING btree ("sticker_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_media_id_index" ON "listings" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_reported_id_index" ON "reports" USING btree ("reported_id");--> statement-breakpoint
 CREATE INDEX "offers_chat_id_index" ON "offers" USING btree ("chat_id");--> statement-breakpoint
 CREATE INDEX "offers_from_user_id_status_index" ON "offers" USING btree ("from_user_id","status");--> statement-breakpoint
 CREATE INDEX "offers_to_user_id_status_index" ON "offers" USING btree ("to_user_id","status");--> statement-breakpoint

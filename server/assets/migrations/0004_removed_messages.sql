@@ -1,1 +1,0 @@
-CREATE INDEX "removed_messages" ON "messages" USING btree ("chat_id") WHERE "messages"."type" = 'removed';
