@@ -1,5 +1,6 @@
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { eq, getTableName, sql } from 'drizzle-orm';
@@ -8,6 +9,7 @@ import { after, DAY } from '@sticker-trade/core/limits/durations';
 import type { Context } from '../../platform/context';
 import { only, queryRows, type Db } from '../../platform/db/database';
 import { newId } from '../../platform/ids';
+import { OperatorError } from '../../platform/operator-error';
 import { keptFiles } from '../photos/fragments';
 import { MANIFEST, type Manifest, type Totals } from './format';
 import { runningBackups } from './schema';
@@ -24,6 +26,7 @@ export interface BackupResult extends Totals {
 
 /** Writes the database and its photos as they were at one instant. The file appears only when whole. */
 export async function writeBackup(context: Context, file: string): Promise<BackupResult> {
+  if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
   const id = newId();
   const draft = `${file}.${id}.part`;
   const archive = pack();
