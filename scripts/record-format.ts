@@ -3,6 +3,7 @@ import { gzipSync } from 'node:zlib';
 import manifest from '../package.json' with { type: 'json' };
 import { writeBackup } from '../server/src/features/backups/backup';
 import { seedDemo } from '../server/src/features/demo/seed';
+import { setScene } from '../server/src/testing/scene';
 import { startTestServer } from '../server/src/testing/test-server';
 import { everyonesView } from '../server/src/testing/views';
 
@@ -14,6 +15,7 @@ mkdirSync(folder, { recursive: true });
 const server = await startTestServer();
 try {
   await seedDemo(server.context, { crowd: 0 });
+  await setScene(server);
   await writeBackup(server.context, `${folder}/backup.tar.gz`);
   writeFileSync(`${folder}/seen.json.gz`, gzipSync(JSON.stringify(await everyonesView(server))));
 } finally {

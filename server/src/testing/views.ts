@@ -9,6 +9,7 @@ interface Listed {
   id: string;
   photoUrl: string;
   stickerId: string;
+  url: string;
 }
 
 /** What each person sees through the API, by address and path, with photos as their hashes. */
@@ -29,12 +30,16 @@ export async function everyonesView(server: TestServer): Promise<Record<string, 
         : body;
       return isPhoto ? [] : ((body as Record<string, Listed[]>)[list] ?? []);
     };
-    for (const path of ['/me', '/matches', '/alerts']) await see(path);
+    for (const path of ['/me', '/me/passkeys', '/matches', '/alerts', '/offers', '/blocks'])
+      await see(path);
+    const isPro = (view[`${person.email} /me`] as { plan: string }).plan === 'pro';
     for (const { id } of await see('/albums', 'albums')) {
       // An inventory's items come in no particular order.
       (await see(`/albums/${id}/inventory`, 'items')).sort((a, b) =>
         a.stickerId.localeCompare(b.stickerId),
       );
+      for (const { url } of isPro ? await see(`/albums/${id}/photos`, 'photos') : [])
+        await see(pathOf(url));
     }
     for (const { id } of await see('/chats', 'chats')) await see(`/chats/${id}/messages`);
     for (const { photoUrl } of await see('/listings', 'listings')) await see(pathOf(photoUrl));
