@@ -9,14 +9,13 @@ export type BillingPeriod = (typeof BILLING_PERIODS)[number];
 export const PRO_SOURCES = ['test', 'store', 'sandbox', 'operator', 'everyone'] as const;
 export type ProSource = (typeof PRO_SOURCES)[number];
 
-export const billingPlanSchema = v.object({
+const billingPlanSchema = v.object({
   id: v.string(),
   period: v.picklist(BILLING_PERIODS),
   /** In the currency's main unit, such as 49 for MX$49. */
   price: v.number(),
   currency: v.string(),
 });
-export type BillingPlan = v.InferOutput<typeof billingPlanSchema>;
 
 /** The public keys with which the phone app opens RevenueCat's SDK, which then prices the plans. */
 export const storeKeysSchema = v.object({

@@ -18,7 +18,6 @@ export const startedChatSchema = v.object({ id: v.string() });
 
 /** What the chat's offers are waiting for, most pressing first. */
 export const TRADE_PROMPTS = ['answer', 'rate', 'reserved', 'agreed', 'waiting'] as const;
-export type TradePrompt = (typeof TRADE_PROMPTS)[number];
 
 export const chatSchema = v.object({
   id: v.string(),

@@ -39,8 +39,6 @@ export const FAILURES = {
   // Inventory
   'album-put-aside': kind()(409),
 
-  // Matches and the planner
-
   // Chats and offers
   'chat-closed': kind()(409),
   'too-many-sockets': kind<{ limit: SizeLimit; max: number; retryAfterSeconds: number }>()(429),
@@ -56,8 +54,6 @@ export const FAILURES = {
   'image-damaged': kind()(422),
   'scan-failed': kind()(500),
   busy: kind()(503),
-
-  // Lists
 
   // Marketplace
   'no-spare-to-sell': kind()(409),
