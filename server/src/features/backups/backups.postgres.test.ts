@@ -53,6 +53,14 @@ test.each([
   expect(await storedFiles(postgres)).toEqual([]);
 });
 
+test("a failed move to PostgreSQL leaves the embedded server's photos in their store", async () => {
+  const damaged = join(folder, 'damaged');
+  writeFileSync(damaged, readFileSync(file).subarray(0, -4));
+  const sameStore = { ...postgres.context, files: embedded.context.files };
+  await expect(restoreBackup(sameStore, damaged)).rejects.toThrow('is not a whole backup');
+  expect(await storedFiles(embedded)).toHaveLength(6);
+});
+
 test('a backup of the embedded database restores onto PostgreSQL, where everyone sees the same', async () => {
   expect(statSync(file).mode & 0o777).toBe(0o600);
   expect(await restoreBackup(postgres.context, file)).toMatchObject({ photos: 6 });

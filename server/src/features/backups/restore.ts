@@ -64,7 +64,7 @@ async function refuseIfUsed(db: Db): Promise<void> {
   }
 }
 
-/** All or nothing: one transaction, and the photos written so far are removed if it fails. */
+/** All or nothing: one transaction, and the photos that it added are removed if it fails. */
 export async function restoreBackup(
   { db: database, files }: Context,
   file: string,
@@ -76,7 +76,8 @@ export async function restoreBackup(
     throw new OperatorError(`${file} is from a newer version of sticker-trade. Upgrade first.`);
   }
 
-  const photos: string[] = [];
+  const added: string[] = [];
+  let photos = 0;
   let rows = 0;
   try {
     await database.transaction(async (db) => {
@@ -90,7 +91,10 @@ export async function restoreBackup(
         const table = TABLE_ENTRY.exec(name)?.[1] ?? '';
         const columns = tables.get(table);
         if (photo) {
-          photos.push(photo);
+          photos += 1;
+          // A store that another database still uses has it already, and a failure must leave it.
+          if (await files.get(photo)) continue;
+          added.push(photo);
           await files.put(photo, content);
         } else if (columns) rows += await insertRows(db, table, columns, content.toString());
         else throw notABackup(file, `it holds ${JSON.stringify(name)}`);
@@ -99,11 +103,11 @@ export async function restoreBackup(
       await applyMigrations(db, migrations.slice(known));
     });
   } catch (error) {
-    for (const photo of photos) await files.remove(photo);
+    for (const photo of added) await files.remove(photo);
     throw error;
   }
   await database.execute(sql`analyze`);
-  return { rows, photos: photos.length };
+  return { rows, photos };
 }
 
 async function insertRows(db: Db, table: string, columns: string, json: string): Promise<number> {
