@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { startServer } from '../../server';
+import { sendRaw, UPGRADE } from '../../testing/raw-request';
 import { joinChat } from '../../testing/sockets';
 import { agree, openChat, signUpTrader } from '../../testing/trades';
 import { useServer } from '../../testing/use-server';
@@ -32,6 +33,33 @@ test('the socket delivers each event in order, to members only', async () => {
   await ana.ok.post(`/chats/${chatId}/close`);
   expect((await socket.received(5))[4]).toEqual({ type: 'chat-updated' });
   await socket.close();
+});
+
+test('a request that offers HTTP/2 is served as HTTP/1.1, with its body', async () => {
+  const [ana, beto] = await neighbours(2);
+  const path = `/api/chats/${await openChat(ana, beto)}/messages`;
+  const headers = {
+    Authorization: `Bearer ${beto.token}`,
+    'Content-Type': 'application/json',
+    Connection: 'Upgrade, HTTP2-Settings',
+    Upgrade: 'h2c',
+    'HTTP2-Settings': 'AAMAAABk',
+  };
+  const body = JSON.stringify({ body: 'From Java' });
+  const sent = await sendRaw(server.url, { method: 'POST', path, headers, body });
+  expect(sent.text).toContain('From Java');
+  const read = await sendRaw(server.url, { method: 'GET', path, headers });
+  expect(read).toMatchObject({ status: 200, text: expect.stringContaining('From Java') });
+});
+
+test('a handshake whose Connection header a proxy replaced is refused', async () => {
+  const [ana, beto] = await neighbours(2);
+  const reply = await sendRaw(server.url, {
+    method: 'GET',
+    path: `/api/chats/${await openChat(ana, beto)}/stream`,
+    headers: { ...UPGRADE, Connection: 'close', Authorization: `Bearer ${ana.token}` },
+  });
+  expect(reply).toMatchObject({ status: 400, text: expect.stringContaining('WebSocket') });
 });
 
 test('a socket ends at once on sign-out and on a block', async () => {

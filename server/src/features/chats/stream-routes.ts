@@ -4,6 +4,7 @@ import type { WebSocket } from 'ws';
 import { refuse } from '@sticker-trade/core/errors/failures';
 import { idParamSchema } from '@sticker-trade/core/wire/fields';
 import { transact } from '../../platform/db/transact';
+import { opensWebSocket } from '../../platform/http/incoming-request';
 import { callerOf, type Env } from '../../platform/http/request';
 import { param, route } from '../../platform/http/route';
 import { memberOf } from './fragments';
@@ -22,7 +23,7 @@ export function streamRoutes(rooms: Rooms): Hono<Env> {
     param(idParamSchema),
     async (c) => {
       const chatId = c.req.valid('param').id;
-      if (c.req.header('Upgrade')?.toLowerCase() !== 'websocket') {
+      if (!opensWebSocket(c.env.incoming)) {
         await memberOf(callerOf(c), chatId);
         refuse({ code: 'invalid', issues: [{ path: '', message: 'Expected a WebSocket' }] });
       }

@@ -7,6 +7,7 @@ import { WebSocketServer } from 'ws';
 import { SECOND } from '@sticker-trade/core/limits/durations';
 import { faultCode } from '../log';
 import { OperatorError } from '../operator-error';
+import { IncomingRequest } from './incoming-request';
 import type { Env } from './request';
 
 const GOING_AWAY = 1001;
@@ -23,6 +24,7 @@ export async function listen(site: Hono<Env>, host: string, port: number): Promi
   const sockets = new WebSocketServer({ noServer: true, maxPayload: 4096 });
   const server = createAdaptorServer({
     fetch: site.fetch,
+    serverOptions: { IncomingMessage: IncomingRequest },
     websocket: { server: sockets },
   }) as Server;
   // Longer than a proxy keeps an idle connection, so that it never reuses one we just closed.
