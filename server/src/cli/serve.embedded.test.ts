@@ -47,7 +47,7 @@ describe('the built command, from an empty data folder', () => {
     expect(readFileSync(file).length).toBeGreaterThan(1e6);
     expect(await command('backup', join(root, 'no-such-folder', 'backup'))).toMatchObject({
       status: 1,
-      error: expect.stringMatching(/^error: .*no such file.*\n$/),
+      error: `error: There is no folder ${join(root, 'no-such-folder')}.\n`,
     });
   });
 
