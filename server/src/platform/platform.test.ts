@@ -134,6 +134,21 @@ describe('the outbox', () => {
     expect(run.mock.calls).toEqual([[{ n: 2 }], [{ n: 3 }]]);
   });
 
+  test('retries a job that replaced a running one and failed before that one ended', async () => {
+    const run = vi.fn(async ({ n }) => {
+      if (n === 2) throw new Error('failed');
+      server.clock.advance(MINUTE);
+      await add({ n: 2 }, { key: 'k' });
+      await drain();
+    });
+    const { add, drain } = await workerFor('overtaken', run, { retries: 1 });
+    await add({ n: 1 }, { key: 'k' });
+    await drain();
+    server.clock.advance(HOUR);
+    await drain();
+    expect(run.mock.calls).toEqual([[{ n: 1 }], [{ n: 2 }], [{ n: 2 }]]);
+  });
+
   test('gives up after the retries, and logs no detail of the fault', async () => {
     const run = vi.fn().mockRejectedValue(new Error('private text'));
     const { add, drain } = await workerFor('failing', run, { retries: 3 });

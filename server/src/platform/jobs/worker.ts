@@ -98,8 +98,12 @@ async function runJob(context: Context, handler: Handler, claim: Claim): Promise
     logFault(context.log, error, `job ${claim.kind}, attempt ${claim.attempts}`);
     if (claim.attempts <= handler.retries) againInMs = 5 * SECOND * 2 ** claim.attempts;
   }
-  // A job that was replaced under its key meanwhile has its attempts reset, and must stay.
-  const stillMine = and(eq(outbox.id, claim.id), eq(outbox.attempts, claim.attempts));
+  // A job that was replaced under its key meanwhile no longer has this lease, and must stay.
+  const stillMine = and(
+    eq(outbox.id, claim.id),
+    eq(outbox.attempts, claim.attempts),
+    eq(outbox.runAt, claim.runAt),
+  );
   await (againInMs === undefined
     ? context.db.delete(outbox).where(stillMine)
     : context.db
