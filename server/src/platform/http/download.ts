@@ -24,7 +24,7 @@ export function download(
     },
     (error) => {
       logFault(c.var.context.log, error, `${c.req.method} ${routePath(c)}`);
-      c.env.outgoing.destroy();
+      c.env.incoming.socket.destroy();
       return Promise.resolve();
     },
   );
