@@ -3,6 +3,7 @@ import { startAlbum } from '../server/src/testing/albums';
 import { signUp } from '../server/src/testing/people';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/test';
+import { weakSignal } from './support/weak-signal';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const tile = (page: Page, number: string) =>
@@ -32,10 +33,13 @@ test('taps made offline, in two tabs, survive a reload and reach the server', as
 }) => {
   const ana = await signUp(server);
   const album = await startAlbum(ana, { 'FWC 4': 1 });
-  const first = await open(ana, '/', { serviceWorkers: 'allow' });
+  const signal = await weakSignal(server.url);
+  const first = await open(ana, '/', { serviceWorkers: 'allow', baseURL: signal.url });
   await expect(button(first, 'FWC 4, owned')).toBeVisible();
   await first.evaluate(() => navigator.serviceWorker.ready);
   await first.context().setOffline(true);
+  // Playwright's offline mode is set tab by tab, so the line itself is cut too.
+  signal.fate = () => 'lost';
 
   await tile(first, 'FWC 1').dblclick();
   await tile(first, 'FWC 4').click();
@@ -51,10 +55,15 @@ test('taps made offline, in two tabs, survive a reload and reach the server', as
   await expect(first.getByText('4/980')).toBeVisible();
 
   await album.set({ 'FWC 4': 5 });
+  signal.fate = () => 'fine';
   await first.context().setOffline(false);
   await expect.poll(album.copies).toEqual({ 'FWC 1': 2, 'FWC 2': 1, 'FWC 3': 1, 'FWC 4': 5 });
-  await expect(first.getByText(/replaced yours: FWC 4$/)).toBeVisible();
   await expect(button(first, 'FWC 4, duplicate +4')).toBeVisible();
+  const notice = first.getByText(/replaced yours: FWC 4$/);
+  await expect(notice).toBeVisible();
+  await first.reload();
+  await expect(notice).toBeVisible();
+  signal.close();
 });
 
 test('the grid is searched, filtered, jumped through and worked by keyboard', async ({

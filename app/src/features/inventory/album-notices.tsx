@@ -46,7 +46,7 @@ export function ReadOnlyBanner(): ReactElement {
 /** Names the stickers whose edits did not take, until the person dismisses it. */
 export function SetbackBanner(): ReactElement | null {
   const { t } = useTranslation('album');
-  const { state } = useInventoryStore();
+  const store = useInventoryStore();
   const setbacks = useInventoryState((now) => now.setbacks);
   const albums = useAlbums().data ?? [];
   const catalogs = useQueries({
@@ -61,8 +61,7 @@ export function SetbackBanner(): ReactElement | null {
     .slice(0, NAMED_SETBACKS)
     .map(({ number }) => number);
   if (ids.size > named.length) named.push(t('setbacks.more', { count: ids.size - named.length }));
-  const dismiss = (): void =>
-    state.setState({ setbacks: setbacks.filter((each) => each.outcome !== outcome) });
+  const dismiss = (): void => void store.dismissSetbacks(outcome).catch(console.warn);
   return (
     <Banner
       tone="spare"

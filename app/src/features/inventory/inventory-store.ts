@@ -28,15 +28,17 @@ import {
   dropEdits,
   forgetReplica,
   loadReplicas,
+  loadSetbacks,
   SAVED_PREFIX,
   saveEdits,
   saveRows,
+  saveSetbacks,
 } from './saved-replicas';
 
 export interface InventoryState {
   /** An album is here once this device has read it from the server. */
   albums: ReadonlyMap<string, { replica: Replica; collection: Collection }>;
-  /** Edits that did not take, until the person has seen them. */
+  /** Edits that did not take, until the person has seen them, in any tab or after a restart. */
   setbacks: readonly Setback[];
   /** Rises whenever a sync changes what is shown. */
   arrivals: number;
@@ -81,7 +83,14 @@ export class InventoryStore implements SavedQueue {
     return this.inTurn(async () => {
       for (const [albumId, replica] of await loadReplicas(this.storage))
         this.show(albumId, replica);
+      this.state.setState({ setbacks: await loadSetbacks(this.storage) });
     });
+  }
+
+  dismissSetbacks(outcome: Setback['outcome']): Promise<void> {
+    return this.inTurn(() =>
+      this.keepSetbacks(this.state.getState().setbacks.filter((each) => each.outcome !== outcome)),
+    );
   }
 
   change(albumId: string, wanted: Wanted): Promise<CopiesChange[]> {
@@ -143,13 +152,17 @@ export class InventoryStore implements SavedQueue {
     const shown = this.collection(albumId);
     const { replica, setbacks } = mergeReply(before, reply, trip);
     await saveRows(this.storage, albumId, replica);
+    if (setbacks.length > 0)
+      await this.keepSetbacks([...this.state.getState().setbacks, ...setbacks]);
     await dropEdits(this.storage, albumId, before.queue, replica);
     this.show(albumId, replica);
     if (changesTo(shown, this.collection(albumId)).length + setbacks.length === 0) return;
-    this.state.setState((state) => ({
-      arrivals: state.arrivals + 1,
-      setbacks: [...state.setbacks, ...setbacks],
-    }));
+    this.state.setState(({ arrivals }) => ({ arrivals: arrivals + 1 }));
+  }
+
+  private keepSetbacks(setbacks: readonly Setback[]): Promise<void> {
+    this.state.setState({ setbacks });
+    return saveSetbacks(this.storage, setbacks);
   }
 
   private async forget(albumId: string): Promise<void> {

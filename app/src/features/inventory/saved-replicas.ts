@@ -3,6 +3,7 @@ import {
   enqueue,
   type QueuedEdit,
   type Replica,
+  type Setback,
 } from '@sticker-trade/core/inventory/replica';
 import type { Storage } from '@/platform/storage';
 
@@ -11,6 +12,7 @@ import type { Storage } from '@/platform/storage';
 // whichever tab saved them last, they are complete up to the version saved with them.
 
 export const SAVED_PREFIX = 'inventory/';
+const SETBACKS_KEY = 'setbacks';
 
 type SavedRows = Pick<Replica, 'version' | 'offset'> & { rows: [string, number, number][] };
 
@@ -72,6 +74,14 @@ export function saveRows(storage: Storage, albumId: string, replica: Replica): P
   const rows: SavedRows['rows'] = [...replica.rows].map(([id, row]) => [id, row.copies, row.stamp]);
   const saved: SavedRows = { version: replica.version, offset: replica.offset, rows };
   return storage.setItem(rowsKey(albumId), JSON.stringify(saved));
+}
+
+export async function loadSetbacks(storage: Storage): Promise<Setback[]> {
+  return JSON.parse((await storage.getItem(SETBACKS_KEY)) ?? '[]') as Setback[];
+}
+
+export function saveSetbacks(storage: Storage, setbacks: readonly Setback[]): Promise<void> {
+  return storage.setItem(SETBACKS_KEY, JSON.stringify(setbacks));
 }
 
 export function forgetReplica(storage: Storage, albumId: string): Promise<void> {

@@ -48,11 +48,12 @@ test('the sign-in, the settings and the clock are as they were left', () => {
   expect((serverNow() - Date.now()) / HOUR).toBeCloseTo(1);
 });
 
-test('the album opens with no signal, and shows the taps that were never sent', async () => {
+test('the album opens with no signal, and shows the taps that were never sent or did not take', async () => {
   show(<AlbumScreen />);
   expect(await screen.findByLabelText('MEX 1, missing')).toBeOnTheScreen();
   expect(screen.getByLabelText('MEX 2, duplicate +2')).toBeOnTheScreen();
   expect(screen.getByLabelText('MEX 3, duplicate +1')).toBeOnTheScreen();
+  expect(await screen.findByText(/replaced yours: MEX 2$/)).toBeOnTheScreen();
 });
 
 test('queued taps go out with their own ids and stamps', async () => {
