@@ -9,7 +9,9 @@ import { expect, test } from './support/test';
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const text = (page: Page, words: string | RegExp) =>
   page.getByText(words).filter({ visible: true });
-const qrOf = (page: Page) => page.getByRole('img', { name: 'My QR code' }).screenshot();
+/** A sheet fades in, and a code that is still faint cannot be read. */
+const SETTLED = { animations: 'disabled' } as const;
+const qrOf = (page: Page) => page.getByRole('img', { name: 'My QR code' }).screenshot(SETTLED);
 
 /** Owned or repeated in no pattern, so that the QR code is as dense as a real album's. */
 function busyAlbum(seed: number, overrides: Record<string, number>) {
@@ -72,7 +74,7 @@ test('a screenshot of my QR code and my CSV file both read back as my album', as
   await expectAccessible(page);
   await button(page, 'Show my QR code').click();
   await expect(page.getByRole('img', { name: 'My QR code' })).toBeVisible();
-  const screenshot = await page.screenshot();
+  const screenshot = await page.screenshot(SETTLED);
 
   await page.goto('/lists/import');
   await choose(page, 'QR code in a screenshot', {
